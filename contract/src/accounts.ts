@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { normalizeInviteCode } from './invites';
+import { LIMITS } from './limits';
+import { displayNameSchema, usernameSchema, type User } from './members';
+import type { Server } from './server';
+import { storableTextSchema, textLength } from './values';
+
+export const USERNAME_TAKEN_MESSAGE = 'Someone here already has that username.';
+export const REMOVED_MESSAGE = 'You were removed from this server.';
+
+export interface Session {
+  serverId: string;
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+  /** When the access token stops working. */
+  expiresAt: string;
+}
+
+/** The answer to creating an account and to signing in. */
+export interface SignedIn {
+  server: Server;
+  session: Session;
+  user: User;
+}
+
+const { min, max } = LIMITS.password;
+
+export const newPasswordSchema = storableTextSchema
+  .refine((password) => textLength(password) >= min, `Use at least ${min} characters.`)
+  .refine((password) => textLength(password) <= max, `Use at most ${max} characters.`);
+
+export const typedPasswordSchema = storableTextSchema.min(1, 'Enter your password.');
+
+export const inviteCodeSchema = storableTextSchema.transform(normalizeInviteCode);
+
+export const createAccountSchema = z.object({
+  inviteCode: inviteCodeSchema,
+  username: usernameSchema,
+  displayName: displayNameSchema,
+  password: newPasswordSchema,
+});
+export type CreateAccountRequest = z.infer<typeof createAccountSchema>;
+
+export const signInSchema = z.object({
+  username: storableTextSchema.trim().toLowerCase().min(1, 'Enter your username.'),
+  password: typedPasswordSchema,
+});
+export type SignInRequest = z.infer<typeof signInSchema>;
+
+export const refreshSchema = z.object({ refreshToken: z.string('Send the refresh token.') });

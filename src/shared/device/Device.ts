@@ -1,0 +1,20 @@
+import type { Clock } from '@porchlight/contract';
+import { createServiceContext } from '../utils/createServiceContext';
+import type { SecureStore, Storage } from './storage';
+import type { Clipboard, Connectivity, Haptics, Lifecycle, Links } from './system';
+
+/** Everything that only a phone does. An entry point builds one and hands it to the app. */
+export interface Device {
+  clock: Clock;
+  /** False in release builds, which speak HTTPS only. */
+  allowsPlainHttp: boolean;
+  secureStore: SecureStore;
+  storage: Storage;
+  connectivity: Connectivity;
+  lifecycle: Lifecycle;
+  links: Links;
+  clipboard: Clipboard;
+  haptics: Haptics;
+}
+
+export const [DeviceProvider, useDevice] = createServiceContext<Device>('The device');
