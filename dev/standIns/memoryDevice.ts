@@ -1,0 +1,98 @@
+import type { Device } from '../../src/shared/device/Device';
+import { AppProcess } from './appProcess';
+import { createManualClock, type ManualClock } from './manualClock';
+import { createMemoryStorage, createPlainSecureStore } from './memoryStorage';
+
+/** A phone in memory, with handles for what its owner and its system would do. */
+export interface MemoryDevice extends Device {
+  clock: ManualClock;
+  /** What the app copied, oldest first. */
+  copiedTexts: string[];
+  /** What the app opened in the browser, oldest first. */
+  openedUrls: string[];
+  hapticCount: () => number;
+  goToBackground: () => void;
+  comeToForeground: () => void;
+  /** Tells the app that the network changed. It cuts no connection. */
+  changeNetwork: (hasNetwork: boolean) => void;
+  /** Opens a link in the running app. */
+  openLink: (url: string) => void;
+  /** Kills the app, and gives the device for its next run: same storage, keychain and time. */
+  restart: (launch?: Pick<MemoryDeviceOptions, 'initialLink'>) => MemoryDevice;
+}
+
+export interface MemoryDeviceOptions {
+  /** Give several phones and a server one clock to move their time together. */
+  clock?: ManualClock;
+  allowsPlainHttp?: boolean;
+  /** The link that starts the app. */
+  initialLink?: string;
+}
+
+/** What a restart keeps. */
+interface Hardware {
+  clock: ManualClock;
+  allowsPlainHttp: boolean;
+  disk: Map<string, string>;
+  keychain: Map<string, string>;
+}
+
+export function createMemoryDevice(options: MemoryDeviceOptions = {}): MemoryDevice {
+  const { clock = createManualClock(), allowsPlainHttp = true, initialLink } = options;
+  return launch({ clock, allowsPlainHttp, disk: new Map(), keychain: new Map() }, initialLink);
+}
+
+function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
+  const process = new AppProcess();
+  const network = process.signal<boolean>();
+  const foreground = process.signal<boolean>();
+  const link = process.signal<string>();
+  const copiedTexts: string[] = [];
+  const openedUrls: string[] = [];
+  let hapticCount = 0;
+  let isForeground = true;
+  foreground.listen((value) => (isForeground = value));
+
+  return {
+    clock: clockOf(process, hardware.clock),
+    allowsPlainHttp: hardware.allowsPlainHttp,
+    secureStore: createPlainSecureStore(createMemoryStorage(hardware.keychain, process)),
+    storage: createMemoryStorage(hardware.disk, process),
+    connectivity: { onChange: network.listen },
+    lifecycle: { isForeground: () => isForeground, onChange: foreground.listen },
+    links: {
+      initial: () => Promise.resolve(initialLink ?? null),
+      onOpen: link.listen,
+      openInBrowser: (url) => {
+        openedUrls.push(url);
+        return Promise.resolve();
+      },
+    },
+    clipboard: {
+      read: () => Promise.resolve(copiedTexts.at(-1) ?? ''),
+      write: (text) => copiedTexts.push(text),
+    },
+    haptics: { light: () => (hapticCount += 1) },
+
+    copiedTexts,
+    openedUrls,
+    hapticCount: () => hapticCount,
+    goToBackground: () => foreground.emit(false),
+    comeToForeground: () => foreground.emit(true),
+    changeNetwork: network.emit,
+    openLink: link.emit,
+    restart: (next = {}) => {
+      process.kill();
+      return launch(hardware, next.initialLink);
+    },
+  };
+}
+
+/** The phone's clock as one process sees it: its timers die with it. */
+function clockOf(process: AppProcess, clock: ManualClock): ManualClock {
+  return {
+    ...clock,
+    after: (delay, callback) => clock.after(delay, process.whileAlive(callback)),
+    every: (interval, callback) => clock.every(interval, process.whileAlive(callback)),
+  };
+}

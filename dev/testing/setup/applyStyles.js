@@ -1,0 +1,6 @@
+const { StyleSheet } = require('react-native-css-interop');
+
+// Under Jest, NativeWind leaves it to the test to teach React Native's components `className`.
+require('react-native-css-interop/dist/runtime/components');
+
+StyleSheet.registerCompiled(require(process.env.COMPILED_STYLES));
