@@ -1,6 +1,6 @@
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
-import { colors, fonts, radii, typeScale } from './src/shared/theme/tokens';
+import { colors, fonts, radii, spacing, typeScale } from './src/shared/theme/tokens';
 
 const fontSize = Object.fromEntries(
   Object.entries(typeScale).map(([name, { size, lineHeight }]): [string, [string, string]] => [
@@ -9,14 +9,19 @@ const fontSize = Object.fromEntries(
   ]),
 );
 
-const borderRadius = Object.fromEntries(
-  Object.entries(radii).map(([name, radius]) => [name, `${radius}px`]),
-);
+function inPixels(values: Record<string, number>): Record<string, string> {
+  return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, `${value}px`]));
+}
 
 export default {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [nativewindPreset],
   // `font-bold` names a family. A weight on top of it would make Android fall back to its own font.
   corePlugins: { fontWeight: false },
-  theme: { colors, fontSize, extend: { borderRadius, fontFamily: fonts } },
+  theme: {
+    colors,
+    // `text-input` has no line height, which would push a field's text off centre on iOS.
+    fontSize: { ...fontSize, input: `${typeScale.body.size}px` },
+    extend: { borderRadius: inPixels(radii), fontFamily: fonts, spacing: inPixels(spacing) },
+  },
 } satisfies Config;

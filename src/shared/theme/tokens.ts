@@ -68,10 +68,12 @@ export const typeScale = {
 
 export const radii = { field: 12, card: 16, bubble: 20, sheet: 24 } as const;
 
-export const layout = { pageMargin: 20, tabBarHeight: 72 } as const;
+/** Steps that Tailwind's grid of 4 skips: a large pill or a field, and the tab bar. */
+export const spacing = { 13: 52, 18: 72 } as const;
 
 export const motion = {
   pressedScale: 0.96,
+  dimmedOpacity: 0.55,
   pressMilliseconds: 120,
   sheetMilliseconds: 220,
   pulseMilliseconds: 1400,

@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   close: 'Close',
   minimize: 'Minimize',
+  dismiss: 'Dismiss',
   cancel: 'Cancel',
   save: 'Save',
   edit: 'Edit',

@@ -1,0 +1,61 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** Names the whole control for a screen reader. */
+  label?: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      className={clsx('flex-row rounded-full bg-bar px-1', className)}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="flex-1 py-1"
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-full p-1',
+                isSelected ? 'bg-action' : 'bg-bar',
+              )}
+            >
+              <Text
+                variant="small"
+                weight="medium"
+                tone={isSelected ? 'on-action' : 'primary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { clsx } from 'clsx';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { colors } from '../../theme/tokens';
+import { Text } from '../basics/Text';
+import { FieldError } from './FieldError';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers alone. */
+  hideLabel?: boolean;
+  hint?: string;
+  /** Takes the hint's place. */
+  error?: string;
+  leading?: ReactNode;
+  /** A control of 44 at the end, such as an `IconButton`. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel = false,
+  hint,
+  error,
+  leading,
+  trailing,
+  className,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const outline = isFocused ? 'border-action' : 'border-field-outline';
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      {!hideLabel && (
+        <Text variant="small" weight="medium" tone="secondary">
+          {label}
+        </Text>
+      )}
+      <View
+        className={clsx(
+          'min-h-13 flex-row items-center gap-2.5 rounded-field border bg-field pl-4',
+          trailing ? 'pr-1' : 'pr-4',
+          error ? 'border-danger' : outline,
+        )}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.hint}
+          cursorColor={colors.action}
+          selectionColor={colors['switch-on']}
+          className="min-w-0 flex-1 self-stretch px-0 py-3 font-regular text-input text-primary"
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </View>
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
+
+function FieldNote({ error, hint }: Pick<TextFieldProps, 'error' | 'hint'>): ReactElement | null {
+  if (error) return <FieldError message={error} />;
+  if (!hint) return null;
+  return (
+    <Text variant="small" tone="hint">
+      {hint}
+    </Text>
+  );
+}

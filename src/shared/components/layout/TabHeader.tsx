@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../basics/Text';
+
+interface TabHeaderProps {
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The large title at the top of a tab. */
+export function TabHeader({ title, leading, trailing }: TabHeaderProps): ReactElement {
+  return (
+    <View className="min-h-16 flex-row items-center gap-2.5 px-5 py-2">
+      {leading}
+      <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+        {title}
+      </Text>
+      {trailing ? <View className="max-w-[55%]">{trailing}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+
+interface SheetActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  danger?: boolean;
+  disabled?: boolean;
+}
+
+/** A row in a menu of actions. It leaves closing the sheet to `onPress`. */
+export function SheetAction({
+  icon,
+  label,
+  onPress,
+  danger,
+  disabled,
+}: SheetActionProps): ReactElement {
+  const enabledTone = danger ? 'danger' : 'primary';
+  const tone = disabled ? 'hint' : enabledTone;
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className="min-h-13 flex-row items-center gap-4 py-2"
+    >
+      <Icon name={icon} tone={tone} />
+      <Text tone={tone} className="flex-1">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ReactNativeModal } from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, motion } from '../../theme/tokens';
+
+// NativeWind's classes don't reach these libraries' animated views.
+const FILL_SCREEN = { flex: 1, margin: 0 };
+
+interface SheetModalProps {
+  isVisible: boolean;
+  /** Android's back button, or VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  onAppear: () => void;
+  onRestChange: (isAtRest: boolean) => void;
+  onHidden: () => void;
+  children: ReactNode;
+}
+
+/** The only user of react-native-modal, which needs the InteractionManager that 0.87 removes. */
+export function SheetModal({
+  isVisible,
+  onDismiss,
+  onAppear,
+  onRestChange,
+  onHidden,
+  children,
+}: SheetModalProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  return (
+    <ReactNativeModal
+      isVisible={isVisible}
+      style={FILL_SCREEN}
+      statusBarTranslucent
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      backdropColor={colors.scrim}
+      useNativeDriver
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={motion.sheetMilliseconds}
+      animationOutTiming={motion.sheetMilliseconds}
+      backdropTransitionInTiming={motion.sheetMilliseconds}
+      backdropTransitionOutTiming={motion.sheetMilliseconds}
+      onBackButtonPress={onDismiss}
+      onModalWillShow={onAppear}
+      onModalShow={() => onRestChange(true)}
+      onModalWillHide={() => onRestChange(false)}
+      onModalHide={onHidden}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onDismiss}
+        style={FILL_SCREEN}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </ReactNativeModal>
+  );
+}
