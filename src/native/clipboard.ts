@@ -1,0 +1,7 @@
+import SystemClipboard from '@react-native-clipboard/clipboard';
+import type { Clipboard } from '../shared/device/system';
+
+export const clipboard: Clipboard = {
+  read: () => SystemClipboard.getString(),
+  write: (text) => SystemClipboard.setString(text),
+};

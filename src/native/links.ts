@@ -1,0 +1,13 @@
+import { Linking } from 'react-native';
+import type { Links } from '../shared/device/system';
+
+export const links: Links = {
+  initial: () => Linking.getInitialURL(),
+  onOpen: (listener) => {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+  openInBrowser: async (url) => {
+    await Linking.openURL(url);
+  },
+};

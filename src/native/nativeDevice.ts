@@ -1,0 +1,23 @@
+import { systemClock } from '@porchlight/contract';
+import type { Device } from '../shared/device/Device';
+import { clipboard } from './clipboard';
+import { createConnectivity } from './connectivity';
+import { haptics } from './haptics';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { secureStore } from './secureStore';
+import { createStorage } from './storage';
+
+export function createNativeDevice(): Device {
+  return {
+    clock: systemClock,
+    allowsPlainHttp: __DEV__,
+    secureStore,
+    storage: createStorage(),
+    connectivity: createConnectivity(),
+    lifecycle,
+    links,
+    clipboard,
+    haptics,
+  };
+}
