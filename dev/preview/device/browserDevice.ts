@@ -1,0 +1,21 @@
+import { systemClock } from '@porchlight/contract';
+import type { Device } from '../../../src/shared/device/Device';
+import { createPlainSecureStore } from '../../standIns/memoryStorage';
+import { createLinks } from './links';
+import { clipboard, connectivity, haptics, lifecycle } from './system';
+import { createTabStorage } from './tabStorage';
+
+/** A browser tab in the role of a phone. */
+export function createBrowserDevice(): Device {
+  return {
+    clock: systemClock,
+    allowsPlainHttp: true,
+    secureStore: createPlainSecureStore(createTabStorage('keychain:')),
+    storage: createTabStorage('storage:'),
+    connectivity,
+    lifecycle,
+    links: createLinks(),
+    clipboard,
+    haptics,
+  };
+}

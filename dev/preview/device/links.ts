@@ -1,0 +1,28 @@
+import type { Links } from '../../../src/shared/device/system';
+import { AppProcess } from '../../standIns/appProcess';
+
+/** In the preview's address, `#link=<address>` stands for a link that opens the app. */
+export function createLinks(): Links {
+  const initialLink = takeLink();
+  const opened = new AppProcess().signal<string>();
+  window.addEventListener('hashchange', () => {
+    const link = takeLink();
+    if (link) opened.emit(link);
+  });
+
+  return {
+    initial: () => Promise.resolve(initialLink),
+    onOpen: opened.listen,
+    openInBrowser: (url) => {
+      window.open(url, '_blank', 'noopener,noreferrer');
+      return Promise.resolve();
+    },
+  };
+}
+
+/** Removes the link from the address, so that a reload does not open it again. */
+function takeLink(): string | null {
+  const link = new URLSearchParams(location.hash.slice(1)).get('link');
+  history.replaceState(null, '', location.pathname);
+  return link;
+}
