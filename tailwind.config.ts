@@ -1,5 +1,6 @@
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
 import { colors, fonts, radii, spacing, typeScale } from './src/shared/theme/tokens';
 
 const fontSize = Object.fromEntries(
@@ -13,9 +14,15 @@ function inPixels(values: Record<string, number>): Record<string, string> {
   return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, `${value}px`]));
 }
 
+// A component class, so that a taller `min-h-*` utility always wins over it.
+const touchTarget = plugin((tailwind) => {
+  tailwind.addComponents({ '.touch-target': { minHeight: '44px', minWidth: '44px' } });
+});
+
 export default {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [nativewindPreset],
+  plugins: [touchTarget],
   // `font-bold` names a family. A weight on top of it would make Android fall back to its own font.
   corePlugins: { fontWeight: false },
   theme: {

@@ -39,6 +39,7 @@ export function SheetModal({
       deviceHeight={frame.height}
       backdropColor={colors.scrim}
       useNativeDriver
+      hideModalContentWhileAnimating
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={motion.sheetMilliseconds}
