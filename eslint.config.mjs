@@ -21,6 +21,7 @@ export default defineConfig(
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['dev/testing/**/*.js'], languageOptions: { globals: globals.jest } },
+  { files: ['dev/preview/public/*.js'], languageOptions: { globals: globals.browser } },
   typeScriptRules,
   importRules,
   phoneRules,
