@@ -20,3 +20,8 @@ export const systemClock: Clock = {
     return () => clearInterval(timer);
   },
 };
+
+/** A clock's reading as the ISO 8601 string that the API and the database use. */
+export function toTime(milliseconds: number): string {
+  return new Date(milliseconds).toISOString();
+}

@@ -3,6 +3,7 @@ import type { Conversation } from './conversations';
 import { SECOND } from './limits';
 import type { User } from './members';
 import type { Message } from './messages';
+import { voicePhoneFrameSchemas, type VoiceServerFrame } from './voice';
 
 export const KEEPALIVE_INTERVAL = 25 * SECOND;
 
@@ -39,11 +40,13 @@ export type ServerFrame =
   | { type: 'catch-up' }
   | MessageFrame
   | { type: 'member'; member: User }
-  | { type: 'conversation'; conversation: Conversation };
+  | { type: 'conversation'; conversation: Conversation }
+  | VoiceServerFrame;
 
 export const phoneFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), accessToken: z.string() }),
   z.object({ type: z.literal('heartbeat') }),
+  ...voicePhoneFrameSchemas,
 ]);
 export type PhoneFrame = z.infer<typeof phoneFrameSchema>;
 

@@ -1,0 +1,19 @@
+// Bundles the server, with the contract, into dist/. That folder and the production dependencies
+// are all that a host needs to run it.
+import { cp, readFile, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  external: Object.keys(dependencies),
+});
+for (const folder of ['db/migrations', 'pages/templates', 'pages/static']) {
+  await cp(`src/${folder}`, `dist/${folder}`, { recursive: true });
+}

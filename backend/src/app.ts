@@ -1,0 +1,51 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { authenticate } from './middlewares/authenticate';
+import { handleErrors, refuseUnknownRoute } from './middlewares/handleErrors';
+import { limitFailures, limitWrites } from './middlewares/rateLimits';
+import { openAccountsRouter } from './modules/accounts/accounts.router';
+import { conversationsRouter } from './modules/conversations/conversations.router';
+import { invitesRouter, openInvitesRouter } from './modules/invites/invites.router';
+import { membersRouter } from './modules/members/members.router';
+import { messagesRouter } from './modules/messages/messages.router';
+import { reactionsRouter } from './modules/reactions/reactions.router';
+import { openServerRouter } from './modules/server/server.router';
+import { openSessionsRouter, sessionsRouter } from './modules/sessions/sessions.router';
+import { STATIC_FOLDER } from './paths';
+import type { Services } from './services';
+
+export function createApp(services: Services): Express {
+  const { clock, config, logger, sessions } = services;
+  const app = express();
+  app.set('trust proxy', config.trustProxy);
+  app.set('etag', false);
+
+  // Pages link to their own files by path, so they are as secure as the page and need no upgrade.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  if (services.beforeRoutes) app.use(services.beforeRoutes);
+  app.use('/static', express.static(STATIC_FOLDER));
+  app.use((_request, response, next) => {
+    // A phone's HTTP cache would otherwise keep messages after they are deleted.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(express.json());
+
+  const failureLimit = limitFailures(clock);
+  app.use(openServerRouter(services));
+  app.use(openInvitesRouter(services, failureLimit));
+  app.use(openAccountsRouter(services, failureLimit));
+  app.use(openSessionsRouter(services, failureLimit));
+
+  // Every route below needs a member's token.
+  app.use(authenticate(sessions), limitWrites(clock, config.writesPerMinute));
+  app.use(messagesRouter(services));
+  app.use(reactionsRouter(services));
+  app.use(conversationsRouter(services));
+  app.use(membersRouter(services));
+  app.use(invitesRouter(services));
+  app.use(sessionsRouter(services));
+
+  app.use(refuseUnknownRoute, handleErrors(logger));
+  return app;
+}

@@ -1,0 +1,98 @@
+import { isIP } from 'node:net';
+import { resolve } from 'node:path';
+import express from 'express';
+import { z } from 'zod';
+import { HostError } from '../errors';
+
+export interface Config {
+  databaseUrl: string;
+  /** With no final slash. */
+  publicUrl: string;
+  port: number;
+  bindAddress: string;
+  dataDirectory: string;
+  serverName: string;
+  appDownloadUrl: string | null;
+  callDomain: string;
+  callPort: number;
+  trustProxy: string | number | boolean;
+  writesPerMinute: number;
+}
+
+const PORT = 'must be a port number from 1 to 65535';
+const portSchema = z.coerce.number(PORT).int(PORT).min(1, PORT).max(65535, PORT);
+
+const COUNT = 'must be a whole number above 0';
+
+const webAddressSchema = z.url({
+  protocol: /^https?$/,
+  error: 'must be a web address, such as https://chat.example.org',
+});
+
+/** Express takes a boolean, a number of hops or a list of addresses, but a variable is text. */
+function toTrustSetting(text: string): Config['trustProxy'] {
+  if (text === 'true' || text === 'false') return text === 'true';
+  return /^\d+$/.test(text) ? Number(text) : text;
+}
+
+function isTrustSetting(setting: Config['trustProxy']): boolean {
+  try {
+    express().set('trust proxy', setting);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const variablesSchema = z.object({
+  DATABASE_URL: z
+    .string("must be set to PostgreSQL's address")
+    .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/name'),
+  PUBLIC_URL: webAddressSchema.regex(/^[^?#]*$/, 'must have no ? or # part'),
+  PORT: portSchema.default(4000),
+  BIND_ADDRESS: z
+    .string()
+    .refine((address) => address === 'localhost' || isIP(address), 'must be an IP address')
+    .default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  SERVER_NAME: z.string().default('Porchlight'),
+  APP_DOWNLOAD_URL: webAddressSchema.optional(),
+  CALL_DOMAIN: z
+    .union([z.hostname(), z.ipv6()], 'must be a host name or IP address, with no https:// or port')
+    .optional(),
+  CALL_PORT: portSchema.default(4001),
+  TRUST_PROXY: z
+    .string()
+    .default('loopback')
+    .transform(toTrustSetting)
+    .refine(isTrustSetting, 'must be "loopback", a number of proxies or a list of their addresses'),
+  WRITES_PER_MINUTE: z.coerce.number(COUNT).int(COUNT).min(1, COUNT).default(600),
+});
+
+/** Compose files and systemd pass an unset variable as an empty one. */
+function withoutBlanks(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  const trimmed = Object.entries(environment).map(([name, text]) => [name, text?.trim()] as const);
+  return Object.fromEntries(trimmed.filter(([, text]) => text));
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const { data: variables, error } = variablesSchema.safeParse(withoutBlanks(environment));
+  if (error) {
+    const sentences = error.issues.map(({ path, message }) => `${path.join('')} ${message}.`);
+    throw new HostError(sentences.join('\n'));
+  }
+  const publicUrl = new URL(variables.PUBLIC_URL);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    publicUrl: publicUrl.origin + publicUrl.pathname.replace(/\/+$/, ''),
+    port: variables.PORT,
+    bindAddress: variables.BIND_ADDRESS,
+    dataDirectory: resolve(variables.DATA_DIR),
+    serverName: variables.SERVER_NAME,
+    appDownloadUrl: variables.APP_DOWNLOAD_URL ?? null,
+    callDomain: variables.CALL_DOMAIN ?? publicUrl.hostname,
+    callPort: variables.CALL_PORT,
+    trustProxy: variables.TRUST_PROXY,
+    writesPerMinute: variables.WRITES_PER_MINUTE,
+  };
+}

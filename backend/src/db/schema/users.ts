@@ -1,0 +1,14 @@
+import type { Role } from '@porchlight/contract';
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { time } from './columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  username: text().notNull().unique(),
+  displayName: text().notNull(),
+  passwordHash: text().notNull(),
+  avatarKey: text(),
+  role: text().$type<Role>().notNull(),
+  createdAt: time().notNull(),
+  removed: boolean().notNull().default(false),
+});

@@ -1,0 +1,68 @@
+import { MINUTE, SECOND, signInSchema, type Clock } from '@porchlight/contract';
+import type { Request, RequestHandler } from 'express';
+import { ipKeyGenerator, rateLimit, type Options, type RateLimitInfo } from 'express-rate-limit';
+import { Refusal } from '../errors';
+import { HitCounter } from './HitCounter';
+
+declare module 'express-serve-static-core' {
+  interface Request {
+    rateLimit?: RateLimitInfo;
+  }
+}
+
+type Rule = Partial<Options> & { windowMs: number; limit: number; message: string };
+
+function limit(clock: Clock, rule: Rule): RequestHandler {
+  return rateLimit({
+    ...rule,
+    store: new HitCounter(clock, rule.windowMs),
+    legacyHeaders: false,
+    // Its checks print stack traces about `trust proxy`, which is the host's setting.
+    validate: false,
+    handler: (request, _response, next) => {
+      const wait = (request.rateLimit?.resetTime?.getTime() ?? 0) - clock.now();
+      const retryAfterSeconds = Math.max(1, Math.ceil(wait / SECOND));
+      next(new Refusal('too_often', rule.message, { retryAfterSeconds }));
+    },
+  });
+}
+
+function addressOf(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
+}
+
+/** For routes that need no token. Only failures count, so friends on one Wi-Fi can all join. */
+export function limitFailures(clock: Clock): RequestHandler {
+  return limit(clock, {
+    windowMs: MINUTE,
+    limit: 100,
+    message: 'Too many failed tries from your network. Wait a minute and try again.',
+    keyGenerator: addressOf,
+    skipSuccessfulRequests: true,
+    requestWasSuccessful: (_request, { statusCode }) =>
+      statusCode < 400 || statusCode === 429 || statusCode >= 500,
+  });
+}
+
+/** Counts by username and address together, so that a stranger cannot lock a member out. */
+export function limitWrongSignIns(clock: Clock): RequestHandler {
+  return limit(clock, {
+    windowMs: 15 * MINUTE,
+    limit: 10,
+    message: 'Too many wrong passwords. Wait up to 15 minutes and try again.',
+    keyGenerator: (request) =>
+      `${addressOf(request)} ${signInSchema.safeParse(request.body).data?.username}`,
+    skipSuccessfulRequests: true,
+    requestWasSuccessful: (_request, { statusCode }) => statusCode !== 401,
+  });
+}
+
+export function limitWrites(clock: Clock, writesPerMinute: number): RequestHandler {
+  return limit(clock, {
+    windowMs: MINUTE,
+    limit: writesPerMinute,
+    message: 'That is a lot at once. Wait a minute and try again.',
+    keyGenerator: (request) => request.viewer.userId,
+    skip: ({ method }) => method === 'GET' || method === 'HEAD',
+  });
+}

@@ -1,0 +1,102 @@
+import type { Changes, Message, MessagePage, PageQuery } from '@porchlight/contract';
+import { and, asc, desc, eq, gt, gte, isNotNull, lt, lte, type SQL } from 'drizzle-orm';
+import { onlyRow } from '../../db/database';
+import { messages } from '../../db/schema/messages';
+import { serverState } from '../../db/schema/server';
+import { Refusal } from '../../errors';
+import type { Needs } from '../../services';
+import { formatCursor, parseCursor } from '../../writer/cursor';
+import type { Viewer } from '../sessions/sessions.service';
+import { loadMessages } from './loadMessages';
+
+const CHANGES_PER_PAGE = 500;
+
+interface Run {
+  messages: Message[];
+  hasMore: boolean;
+}
+
+/** Messages whose sender has deleted their account are left out of history. */
+function inHistory(conversationId: string, range: SQL | undefined): SQL | undefined {
+  return and(eq(messages.conversationId, conversationId), isNotNull(messages.senderId), range);
+}
+
+/** Reading messages: by place for a page of history, and by version for catching up. */
+export class HistoryService {
+  constructor(private readonly needs: Needs<'conversationDirectory' | 'database'>) {}
+
+  async page({ userId }: Viewer, conversationId: string, query: PageQuery): Promise<MessagePage> {
+    const { id } = this.needs.conversationDirectory.seenBy(userId, conversationId);
+    const { limit, before, after, around } = query;
+    if (before) return this.pageBefore(id, await this.placeOf(id, before), limit);
+    if (after) return this.pageAfter(id, await this.placeOf(id, after), limit);
+    if (around) return this.pageAround(id, await this.placeOf(id, around), limit);
+
+    const newest = await this.load(inHistory(id, undefined), desc(messages.seq), limit);
+    return { messages: newest.messages.reverse(), hasOlder: newest.hasMore, hasNewer: false };
+  }
+
+  async changes({ userId }: Viewer, since: string): Promise<Changes> {
+    const { conversationDirectory, database } = this.needs;
+    const start = parseCursor(since);
+    // Read first: every change up to this number is committed, so the next query sees them all.
+    const { epoch, lastNumber } = onlyRow(await database.select().from(serverState));
+    if (start.epoch !== epoch || start.number > lastNumber) {
+      throw new Refusal('cursor_gone', 'The server was restored from a backup. Fetch afresh.');
+    }
+
+    const isSeen = conversationDirectory.whereSeenBy(userId, messages.conversationId);
+    const where = and(gt(messages.version, start.number), isSeen);
+    const changed = await this.load(where, asc(messages.version), CHANGES_PER_PAGE);
+    const lastVersion = changed.messages.at(-1)?.version ?? 0;
+    const number = changed.hasMore ? lastVersion : Math.max(lastVersion, lastNumber);
+    return { ...changed, cursor: formatCursor({ epoch, number }) };
+  }
+
+  private async pageBefore(id: string, seq: number, limit: number): Promise<MessagePage> {
+    const older = await this.load(inHistory(id, lt(messages.seq, seq)), desc(messages.seq), limit);
+    const hasNewer = await this.exists(inHistory(id, gte(messages.seq, seq)));
+    return { messages: older.messages.reverse(), hasOlder: older.hasMore, hasNewer };
+  }
+
+  private async pageAfter(id: string, seq: number, limit: number): Promise<MessagePage> {
+    const newer = await this.load(inHistory(id, gt(messages.seq, seq)), asc(messages.seq), limit);
+    const hasOlder = await this.exists(inHistory(id, lte(messages.seq, seq)));
+    return { messages: newer.messages, hasOlder, hasNewer: newer.hasMore };
+  }
+
+  private async pageAround(id: string, seq: number, limit: number): Promise<MessagePage> {
+    const half = Math.floor(limit / 2);
+    const older = await this.load(inHistory(id, lt(messages.seq, seq)), desc(messages.seq), half);
+    const rest = limit - older.messages.length;
+    const newer = await this.load(inHistory(id, gte(messages.seq, seq)), asc(messages.seq), rest);
+    const both = [...older.messages.reverse(), ...newer.messages];
+    return { messages: both, hasOlder: older.hasMore, hasNewer: newer.hasMore };
+  }
+
+  private async load(where: SQL | undefined, orderBy: SQL, limit: number): Promise<Run> {
+    const found = await loadMessages(this.needs.database, { where, orderBy, limit: limit + 1 });
+    return { messages: found.slice(0, limit), hasMore: found.length > limit };
+  }
+
+  private async exists(where: SQL | undefined): Promise<boolean> {
+    return (await this.firstPlace(where)) !== undefined;
+  }
+
+  private async placeOf(conversationId: string, messageId: string): Promise<number> {
+    const isHere = eq(messages.conversationId, conversationId);
+    const seq = await this.firstPlace(and(eq(messages.id, messageId), isHere));
+    if (seq !== undefined) return seq;
+    throw new Refusal('not_found', 'That message is not in this conversation.');
+  }
+
+  private async firstPlace(where: SQL | undefined): Promise<number | undefined> {
+    const [row] = await this.needs.database
+      .select({ seq: messages.seq })
+      .from(messages)
+      .where(where)
+      .orderBy(asc(messages.seq))
+      .limit(1);
+    return row?.seq;
+  }
+}

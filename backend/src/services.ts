@@ -1,0 +1,93 @@
+import type { Clock, Server } from '@porchlight/contract';
+import type { RequestHandler } from 'express';
+import type { Config } from './config/config';
+import type { Logger } from './config/logger';
+import type { Database } from './db/database';
+import { Events } from './events';
+import { AccountsService } from './modules/accounts/accounts.service';
+import { ConversationDirectory } from './modules/conversations/ConversationDirectory';
+import { ConversationsService } from './modules/conversations/conversations.service';
+import { DmsService } from './modules/conversations/dms.service';
+import { RoomsService } from './modules/conversations/rooms.service';
+import { InvitesService } from './modules/invites/invites.service';
+import { MemberDirectory } from './modules/members/MemberDirectory';
+import { HistoryService } from './modules/messages/history.service';
+import { MessagesService } from './modules/messages/messages.service';
+import { SendingService } from './modules/messages/sending.service';
+import { ReactionsService } from './modules/reactions/reactions.service';
+import { describeServer, loadServerState } from './modules/server/server.service';
+import { SessionsService } from './modules/sessions/sessions.service';
+import { Hub } from './realtime/Hub';
+import { Writer } from './writer/Writer';
+
+/** What the services get from outside. */
+export interface Foundation {
+  clock: Clock;
+  config: Config;
+  database: Database;
+  logger: Logger;
+  /** Runs before every route. Development uses it to let the browser preview in. */
+  beforeRoutes?: RequestHandler;
+}
+
+interface Core extends Foundation {
+  server: Server;
+  events: Events;
+  hub: Hub;
+  conversationDirectory: ConversationDirectory;
+  memberDirectory: MemberDirectory;
+  writer: Writer;
+}
+
+export interface Services extends Core {
+  accounts: AccountsService;
+  conversations: ConversationsService;
+  dms: DmsService;
+  history: HistoryService;
+  invites: InvitesService;
+  messages: MessagesService;
+  reactions: ReactionsService;
+  rooms: RoomsService;
+  sending: SendingService;
+  sessions: SessionsService;
+}
+
+/** A service or a router names what it depends on, and is handed just that. */
+export type Needs<Name extends keyof Services> = Pick<Services, Name>;
+
+async function createCore(foundation: Foundation): Promise<Core> {
+  const { clock, config, database, logger } = foundation;
+  const { id, epoch, lastNumber } = await loadServerState(database, clock);
+  const server = describeServer(id, config);
+  const events = new Events(logger);
+  const hub = new Hub(events);
+  const conversationDirectory = new ConversationDirectory({ database });
+  const memberDirectory = new MemberDirectory({ database, hub, server });
+  await Promise.all([conversationDirectory.load(), memberDirectory.load()]);
+
+  const parts = { ...foundation, server, events, hub, conversationDirectory, memberDirectory };
+  return { ...parts, writer: new Writer(parts, { epoch, number: lastNumber }) };
+}
+
+export async function createServices(foundation: Foundation): Promise<Services> {
+  const core = await createCore(foundation);
+  const sessions = new SessionsService(core);
+  const invites = new InvitesService(core);
+  const conversations = new ConversationsService(core);
+  const rooms = new RoomsService({ ...core, conversations });
+  const dms = new DmsService({ ...core, conversations });
+  const messages = new MessagesService(core);
+  return {
+    ...core,
+    accounts: new AccountsService({ ...core, invites, rooms, sessions }),
+    conversations,
+    dms,
+    history: new HistoryService(core),
+    invites,
+    messages,
+    reactions: new ReactionsService({ ...core, messages }),
+    rooms,
+    sending: new SendingService({ ...core, dms }),
+    sessions,
+  };
+}
