@@ -5,8 +5,8 @@ import { createMemoryDevice } from '../../../dev/standIns/memoryDevice';
 import { DeviceProvider } from '../device/Device';
 import { useNow } from './useNow';
 
-function renderNow() {
-  const clock = createManualClock(0);
+function renderNow(start = 0) {
+  const clock = createManualClock(start);
   const device = createMemoryDevice({ clock });
   const { result } = renderHook(() => useNow(), {
     wrapper: ({ children }) => <DeviceProvider value={device}>{children}</DeviceProvider>,
@@ -17,7 +17,13 @@ function renderNow() {
 describe('the time on a screen', () => {
   it('moves on each minute', () => {
     const { clock, result } = renderNow();
-    act(() => clock.advance(MINUTE));
+    act(() => clock.advance(2 * MINUTE));
+    expect(result.current).toBe(2 * MINUTE);
+  });
+
+  it('moves on as the minute turns, whenever the screen opened', () => {
+    const { clock, result } = renderNow(MINUTE - 1);
+    act(() => clock.advance(1));
     expect(result.current).toBe(MINUTE);
   });
 

@@ -1,4 +1,4 @@
-import { MINUTE } from '@porchlight/contract';
+import { MINUTE, type Cancel } from '@porchlight/contract';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../device/Device';
 
@@ -7,7 +7,18 @@ export function useNow(refreshEvery: number = MINUTE): number {
   const { clock, lifecycle } = useDevice();
   const [now, setNow] = useState(() => clock.now());
 
-  useEffect(() => clock.every(refreshEvery, () => setNow(clock.now())), [clock, refreshEvery]);
+  useEffect(() => {
+    // Ticks fall on round times, so that midnight is never noticed late.
+    function scheduleTick(): Cancel {
+      return clock.after(refreshEvery - (clock.now() % refreshEvery), () => {
+        setNow(clock.now());
+        cancelTick = scheduleTick();
+      });
+    }
+    let cancelTick = scheduleTick();
+    return () => cancelTick();
+  }, [clock, refreshEvery]);
+
   // Timers stand still in the background, so coming back reads the clock at once.
   useEffect(() => lifecycle.onChange(() => setNow(clock.now())), [clock, lifecycle]);
 

@@ -34,7 +34,7 @@ export function Chip({
     <Touchable
       aria-label={removable ? t('common.removeNamed', { name: label }) : label}
       aria-selected={selected}
-      className={clsx('max-w-full justify-center', className)}
+      className={clsx('max-w-full justify-center py-1', className)}
       {...props}
     >
       <View

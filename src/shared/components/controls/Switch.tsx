@@ -1,15 +1,16 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { motion } from '../../theme/tokens';
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL = I18nManager.isRTL ? -20 : 20;
 
 /** Only the picture of a switch. `SwitchRow` makes the whole row the control. */
 export function Switch({ value }: { value: boolean }): ReactElement {
+  const offset = value ? THUMB_TRAVEL : 0;
   const thumbStyle = useAnimatedStyle(() => ({
-    marginStart: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.pressMilliseconds }),
+    transform: [{ translateX: withTiming(offset, { duration: motion.pressMilliseconds }) }],
   }));
   return (
     <View

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, motion } from '../../theme/tokens';
+import { motion } from '../../theme/tokens';
 
 // NativeWind's classes don't reach these libraries' animated views.
 const FILL_SCREEN = { flex: 1, margin: 0 };
@@ -18,7 +19,7 @@ interface SheetModalProps {
   children: ReactNode;
 }
 
-/** The only user of react-native-modal, which needs the InteractionManager that 0.87 removes. */
+/** The only user of react-native-modal, which leans on the deprecated InteractionManager. */
 export function SheetModal({
   isVisible,
   onDismiss,
@@ -37,7 +38,8 @@ export function SheetModal({
       statusBarTranslucent
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      backdropColor={colors.scrim}
+      // The library's own backdrop is a button with no label. The panel brings a labelled one.
+      customBackdrop={<View className="flex-1 bg-scrim" />}
       useNativeDriver
       hideModalContentWhileAnimating
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}

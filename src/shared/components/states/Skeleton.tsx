@@ -10,12 +10,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { motion } from '../../theme/tokens';
 
-/** One grey shape. `className` gives its size and corners. */
+/** One grey shape, on any surface. `className` gives its size and corners. */
 export function Skeleton({
   className,
   style,
 }: Pick<ViewProps, 'className' | 'style'>): ReactElement {
-  return <View className={clsx('bg-field', className)} style={style} />;
+  return <View className={clsx('bg-white/10', className)} style={style} />;
 }
 
 interface SkeletonGroupProps {
