@@ -1,0 +1,19 @@
+import type { Episode } from '../episode';
+import { dmEpisodes } from './dms';
+import { gameNightEpisodes } from './gameNight';
+import { generalEpisodes } from './general';
+import { movingDayEpisodes } from './movingDay';
+import { readingEpisodes } from './reading';
+import { recipeEpisodes } from './recipes';
+import { tripEpisodes } from './trips';
+
+/** A room or a feature adds one file here. Episodes play in the order of their times. */
+export const episodes: Episode[] = [
+  ...dmEpisodes,
+  ...gameNightEpisodes,
+  ...generalEpisodes,
+  ...movingDayEpisodes,
+  ...readingEpisodes,
+  ...recipeEpisodes,
+  ...tripEpisodes,
+];

@@ -1,0 +1,3 @@
+export { expectFont, expectGone, expectShown } from './expectations';
+export type { Phone } from './Phone';
+export { stageForEachJourney } from './stageForEachJourney';
