@@ -1,0 +1,43 @@
+// `npm run dev`. Everything runs in this one process, so nothing outlives it.
+import { systemClock } from '@porchlight/contract';
+import cors from 'cors';
+import { createConsoleLogger } from '../backend/src/config/logger';
+import { HostError } from '../backend/src/errors';
+import { startServer } from '../backend/src/server';
+import { startLivePreview } from './preview/server/livePreview';
+import { startPhoneMetro } from './runner/phoneMetro';
+import { ensureSampleData } from './runner/sampleData';
+import { readSettings } from './runner/settings';
+import { printWelcome } from './runner/welcome';
+
+function exitWith(error: unknown): never {
+  console.error(error instanceof HostError ? error.message : error);
+  process.exit(1);
+}
+
+async function start(): Promise<void> {
+  const settings = await readSettings(process.env);
+  await ensureSampleData(settings.server.dataDirectory);
+
+  const previewOrigins = ['localhost', '127.0.0.1'].map(
+    (host) => `http://${host}:${settings.previewPort}`,
+  );
+  const server = await startServer({
+    config: settings.server,
+    clock: systemClock,
+    logger: createConsoleLogger(),
+    beforeRoutes: cors({ origin: previewOrigins, exposedHeaders: '*', maxAge: 600 }),
+    onFatal: exitWith,
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void server.stop().then(() => process.exit(0), exitWith));
+  }
+
+  await printWelcome({
+    serverUrl: settings.server.publicUrl,
+    previewUrl: await startLivePreview(settings.previewPort),
+    metroUrl: await startPhoneMetro(settings),
+  });
+}
+
+start().catch(exitWith);
