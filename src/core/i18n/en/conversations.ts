@@ -1,1 +1,3 @@
-export const conversations = {} as const;
+export const conversations = {
+  onlyYou: 'Only you',
+} as const;

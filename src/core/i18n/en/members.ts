@@ -1,0 +1,4 @@
+export const members = {
+  you: 'You',
+  unknown: 'Someone',
+} as const;

@@ -1,0 +1,1 @@
+export { Auth, AuthProvider, useAuth, type AuthState } from './services/Auth';

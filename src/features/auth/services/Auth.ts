@@ -1,0 +1,118 @@
+import type { Server, Session, SignedIn } from '@porchlight/contract';
+import { createStore } from 'zustand';
+import type { Device } from '../../../shared/device/Device';
+import { createClient, type Client, type SessionEnd } from '../../../shared/services';
+import { createServiceContext } from '../../../shared/utils/createServiceContext';
+import { TaskQueue } from '../../../shared/utils/TaskQueue';
+
+const ACCOUNT_KEY = 'account';
+const REMOVED_KEY = 'removed';
+
+/** Whose messages and outbox are on this phone. It outlasts a session that the server ended. */
+export interface Account {
+  server: Server;
+  userId: string;
+  username: string;
+}
+
+export type AuthState =
+  | { status: 'loading' | 'signedIn' | 'signedOut' | 'removed' }
+  | { status: 'expired'; account: Account };
+
+/** What signing in and out does to the rest of the app. */
+export interface AuthHooks {
+  open: (client: Client) => Promise<void>;
+  close: () => Promise<void>;
+  /** Erases everything that the app has put on this phone. */
+  wipe: () => Promise<void>;
+}
+
+/** Who is signed in. Each step waits for the one before, so a wipe never meets a sign-in. */
+export class Auth {
+  readonly store = createStore<AuthState>(() => ({ status: 'loading' }));
+  private readonly steps = new TaskQueue();
+  private client: Client | null = null;
+
+  constructor(
+    private readonly device: Device,
+    private readonly hooks: AuthHooks,
+  ) {}
+
+  /** Picks up where the app left off, without the network. */
+  restore(): Promise<void> {
+    return this.steps.run(async () => {
+      const { secureStore, storage } = this.device;
+      const savedAccount = await storage.read(ACCOUNT_KEY);
+      if (savedAccount === null) {
+        // iOS keeps the keychain across a reinstall.
+        await secureStore.clear();
+        return this.show({ status: (await storage.read(REMOVED_KEY)) ? 'removed' : 'signedOut' });
+      }
+      const account = JSON.parse(savedAccount) as Account;
+      const savedSession = await secureStore.read();
+      if (savedSession === null) return this.show({ status: 'expired', account });
+      return this.open(account, JSON.parse(savedSession) as Session);
+    });
+  }
+
+  signIn({ server, session, user }: SignedIn): Promise<void> {
+    return this.steps.run(async () => {
+      const before = this.store.getState();
+      const owner = before.status === 'expired' ? before.account : null;
+      await this.close();
+      // An outbox waits for its own member, and must never go out under another's name.
+      if (owner?.userId !== user.id || owner.server.id !== server.id) await this.hooks.wipe();
+
+      const account = { server, userId: user.id, username: user.username };
+      await this.device.secureStore.write(JSON.stringify(session));
+      await this.device.storage.write(ACCOUNT_KEY, JSON.stringify(account));
+      await this.open(account, session);
+    });
+  }
+
+  /** By choice. It works offline too, where the server cannot be told. */
+  signOut(): Promise<void> {
+    return this.steps.run(async () => {
+      this.client?.api.delete('/sessions/current').catch(() => undefined);
+      this.show({ status: 'signedOut' });
+      await this.close();
+      await this.hooks.wipe();
+    });
+  }
+
+  private async open(account: Account, session: Session): Promise<void> {
+    // A request of an earlier session may be answered late, and must not touch this one.
+    const whileCurrent = (step: () => Promise<void>): Promise<void> =>
+      this.steps.run(async () => {
+        if (this.client === client) await step();
+      });
+    const client = createClient(this.device, account.server, session, {
+      save: (renewed) => whileCurrent(() => this.device.secureStore.write(JSON.stringify(renewed))),
+      end: (reason) => void whileCurrent(() => this.onSessionEnded(reason, account)),
+    });
+    this.client = client;
+    await this.hooks.open(client);
+    this.show({ status: 'signedIn' });
+  }
+
+  private async onSessionEnded(reason: SessionEnd, account: Account): Promise<void> {
+    this.show(reason === 'expired' ? { status: 'expired', account } : { status: 'removed' });
+    await this.close();
+    if (reason === 'expired') return;
+    await this.hooks.wipe();
+    // The app may be in the background, and be ended before the member has read why.
+    await this.device.storage.write(REMOVED_KEY, 'true');
+  }
+
+  private async close(): Promise<void> {
+    this.client = null;
+    await this.hooks.close();
+    await this.device.secureStore.clear();
+  }
+
+  private show(state: AuthState): void {
+    this.store.setState(state, true);
+  }
+}
+
+export const [AuthProvider, useAuth] = createServiceContext<Auth>('Auth');

@@ -1,0 +1,32 @@
+import type { User } from '@porchlight/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../../shared/services';
+import { membersQuery } from '../services/membersCache';
+
+/** Everyone, removed members too. */
+export function useMembers(): UseQueryResult<User[]> {
+  return useQuery(membersQuery(useClient()));
+}
+
+/** It renders again only when this one member changes. */
+export function useMember(userId: string | null): User | undefined {
+  const select = (members: User[]): User | undefined => members.find(({ id }) => id === userId);
+  return useQuery({ ...membersQuery(useClient()), select, structuralSharing: true }).data;
+}
+
+export function useMe(): User | undefined {
+  return useMember(useClient().userId);
+}
+
+export function useMemberName(userId: string | null): string {
+  const { t } = useTranslation();
+  return useMember(userId)?.displayName ?? t('members.unknown');
+}
+
+/** For naming several members at once. */
+export function useNameOf(): (userId: string | null) => string {
+  const { t } = useTranslation();
+  const { data: members } = useMembers();
+  return (userId) => members?.find(({ id }) => id === userId)?.displayName ?? t('members.unknown');
+}

@@ -1,0 +1,33 @@
+import { SECOND } from '@porchlight/contract';
+import axios from 'axios';
+import { ApiError, readAnswer } from './ApiError';
+
+/** Android would otherwise wait for ever. */
+const TIMEOUT = 20 * SECOND;
+
+export interface HttpRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: object;
+  body?: object;
+  accessToken?: string;
+  signal?: AbortSignal;
+}
+
+/** One request to a server. It rejects with an `ApiError`, whatever goes wrong. */
+export async function sendRequest<Body>(baseUrl: string, request: HttpRequest): Promise<Body> {
+  const response = await axios<string>(baseUrl + request.path, {
+    method: request.method,
+    params: request.query,
+    data: request.body,
+    headers: request.accessToken ? { Authorization: `Bearer ${request.accessToken}` } : {},
+    signal: request.signal,
+    timeout: TIMEOUT,
+    responseType: 'text',
+    validateStatus: () => true,
+  }).catch(() => {
+    throw new ApiError(null);
+  });
+  const retryAfterSeconds = Number(response.headers['retry-after']);
+  return readAnswer({ status: response.status, text: response.data, retryAfterSeconds });
+}

@@ -1,0 +1,14 @@
+export { ApiError, isRefusal, readAnswer, refusalOf, type Answer } from './ApiError';
+export { savedKey, type Query } from './Cache';
+export {
+  ClientProvider,
+  createClient,
+  useClient,
+  useIsOffline,
+  type Client,
+  type Service,
+} from './client';
+export { describeError } from './describeError';
+export { sendRequest } from './http';
+export { serverQuery, useServer } from './serverQuery';
+export type { SessionEnd } from './Tokens';
