@@ -1,0 +1,36 @@
+import type { Conversation } from '@porchlight/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../../shared/services';
+import { useNameOf } from '../../members';
+import { conversationsQuery } from '../services/conversationsCache';
+
+/** The server's copies, in no particular order. */
+export function useConversations(): UseQueryResult<Conversation[]> {
+  return useQuery(conversationsQuery(useClient()));
+}
+
+export function useConversation(conversationId: string | null): Conversation | undefined {
+  const select = (list: Conversation[]): Conversation | undefined =>
+    list.find(({ id }) => id === conversationId);
+  return useQuery({ ...conversationsQuery(useClient()), select }).data;
+}
+
+/** A room goes by its name, and a DM by the other people in it. */
+export function useTitleOf(): (conversation: Conversation) => string {
+  const { t } = useTranslation();
+  const { userId } = useClient();
+  const nameOf = useNameOf();
+  return ({ name, memberIds }) => {
+    if (name !== null) return name;
+    const others = memberIds.filter((id) => id !== userId).map(nameOf);
+    return others.length > 0 ? others.sort().join(', ') : t('conversations.onlyYou');
+  };
+}
+
+/** Empty while the conversation is not known. */
+export function useConversationTitle(conversationId: string | null): string {
+  const conversation = useConversation(conversationId);
+  const titleOf = useTitleOf();
+  return conversation ? titleOf(conversation) : '';
+}

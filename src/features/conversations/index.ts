@@ -1,0 +1,14 @@
+export {
+  useConversation,
+  useConversations,
+  useConversationTitle,
+  useTitleOf,
+} from './hooks/useConversations';
+export {
+  conversationsQuery,
+  findConversation,
+  noteMessages,
+  noteRead,
+  receiveConversation,
+} from './services/conversationsCache';
+export { withReadMarker } from './services/conversationUpdates';
