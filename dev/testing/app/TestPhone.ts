@@ -1,0 +1,98 @@
+import type { User } from '@porchlight/contract';
+import { act, waitFor } from '@testing-library/react-native';
+import { Runtime } from '../../../src/core/Runtime';
+import type { Services } from '../../../src/core/services';
+import {
+  createMemoryDevice,
+  type MemoryDevice,
+  type MemoryDeviceOptions,
+} from '../../standIns/memoryDevice';
+import { FakeServer, type FakeGroup } from '../../standIns/server/FakeServer';
+import { general, maya, sam, theo } from '../fixtures';
+
+export interface Scene extends Partial<FakeGroup>, MemoryDeviceOptions {
+  /** Sam unless told otherwise. Null is a fresh install. */
+  signedInAs?: User | null;
+  /** Runs before the app starts: the place to give the server its answers. */
+  prepare?: (server: FakeServer, device: MemoryDevice) => unknown;
+}
+
+const openPhones: TestPhone[] = [];
+
+afterEach(async () => {
+  for (const phone of openPhones.splice(0)) {
+    await act(() => phone.runtime.close());
+    await phone.server.halt();
+  }
+});
+
+/** The app's real services on a phone in memory, talking to the fake server. */
+export class TestPhone {
+  runtime: Runtime;
+
+  constructor(
+    public device: MemoryDevice,
+    readonly server: FakeServer,
+  ) {
+    this.runtime = new Runtime(device);
+  }
+
+  get services(): Services {
+    const { services } = this.runtime.store.getState();
+    if (!services) throw new Error('Nobody is signed in.');
+    return services;
+  }
+
+  async untilCaughtUp(): Promise<void> {
+    await waitFor(() => expect(this.services.sync.isCaughtUp).toBe(true), { interval: 5 });
+  }
+
+  /** Moves the phone's clock on, and lets the screens follow. */
+  async advance(milliseconds: number): Promise<void> {
+    await act(() => Promise.resolve(this.device.clock.advance(milliseconds)));
+  }
+
+  /** Silences the server, and waits until the app says that it is offline. */
+  async goOffline(): Promise<void> {
+    const { socket } = this.services.client;
+    await this.server.halt();
+    await waitFor(() => expect(socket.isReady).toBe(false), { interval: 5 });
+    while (!socket.store.getState().isOffline) await this.advance(1000);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.server.resume();
+    await act(() => Promise.resolve(this.device.changeNetwork(true)));
+    await this.untilCaughtUp();
+  }
+
+  /** Kills the app and starts it again on the same storage. */
+  async restart(launch?: Pick<MemoryDeviceOptions, 'initialLink'>): Promise<void> {
+    this.runtime.store.getState().services?.client.socket.stop();
+    this.device = this.device.restart(launch);
+    this.runtime = new Runtime(this.device);
+    await this.runtime.started;
+  }
+}
+
+/** Sam's phone, caught up with Maya, Theo and the room General. It is closed after the test. */
+export async function startPhone(scene: Scene = {}): Promise<TestPhone> {
+  const {
+    signedInAs = sam,
+    members = [sam, maya, theo],
+    conversations = [general],
+    messages = [],
+  } = scene;
+  const device = createMemoryDevice(scene);
+  const server = await FakeServer.start(device.clock, { members, conversations, messages });
+  await scene.prepare?.(server, device);
+
+  const phone = new TestPhone(device, server);
+  openPhones.push(phone);
+  await phone.runtime.started;
+  if (signedInAs) {
+    await phone.runtime.auth.signIn(server.accounts.signIn(signedInAs));
+    await phone.untilCaughtUp();
+  }
+  return phone;
+}

@@ -1,0 +1,47 @@
+import type { Message, SendMessageRequest } from '@porchlight/contract';
+import { ApiError, isRefusal, type Client } from '../../../shared/services';
+import { noteRead } from '../../conversations';
+import type { History } from '../../history';
+import type { Failure, Write } from './entries';
+
+function request({ api }: Client, write: Exclude<Write, { kind: 'read' }>): Promise<Message> {
+  const path = `/messages/${write.messageId}`;
+  switch (write.kind) {
+    case 'send': {
+      const { messageId: id, body, replyTo, poll } = write;
+      const message: SendMessageRequest = { id, body, poll, replyToId: replyTo?.id };
+      return api.post(`/conversations/${write.conversationId}/messages`, message);
+    }
+    case 'edit':
+      return api.patch(path, { body: write.body });
+    case 'delete':
+      return api.delete(path);
+    case 'react': {
+      const reactionPath = `${path}/reactions/${encodeURIComponent(write.emoji)}`;
+      return write.isOn ? api.put(reactionPath) : api.delete(reactionPath);
+    }
+    case 'vote':
+      return api.put(`${path}/vote`, { optionIndexes: write.optionIndexes });
+  }
+}
+
+/** Makes one write on the server, and puts the outcome in the cache. */
+export async function deliver(client: Client, history: History, write: Write): Promise<void> {
+  if (write.kind !== 'read') return history.receive([await request(client, write)]);
+  const { conversationId, messageId, readAt } = write;
+  await client.api.put(`/conversations/${conversationId}/read`, { messageId });
+  noteRead(client, conversationId, readAt);
+}
+
+/** A change to a message that is gone has nothing left to do, and nothing to tell the member. */
+export function isMoot(write: Write, error: unknown): boolean {
+  return write.kind !== 'send' && isRefusal(error, 'not_found', 'deleted');
+}
+
+/** The failure, if this error is one that waiting cannot heal. */
+export function lastingFailureOf(error: unknown): Failure | null {
+  if (!(error instanceof ApiError)) return null;
+  if (!error.refusal) return error.status === 413 ? { cause: 'tooLarge' } : null;
+  if (isRefusal(error, 'unauthorized', 'too_often', 'unavailable', 'internal')) return null;
+  return { cause: 'refused', reason: error.refusal.message };
+}
