@@ -3,36 +3,15 @@ const phone = document.querySelector('iframe');
 const notice = document.querySelector('label');
 const bar = document.querySelector('progress');
 
-/** Asks Metro to say when a source file changes, and restarts the app then. */
-function reloadOnChange() {
-  const metro = new WebSocket(`ws://${location.host}/hot`);
-  metro.addEventListener('open', () => {
-    const entryPoints = [`${location.origin}/app.js`];
-    metro.send(JSON.stringify({ type: 'register-entrypoints', entryPoints }));
-  });
-  metro.addEventListener('message', ({ data }) => {
-    const { type, body } = JSON.parse(data);
-    if (type === 'update' && !body.isInitialUpdate && body.modified.length > 0) {
-      phone.contentWindow.location.reload();
-    }
-  });
-}
-
-const progress = new EventSource('progress');
-progress.addEventListener('message', ({ data }) => {
-  bar.value = Math.max(bar.value, Number(data));
+new WebSocket(`ws://${location.host}/news`).addEventListener('message', ({ data }) => {
+  const { progress, sourceChanged } = JSON.parse(data);
+  if (sourceChanged) location.reload();
+  else bar.value = Math.max(bar.value, progress);
 });
 
-phone.addEventListener(
-  'load',
-  () => {
-    progress.close();
-    notice.hidden = true;
-    reloadOnChange();
-  },
-  { once: true },
-);
+phone.addEventListener('load', () => (notice.hidden = true));
 
+// A `#link=` in the address is for the app, and is handed over once.
 phone.src = `phone.html${location.hash}`;
 history.replaceState(null, '', location.pathname);
 window.addEventListener('hashchange', () => location.reload());
