@@ -59,6 +59,13 @@ export function ensureDatabase(name: string): Promise<boolean> {
   });
 }
 
+/** Commits stop waiting for the disk, which matters only if PostgreSQL itself crashes. */
+export async function skipCommitFlushes(name: string): Promise<void> {
+  await administer((client) =>
+    client.query(`alter database ${escapeIdentifier(name)} set synchronous_commit = off`),
+  );
+}
+
 export async function dropDatabase(name: string): Promise<void> {
   await administer((client) =>
     client.query(`drop database if exists ${escapeIdentifier(name)} with (force)`),

@@ -1,10 +1,21 @@
 import { KEEPALIVE_INTERVAL } from '@porchlight/contract';
-import { dropDatabase, ensureDatabase, scratchDatabaseName } from '../../database';
+import {
+  dropDatabase,
+  ensureDatabase,
+  scratchDatabaseName,
+  skipCommitFlushes,
+} from '../../database';
 import { createManualClock, type ManualClock } from '../../standIns/manualClock';
 import { TestServer, type TestServerOptions } from './TestServer';
 
-// Every other table refers to one of these. Emptying them is far quicker than a new database.
-const EMPTY_TABLES = 'truncate users, conversations cascade';
+// Truncating makes new files, which takes far longer than deleting a test's few rows. One statement
+// deletes from every table, so that foreign keys are checked only once all are empty.
+const EMPTY_TABLES = `
+  do $$ begin
+    execute (
+      select 'with ' || string_agg(format('%I as (delete from public.%1$I)', tablename), ', ') || ' select'
+      from pg_tables where schemaname = 'public');
+  end $$`;
 
 export class ClockedServer extends TestServer<ManualClock> {
   /** Moves time on, in steps that let open sockets answer each ping, as they would in real time. */
@@ -24,7 +35,10 @@ export class ClockedServer extends TestServer<ManualClock> {
 /** Gives each test in the file a newly started server, with empty tables and a manual clock. */
 export function serverForEachTest(options: TestServerOptions = {}): ClockedServer {
   const server = new ClockedServer(scratchDatabaseName(), options);
-  beforeAll(() => ensureDatabase(server.databaseName));
+  beforeAll(async () => {
+    await ensureDatabase(server.databaseName);
+    await skipCommitFlushes(server.databaseName);
+  });
   beforeEach(() => server.open(createManualClock()));
   afterEach(async () => {
     await server.stop();
