@@ -4,6 +4,8 @@ CREATE TABLE "attachments" (
 	"uploaded_at" timestamp(3) with time zone NOT NULL,
 	"message_id" uuid,
 	"place" smallint DEFAULT 0 NOT NULL,
+	"conversation_id" uuid,
+	"media_order" bigint,
 	"type" text NOT NULL,
 	"storage_key" text NOT NULL,
 	"thumbnail_key" text,
@@ -16,6 +18,10 @@ CREATE TABLE "attachments" (
 	"waveform" smallint[],
 	CONSTRAINT "attachments_storage_key" UNIQUE("storage_key"),
 	CONSTRAINT "attachments_thumbnail_key" UNIQUE("thumbnail_key")
+);
+--> statement-breakpoint
+CREATE TABLE "loose_files" (
+	"storage_key" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -127,6 +133,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dm_members" ADD CONSTRAINT "dm_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dm_members" ADD CONSTRAINT "dm_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -143,6 +150,9 @@ ALTER TABLE "server_state" ADD CONSTRAINT "server_state_welcome_room_id_conversa
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_by_message" ON "attachments" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "attachments_unclaimed" ON "attachments" USING btree ("uploaded_at") WHERE "attachments"."message_id" is null;--> statement-breakpoint
+CREATE INDEX "attachments_in_media" ON "attachments" USING btree ("conversation_id","media_order","id");--> statement-breakpoint
+CREATE INDEX "attachments_in_media_by_type" ON "attachments" USING btree ("conversation_id","type","media_order","id");--> statement-breakpoint
 CREATE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."sender_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_version" ON "messages" USING btree ("version");--> statement-breakpoint
 CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id","seq");--> statement-breakpoint
