@@ -51,6 +51,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 #status-bar {
   position: fixed;
   inset: 0 0 auto;
