@@ -21,6 +21,8 @@ export interface TestServerOptions extends Partial<Omit<ServerOptions, 'config'>
   variables?: Record<string, string>;
   /** Where the browser preview runs. */
   allowedOrigins?: string[];
+  /** Somebody other than Sam. */
+  host?: { username: string; displayName: string };
 }
 
 /** The real server, in this process, with its host Sam (`sam_k`) signed in. */
@@ -52,7 +54,8 @@ export class TestServer<ServerClock extends Clock = Clock> {
     this.config = await this.createConfig();
     this.stranger = new TestCaller(this.url);
     const { firstHostInvite } = await this.resume();
-    this.host = await this.createAccount(firstHostInvite?.code, 'sam_k', 'Sam');
+    const { username = 'sam_k', displayName = 'Sam' } = this.options.host ?? {};
+    this.host = await this.createAccount(firstHostInvite?.code, username, displayName);
     this.general = onlyRow(await this.host.conversations());
   }
 
