@@ -7,6 +7,7 @@ export * from './clock';
 export * from './conversations';
 export * from './emoji';
 export * from './errors';
+export * from './fileNames';
 export * from './frames';
 export * from './invites';
 export * from './limits';

@@ -1,8 +1,9 @@
-import type { Attachment, Message } from '@porchlight/contract';
+import { LIMITS, type Attachment, type Message } from '@porchlight/contract';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import { attachments } from '../../db/schema/attachments';
 import { Refusal } from '../../errors';
 import type { Write } from '../../writer/Write';
+import { markLoose } from './store/looseFiles';
 import { toAttachment } from './toAttachment';
 
 /** These uploads, if each is this member's own and no message has claimed it. */
@@ -29,13 +30,27 @@ export async function claimAttachments(
   attachmentIds: string[],
 ): Promise<void> {
   for (const [place, id] of attachmentIds.entries()) {
-    const claim = { messageId: message.id, place };
+    // Media counts down, so this puts newer messages first and keeps each one's files in order.
+    const mediaOrder = message.seq * LIMITS.attachmentsPerMessage - place;
+    const claim = {
+      messageId: message.id,
+      conversationId: message.conversationId,
+      place,
+      mediaOrder,
+    };
     await transaction.update(attachments).set(claim).where(eq(attachments.id, id));
   }
 }
 
 /** Drops the rows, and answers with the keys of the stored files that they held. */
-export async function releaseAttachments({ transaction }: Write, which: SQL): Promise<string[]> {
+export async function releaseAttachments(
+  { transaction }: Pick<Write, 'transaction'>,
+  which: SQL,
+): Promise<string[]> {
   const rows = await transaction.delete(attachments).where(which).returning();
-  return rows.flatMap((row) => [row.storageKey, row.thumbnailKey]).filter((key) => key !== null);
+  const storageKeys = rows
+    .flatMap((row) => [row.storageKey, row.thumbnailKey])
+    .filter((key) => key !== null);
+  await markLoose(transaction, storageKeys);
+  return storageKeys;
 }

@@ -1,0 +1,114 @@
+import { LONGEST_VOICE_SECONDS, MEGABYTE } from '@porchlight/contract';
+import {
+  Conversion,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  MovOutputFormat,
+  MP3,
+  Mp3OutputFormat,
+  MP4,
+  Mp4OutputFormat,
+  OGG,
+  OggOutputFormat,
+  Output,
+  QTFF,
+  WAVE,
+  WavOutputFormat,
+  WEBM,
+  WebMOutputFormat,
+  type InputFormat,
+  type OutputFormat,
+} from 'mediabunny';
+import type { Cleaned } from './Cleaned';
+
+/** A recording is written in the container that it came in, so its name stays true. */
+const CONTAINERS = new Map<InputFormat, OutputFormat>([
+  // An index at the start would mean holding the whole video in memory. Players use Range instead.
+  [MP4, new Mp4OutputFormat({ fastStart: false })],
+  [QTFF, new MovOutputFormat({ fastStart: false })],
+  [WEBM, new WebMOutputFormat()],
+  [OGG, new OggOutputFormat()],
+  [MP3, new Mp3OutputFormat()],
+  [WAVE, new WavOutputFormat()],
+]);
+
+/** Copying can move the end by a packet or two. More than this means that part is missing. */
+const DURATION_TOLERANCE_SECONDS = 0.25;
+
+/** No real video passes these, but a damaged one can claim to. */
+const LONGEST_EDGE = 16_384;
+const LONGEST_VIDEO_SECONDS = 7 * 24 * 60 * 60;
+
+type Copy = Pick<Cleaned, 'path' | 'mime' | 'durationSec' | 'thumbnailPath'>;
+
+function reading<Result>(path: string, read: (input: Input) => Promise<Result>): Promise<Result> {
+  const source = new FilePathSource(path, {
+    maxCacheSize: MEGABYTE,
+    // A failed read-ahead would otherwise end the process. A read that matters fails by itself.
+    handleUnhandledError: () => undefined,
+  });
+  const input = new Input({ source, formats: [...CONTAINERS.keys()] });
+  return read(input).finally(() => input.dispose());
+}
+
+/** Copies the picture and sound as they are. Tags and data tracks, which hold locations, stay out. */
+async function copyPackets(input: Input, format: OutputFormat, path: string): Promise<void> {
+  const output = new Output({ format, target: new FilePathTarget(path, { chunkSize: MEGABYTE }) });
+  const conversion = await Conversion.init({
+    input,
+    output,
+    tags: {},
+    copy: { mode: 'forced', shiftTolerance: Infinity },
+    showWarnings: false,
+  });
+  // A spare track may go, such as an iPhone's spatial sound, but never all the sound or picture.
+  const keptTypes = conversion.utilizedTracks.map((track) => track.type);
+  if (conversion.discardedTracks.some(({ track }) => !keptTypes.includes(track.type))) {
+    throw new Error('The recording has a track that cannot be copied.');
+  }
+  await conversion.execute();
+}
+
+async function writeCopy(input: Input, source: string, kind: 'audio' | 'video'): Promise<Copy> {
+  const format = CONTAINERS.get(await input.getFormat());
+  if (!format) throw new Error('The recording is in an unknown container.');
+  const path = `${source}.clean`;
+  await copyPackets(input, format, path);
+
+  const durationSec = await reading(path, lengthOf);
+  if (durationSec < (await lengthOf(input)) - DURATION_TOLERANCE_SECONDS) {
+    throw new Error('The recording is cut short.');
+  }
+  return { path, mime: format.mimeType.replace(/^\w+/, kind), durationSec, thumbnailPath: null };
+}
+
+async function lengthOf(input: Input): Promise<number> {
+  return (await input.computeDuration()) - Math.max(0, await input.getFirstTimestamp());
+}
+
+/** Answers null for a recording with no picture. */
+export function cleanVideo(source: string): Promise<Cleaned | null> {
+  return reading(source, async (input) => {
+    const track = await input.getPrimaryVideoTrack();
+    if (!track || (await lengthOf(input)) > LONGEST_VIDEO_SECONDS) return null;
+    const size = { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() };
+    if (![size.width, size.height].every((edge) => edge > 0 && edge <= LONGEST_EDGE)) return null;
+    return { type: 'video', ...size, ...(await writeCopy(input, source, 'video')) };
+  });
+}
+
+/** Answers null for anything but a short recording of sound alone. */
+export function cleanVoiceClip(source: string): Promise<Cleaned | null> {
+  return reading(source, async (input) => {
+    const isSoundAlone =
+      (await input.getPrimaryAudioTrack()) && !(await input.getPrimaryVideoTrack());
+    if (!isSoundAlone || (await lengthOf(input)) > LONGEST_VOICE_SECONDS) return null;
+    return {
+      type: 'voice',
+      width: null,
+      height: null,
+      ...(await writeCopy(input, source, 'audio')),
+    };
+  });
+}

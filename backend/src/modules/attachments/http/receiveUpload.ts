@@ -1,0 +1,85 @@
+import { MEDIA_LIMITS, MEGABYTE } from '@porchlight/contract';
+import type { Request, RequestHandler, Response } from 'express';
+import multer, { diskStorage, MulterError } from 'multer';
+import { Refusal } from '../../../errors';
+import type { UploadArea } from '../store/UploadArea';
+
+/** The largest file, with room for a poster and the fields. */
+const LARGEST_REQUEST = MEDIA_LIMITS.fileBytes + 4 * MEGABYTE;
+
+/** An upload on disk. Whatever is left beside it goes when the request ends. */
+export interface Upload {
+  path: string;
+  partName: string;
+  posterPath: string | null;
+  fields: unknown;
+}
+
+function tooLarge(): Refusal {
+  const message = `A file can be at most ${MEDIA_LIMITS.fileBytes / MEGABYTE} MB.`;
+  return new Refusal('too_large', message, { field: 'file' });
+}
+
+function notOneFile(): Refusal {
+  return new Refusal('invalid', 'Send one file, in the field "file".', { field: 'file' });
+}
+
+function unreadable(): Refusal {
+  return new Refusal('unreadable', 'Send the upload as whole, well-formed multipart/form-data.');
+}
+
+function explain(error: unknown): Error {
+  const code = error instanceof MulterError ? error.code : null;
+  if (code === 'LIMIT_FILE_SIZE') return tooLarge();
+  if (code === 'LIMIT_UNEXPECTED_FILE') return notOneFile();
+  const isFromOurDisk = error instanceof Error && 'syscall' in error;
+  return isFromOurDisk ? error : unreadable();
+}
+
+function formReader(folder: string): RequestHandler {
+  return multer({
+    storage: diskStorage({ destination: folder }),
+    defParamCharset: 'utf8',
+    limits: { fileSize: MEDIA_LIMITS.fileBytes, parts: 20, fieldSize: 64 * 1024 },
+  }).fields([
+    { name: 'file', maxCount: 1 },
+    { name: 'poster', maxCount: 1 },
+  ]);
+}
+
+async function readForm(request: Request, response: Response, folder: string): Promise<Upload> {
+  // multer would wait for ever on a request that was cut off before it began to listen.
+  if (request.destroyed) throw unreadable();
+  await new Promise<void>((resolve, reject) => {
+    void formReader(folder)(request, response, (error?: unknown) =>
+      error ? reject(explain(error)) : resolve(),
+    );
+    // multer reads a refused request to its end, and one with no stated length may have none.
+    let receivedBytes = 0;
+    request.on('data', (chunk: Buffer) => {
+      receivedBytes += chunk.length;
+      if (receivedBytes > LARGEST_REQUEST) reject(tooLarge());
+    });
+  });
+
+  const parts = Array.isArray(request.files) ? undefined : request.files;
+  const file = parts?.file?.[0];
+  if (!file) throw notOneFile();
+  const posterPath = parts.poster?.[0]?.path ?? null;
+  return { path: file.path, partName: file.originalname, posterPath, fields: request.body };
+}
+
+/** Streams a multipart request to disk, and hands it to `keep`. */
+export function receiveUpload<Result>(
+  uploadArea: UploadArea,
+  request: Request,
+  response: Response,
+  keep: (upload: Upload) => Promise<Result>,
+): Promise<Result> {
+  if (!request.is('multipart/form-data')) throw unreadable();
+  const bytes = Number(request.headers['content-length'] ?? LARGEST_REQUEST);
+  if (bytes > LARGEST_REQUEST) throw tooLarge();
+  return uploadArea.withFolder(bytes, async (folder) =>
+    keep(await readForm(request, response, folder)),
+  );
+}

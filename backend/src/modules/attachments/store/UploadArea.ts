@@ -1,0 +1,63 @@
+import { mkdir, mkdtemp, rm, statfs } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MEGABYTE } from '@porchlight/contract';
+import { HostError, Refusal } from '../../../errors';
+import type { Needs } from '../../../services';
+
+/** What uploads leave free, so that PostgreSQL on the same disk can go on storing text. */
+export const SPARE_BYTES = 512 * MEGABYTE;
+
+type Work<Result> = (folder: string) => Promise<Result>;
+
+/** `DATA_DIR/incoming`, where each upload has a folder that lasts only as long as its request. */
+export class UploadArea {
+  private readonly root: string;
+  private readonly underWay = new Set<Promise<unknown>>();
+  private promisedBytes = 0;
+
+  constructor(private readonly needs: Needs<'config' | 'events' | 'logger'>) {
+    this.root = join(needs.config.dataDirectory, 'incoming');
+    needs.events.on('stopping', async () => {
+      await Promise.allSettled(this.underWay);
+    });
+  }
+
+  /** Clears away what a crash has left. */
+  async open(): Promise<void> {
+    await rm(this.root, { recursive: true, force: true })
+      .then(() => mkdir(this.root, { recursive: true, mode: 0o700 }))
+      .catch(({ code }: NodeJS.ErrnoException) => {
+        throw new HostError(
+          `Cannot write to DATA_DIR ${this.needs.config.dataDirectory}: ${code}.`,
+        );
+      });
+  }
+
+  /** Gives `work` an empty folder, if the disk has room for an upload of this size. */
+  async withFolder<Result>(uploadBytes: number, work: Work<Result>): Promise<Result> {
+    // The upload and its cleaned copy lie side by side for a moment.
+    const neededBytes = 2 * uploadBytes;
+    await this.promiseRoom(neededBytes);
+    const result = this.runInFolder(work);
+    this.underWay.add(result);
+    return result.finally(() => {
+      this.underWay.delete(result);
+      this.promisedBytes -= neededBytes;
+    });
+  }
+
+  private async promiseRoom(bytes: number): Promise<void> {
+    const { bavail, bsize } = await statfs(this.root);
+    if (bavail * bsize - this.promisedBytes - bytes < SPARE_BYTES) {
+      this.needs.logger.warn('An upload was refused: the disk that holds DATA_DIR is nearly full.');
+      throw new Refusal('disk_full', 'The server has no room for more files. Tell your host.');
+    }
+    this.promisedBytes += bytes;
+  }
+
+  private async runInFolder<Result>(work: Work<Result>): Promise<Result> {
+    const folder = await mkdtemp(join(this.root, 'upload-'));
+    // A cut-off upload may be creating its file just as the folder goes, hence the retries.
+    return work(folder).finally(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }));
+  }
+}
