@@ -5,6 +5,7 @@ import type { Logger } from './config/logger';
 import type { Database } from './db/database';
 import { Events } from './events';
 import { AccountsService } from './modules/accounts/accounts.service';
+import { createFileServices, type FileServices } from './modules/attachments/fileServices';
 import { ConversationDirectory } from './modules/conversations/ConversationDirectory';
 import { ConversationsService } from './modules/conversations/conversations.service';
 import { DmsService } from './modules/conversations/dms.service';
@@ -39,7 +40,7 @@ interface Core extends Foundation {
   writer: Writer;
 }
 
-export interface Services extends Core {
+export interface Services extends Core, FileServices {
   accounts: AccountsService;
   conversations: ConversationsService;
   dms: DmsService;
@@ -79,6 +80,7 @@ export async function createServices(foundation: Foundation): Promise<Services> 
   const messages = new MessagesService(core);
   return {
     ...core,
+    ...(await createFileServices(core)),
     accounts: new AccountsService({ ...core, invites, rooms, sessions }),
     conversations,
     dms,
