@@ -13,6 +13,7 @@ import { WebSocket, WebSocketServer } from 'ws';
 import { logFailure } from '../config/logger';
 import { Refusal } from '../errors';
 import type { Needs } from '../services';
+import { formatCursor } from '../writer/cursor';
 import { Connection } from './Connection';
 
 const HELLO_TIMEOUT = 10 * SECOND;
@@ -93,7 +94,7 @@ export class SocketServer {
     const connection = new Connection(userId, sessionId, socket, stream);
     if (socket.readyState === WebSocket.OPEN) {
       // Both in one tick, so that no change falls between the cursor and the first frame.
-      connection.send({ type: 'ready', cursor: writer.cursor });
+      connection.send({ type: 'ready', cursor: formatCursor(writer.cursor) });
       hub.add(connection);
       socket.once('close', () => hub.remove(connection));
     }

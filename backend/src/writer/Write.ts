@@ -1,10 +1,11 @@
-import type { Clock, Message, MessageFrameType } from '@porchlight/contract';
+import type { Message, MessageFrameType } from '@porchlight/contract';
 import { eq, sql } from 'drizzle-orm';
 import { onlyRow, type Queries } from '../db/database';
 import { messages } from '../db/schema/messages';
 import { serverState } from '../db/schema/server';
 import { Refusal } from '../errors';
 import { loadMessages } from '../modules/messages/loadMessages';
+import type { Broadcaster } from './Broadcaster';
 import { insertMessages, type Draft } from './insertMessages';
 
 /** One turn at the writer: a transaction, and what to tell everyone once it has committed. */
@@ -13,8 +14,7 @@ export class Write {
 
   constructor(
     readonly transaction: Queries,
-    private readonly clock: Clock,
-    private readonly announce: (type: MessageFrameType, message: Message) => void,
+    private readonly broadcaster: Broadcaster,
   ) {}
 
   /** Effects run in the order given, before the next write starts, and not after a rollback. */
@@ -24,7 +24,11 @@ export class Write {
 
   /** `addParts` stores the message's attachments or poll, once its row exists. */
   async createMessage(draft: Draft, addParts?: (bare: Message) => Promise<void>): Promise<Message> {
-    const [bare] = await insertMessages(this.transaction, [draft], this.clock.now());
+    const [bare] = await insertMessages(
+      this.transaction,
+      [draft],
+      this.broadcaster.nextMessageTime(),
+    );
     if (!bare) throw new Refusal('unauthorized', 'Your account no longer exists.');
     await addParts?.(bare);
     return this.publish('message.created', draft.id);
@@ -43,7 +47,9 @@ export class Write {
       .update(serverState)
       .set({ lastNumber: sql`${serverState.lastNumber} + ${count}` })
       .returning({ lastNumber: serverState.lastNumber });
-    return onlyRow(rows).lastNumber - count + 1;
+    const { lastNumber } = onlyRow(rows);
+    this.afterCommit(() => this.broadcaster.advanceTo(lastNumber));
+    return lastNumber - count + 1;
   }
 
   runEffects(): void {
@@ -53,7 +59,7 @@ export class Write {
   private async publish(type: MessageFrameType, messageId: string): Promise<Message> {
     const where = eq(messages.id, messageId);
     const message = onlyRow(await loadMessages(this.transaction, { where }));
-    this.afterCommit(() => this.announce(type, message));
+    this.afterCommit(() => this.broadcaster.announce(type, message));
     return message;
   }
 }

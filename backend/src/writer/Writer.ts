@@ -1,8 +1,10 @@
-import type { Message, MessageFrameType } from '@porchlight/contract';
-import { inTransaction } from '../db/database';
+import { SECOND, type Cancel, type Message } from '@porchlight/contract';
+import { inTransaction, onlyRow } from '../db/database';
 import { isDatabaseUnreachable } from '../db/errors';
+import { serverState } from '../db/schema/server';
 import type { Needs } from '../services';
-import { formatCursor, type Cursor } from './cursor';
+import { Broadcaster } from './Broadcaster';
+import type { Cursor } from './cursor';
 import { insertMessages, type Draft } from './insertMessages';
 import { Write } from './Write';
 
@@ -17,21 +19,25 @@ interface Batch {
  * up from a cursor and miss nothing.
  */
 export class Writer {
+  private readonly broadcaster: Broadcaster;
   private queue: Promise<unknown> = Promise.resolve();
   private waitingBatch: Batch | null = null;
   /** A write lost its connection, perhaps during the commit: it may be stored but unannounced. */
   private isInDoubt = false;
+  private cancelRecovery: Cancel | null = null;
 
   constructor(
     private readonly needs: Needs<
       'clock' | 'conversationDirectory' | 'database' | 'events' | 'hub' | 'memberDirectory'
     >,
-    private announced: Cursor,
-  ) {}
+    start: Cursor,
+  ) {
+    this.broadcaster = new Broadcaster(needs, start);
+  }
 
   /** Every change after this cursor is still to be broadcast. */
-  get cursor(): string {
-    return formatCursor(this.announced);
+  get cursor(): Cursor {
+    return this.broadcaster.cursor;
   }
 
   /** Runs `work` alone, in a transaction. Nothing that it reads changes until it is done. */
@@ -39,7 +45,7 @@ export class Writer {
     return this.enqueue(async () => {
       if (this.isInDoubt) await this.recover();
       const { write, result } = await inTransaction(this.needs.database, async (transaction) => {
-        const write = new Write(transaction, this.needs.clock, this.announce);
+        const write = new Write(transaction, this.broadcaster);
         return { write, result: await work(write) };
       });
       write.runEffects();
@@ -61,6 +67,7 @@ export class Writer {
   /** Resolves once the writes that are queued now have ended. */
   async finish(): Promise<void> {
     await this.queue;
+    this.cancelRecovery?.();
   }
 
   private startBatch(): Batch {
@@ -68,8 +75,9 @@ export class Writer {
     const results = this.enqueue(async () => {
       this.waitingBatch = null;
       if (this.isInDoubt) await this.recover();
-      const messages = await insertMessages(this.needs.database, drafts, this.needs.clock.now());
-      for (const message of messages) if (message) this.announce('message.created', message);
+      const { broadcaster, needs } = this;
+      const messages = await insertMessages(needs.database, drafts, broadcaster.nextMessageTime());
+      for (const message of messages) if (message) broadcaster.announce('message.created', message);
       return messages;
     });
     return { drafts, results };
@@ -78,24 +86,29 @@ export class Writer {
   private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
     const result = this.queue.then(job);
     this.queue = result.catch((error: unknown) => {
-      if (isDatabaseUnreachable(error)) this.isInDoubt = true;
+      if (isDatabaseUnreachable(error)) this.fallIntoDoubt();
     });
     return result;
   }
 
+  /** Each write recovers first. An empty one makes sure of that, in case nobody else writes. */
+  private fallIntoDoubt(): void {
+    this.isInDoubt = true;
+    this.cancelRecovery?.();
+    this.cancelRecovery = this.needs.clock.after(SECOND, () => {
+      // If PostgreSQL is still away, this write fails too, and so comes back here.
+      this.transact(() => Promise.resolve()).catch(() => undefined);
+    });
+  }
+
   /** Brings memory and the phones back in step with whatever the database holds. */
   private async recover(): Promise<void> {
-    const { conversationDirectory, hub, memberDirectory } = this.needs;
+    const { conversationDirectory, database, hub, memberDirectory } = this.needs;
+    // Locking the counter waits for the lost write, if PostgreSQL is still working on it.
+    const { lastNumber } = onlyRow(await database.select().from(serverState).for('update'));
     await Promise.all([conversationDirectory.load(), memberDirectory.load()]);
+    this.broadcaster.advanceTo(lastNumber);
     hub.sendToAll({ type: 'catch-up' });
     this.isInDoubt = false;
   }
-
-  private readonly announce = (type: MessageFrameType, message: Message): void => {
-    const { conversationDirectory, events, hub } = this.needs;
-    this.announced = { epoch: this.announced.epoch, number: message.version };
-    const audience = conversationDirectory.audienceOf(message.conversationId);
-    hub.sendTo(audience, { type, cursor: this.cursor, message });
-    void events.emit('messageChanged', { type, message });
-  };
 }

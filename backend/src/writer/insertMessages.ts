@@ -43,6 +43,7 @@ const INSERT_MESSAGES = `
           order by seq desc limit 1))
     from draft, counter
     where exists (select from users where id = draft.sender_id)
+      and (kind = 'system' or not (select archived from conversations where id = draft.conversation_id))
     order by place
     on conflict (id) do nothing
     returning conversation_id, sender_id, kind, seq, created_at
@@ -77,7 +78,8 @@ function toMessage(draft: Draft, stamp: Stamp): Message {
 
 /**
  * Answers for each draft with its bare message, which has no quote, attachments or poll. A draft
- * whose id is taken, or whose sender is gone, gets null and does not fail the others.
+ * whose id is taken, whose sender is gone or whose room was archived while it waited gets null, and
+ * does not fail the others.
  */
 export async function insertMessages(
   queries: Queries,

@@ -1,8 +1,6 @@
 import type { Changes, Message, MessagePage, PageQuery } from '@porchlight/contract';
 import { and, asc, desc, eq, gt, gte, isNotNull, lt, lte, type SQL } from 'drizzle-orm';
-import { onlyRow } from '../../db/database';
 import { messages } from '../../db/schema/messages';
-import { serverState } from '../../db/schema/server';
 import { Refusal } from '../../errors';
 import type { Needs } from '../../services';
 import { formatCursor, parseCursor } from '../../writer/cursor';
@@ -23,7 +21,7 @@ function inHistory(conversationId: string, range: SQL | undefined): SQL | undefi
 
 /** Reading messages: by place for a page of history, and by version for catching up. */
 export class HistoryService {
-  constructor(private readonly needs: Needs<'conversationDirectory' | 'database'>) {}
+  constructor(private readonly needs: Needs<'conversationDirectory' | 'database' | 'writer'>) {}
 
   async page({ userId }: Viewer, conversationId: string, query: PageQuery): Promise<MessagePage> {
     const { id } = this.needs.conversationDirectory.seenBy(userId, conversationId);
@@ -37,20 +35,21 @@ export class HistoryService {
   }
 
   async changes({ userId }: Viewer, since: string): Promise<Changes> {
-    const { conversationDirectory, database } = this.needs;
+    const { conversationDirectory, writer } = this.needs;
     const start = parseCursor(since);
-    // Read first: every change up to this number is committed, so the next query sees them all.
-    const { epoch, lastNumber } = onlyRow(await database.select().from(serverState));
-    if (start.epoch !== epoch || start.number > lastNumber) {
+    // Both in one tick: a DM that appears to this member later has its messages after `end`.
+    const end = writer.cursor;
+    const isSeen = conversationDirectory.whereSeenBy(userId, messages.conversationId);
+    if (start.epoch !== end.epoch || start.number > end.number) {
       throw new Refusal('cursor_gone', 'The server was restored from a backup. Fetch afresh.');
     }
 
-    const isSeen = conversationDirectory.whereSeenBy(userId, messages.conversationId);
     const where = and(gt(messages.version, start.number), isSeen);
     const changed = await this.load(where, asc(messages.version), CHANGES_PER_PAGE);
     const lastVersion = changed.messages.at(-1)?.version ?? 0;
-    const number = changed.hasMore ? lastVersion : Math.max(lastVersion, lastNumber);
-    return { ...changed, cursor: formatCursor({ epoch, number }) };
+    const hasMore = changed.hasMore && lastVersion < end.number;
+    const cursor = formatCursor(hasMore ? { ...end, number: lastVersion } : end);
+    return { messages: changed.messages, cursor, hasMore };
   }
 
   private async pageBefore(id: string, seq: number, limit: number): Promise<MessagePage> {

@@ -56,9 +56,9 @@ export class MessagesService {
       const now = this.needs.clock.now();
       const message = await this.seenBy(viewer, messageId, write.transaction);
       requireOwn(viewer, message);
+      // A repeat of an edit that has landed succeeds, even once a new edit would not.
+      if (body === message.body && !message.deleted) return message;
       this.requireChangeable(viewer, message);
-      // A repeat of an edit that has landed succeeds, even after the 24 hours.
-      if (body === message.body) return message;
       requireEditable(message, body, now);
 
       await write.transaction
