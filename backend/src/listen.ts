@@ -36,6 +36,10 @@ export async function listen(services: Services): Promise<() => Promise<void>> {
     const closed = once(server.close(), 'close');
     // A connection that is busy now must not be kept for reuse once it has answered.
     server.keepAliveTimeout = 1;
+    // Node adds a second to that, so a client that never pauses has to be told.
+    server.prependListener('request', (_request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
     sockets.close();
     const stopWaiting = clock.after(GRACE, () => server.closeAllConnections());
     await closed;

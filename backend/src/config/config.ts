@@ -90,7 +90,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     dataDirectory: resolve(variables.DATA_DIR),
     serverName: variables.SERVER_NAME,
     appDownloadUrl: variables.APP_DOWNLOAD_URL ?? null,
-    callDomain: variables.CALL_DOMAIN ?? publicUrl.hostname,
+    // A URL puts an IPv6 address in brackets.
+    callDomain: variables.CALL_DOMAIN ?? publicUrl.hostname.replace(/^\[|\]$/g, ''),
     callPort: variables.CALL_PORT,
     trustProxy: variables.TRUST_PROXY,
     writesPerMinute: variables.WRITES_PER_MINUTE,

@@ -1,10 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { SECOND, type Cancel, type Clock } from '@porchlight/contract';
 import { Client } from 'pg';
 import type { Logger } from '../config/logger';
 import { HostError } from '../errors';
-import { connectionOptions, onlyRow } from './database';
+import { connectionOptions } from './database';
+import { errorCodeOf } from './errors';
 
-const TRY_LOCK = "select pg_try_advisory_lock(hashtext('porchlight')) as taken";
+const TAKE_LOCK = "select pg_advisory_lock(hashtext('porchlight'))";
+const LOCK_NOT_AVAILABLE = '55P03';
+// After a break in the network, PostgreSQL may not know that our last connection is dead.
+const END_EARLIER_CONNECTION = `
+  select pg_terminate_backend(pid) from pg_stat_activity
+  where application_name = $1 and pid <> pg_backend_pid()`;
 const IN_USE = 'Another Porchlight server is already using the database at DATABASE_URL.';
 
 interface Options {
@@ -20,6 +27,7 @@ interface Options {
  * server keeps in memory, rest on that.
  */
 export class DatabaseLock {
+  private readonly name = `porchlight ${randomUUID()}`;
   private holder: Client | null = null;
   private cancelRetry: Cancel | null = null;
   private isReleased = false;
@@ -41,14 +49,26 @@ export class DatabaseLock {
   }
 
   private async tryTaking(): Promise<boolean> {
-    const client = new Client(connectionOptions(this.options.databaseUrl));
+    const client = new Client({
+      ...connectionOptions(this.options.databaseUrl),
+      application_name: this.name,
+      // Long enough for a connection that has just ended to let go.
+      lock_timeout: 2 * SECOND,
+    });
     // An error is followed by 'end', which is where it is dealt with.
     client.on('error', () => undefined);
     await client.connect();
-    const { taken } = onlyRow((await client.query<{ taken: boolean }>(TRY_LOCK)).rows);
-    if (taken && !this.isReleased) this.holder = client.once('end', () => this.onDisconnect());
-    else await client.end();
-    return taken;
+    try {
+      await client.query(END_EARLIER_CONNECTION, [this.name]);
+      await client.query(TAKE_LOCK);
+    } catch (error) {
+      await client.end();
+      if (errorCodeOf(error) === LOCK_NOT_AVAILABLE) return false;
+      throw error;
+    }
+    if (this.isReleased) await client.end();
+    else this.holder = client.once('end', () => this.onDisconnect());
+    return true;
   }
 
   private onDisconnect(): void {
@@ -65,7 +85,7 @@ export class DatabaseLock {
   private async retake(): Promise<void> {
     try {
       if (await this.tryTaking()) this.options.logger.info('PostgreSQL is back.');
-      else this.options.onLost(new HostError(IN_USE));
+      else if (!this.isReleased) this.options.onLost(new HostError(IN_USE));
     } catch {
       this.retakeSoon();
     }

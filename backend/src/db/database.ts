@@ -1,4 +1,4 @@
-import { SECOND } from '@porchlight/contract';
+import { MINUTE, SECOND } from '@porchlight/contract';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool, type ClientConfig, type PoolClient } from 'pg';
 import { messageSchema } from './relations';
@@ -10,11 +10,21 @@ export type Database = NodePgDatabase<typeof messageSchema> & { $client: Pool };
 const DRIZZLE_OPTIONS = { schema: messageSchema, casing: 'snake_case' } as const;
 
 export function connectionOptions(databaseUrl: string): ClientConfig {
-  return { connectionString: databaseUrl, connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5 * SECOND,
+    keepAlive: true,
+    // The system would wait two hours before asking whether a silent connection is alive.
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  };
 }
 
 export function openDatabase(databaseUrl: string): Database {
-  const pool = new Pool(connectionOptions(databaseUrl));
+  const pool = new Pool({
+    ...connectionOptions(databaseUrl),
+    // A transaction whose connection died unnoticed would hold the writer's counter for hours.
+    idle_in_transaction_session_timeout: MINUTE,
+  });
   // A broken connection fails its query and is replaced. Unheard, its event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -8,20 +8,29 @@ export function withoutQuery(error: unknown): unknown {
 
 const codedErrorSchema = z.object({ code: z.string(), syscall: z.string().optional() });
 
-// Node's network errors, then PostgreSQL's: connection trouble, shutting down, too many clients.
-const UNREACHABLE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08|57P|53300)/;
+/** Node's code, such as ENOSPC, or PostgreSQL's five characters. */
+export function errorCodeOf(error: unknown): string | undefined {
+  return codedErrorSchema.safeParse(withoutQuery(error)).data?.code;
+}
+
+const NETWORK_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
+// Connection trouble, a refused role, no such database, too many clients, closed, shutting down.
+const REFUSING_CODE = /^(08|28|3D000|53300|55000|57P)/;
 // The driver gives these no code.
-const UNREACHABLE_MESSAGE = /Connection terminated|is not queryable|timeout exceeded when trying/;
+const UNREACHABLE_MESSAGE =
+  /Connection terminated|is not queryable|timeout exceeded when trying|after calling end/;
 
 export function isDatabaseUnreachable(error: unknown): boolean {
   const cause = withoutQuery(error);
   const coded = codedErrorSchema.safeParse(cause).data;
   if (!coded) return UNREACHABLE_MESSAGE.test(String(cause));
-  return coded.syscall === 'connect' || UNREACHABLE_CODE.test(coded.code);
+  return (
+    coded.syscall === 'connect' || NETWORK_CODE.test(coded.code) || REFUSING_CODE.test(coded.code)
+  );
 }
 
 /** The file system's code, then PostgreSQL's. */
 export function isDiskFull(error: unknown): boolean {
-  const code = codedErrorSchema.safeParse(withoutQuery(error)).data?.code;
+  const code = errorCodeOf(error);
   return code === 'ENOSPC' || code === '53100';
 }

@@ -33,7 +33,8 @@ export class HitCounter implements Store {
 
   private forgetEndedWindows(now: number): void {
     for (const [key, { endsAt }] of this.windows) {
-      if (endsAt > now) return;
+      // One that starts in the future is from before the clock stepped back.
+      if (endsAt - this.windowLength <= now && now < endsAt) return;
       this.windows.delete(key);
     }
   }

@@ -32,6 +32,7 @@ export function handleErrors(logger: Logger): ErrorRequestHandler {
     const { code, message, details } = toRefusal(error);
     // The address is left out, because it can hold an invite code or a search.
     if (code === 'internal') logFailure(logger, `A ${request.method} request`, error);
+    if (code === 'disk_full') logger.warn('A request was refused because the disk is full.');
     if (response.headersSent) {
       response.destroy();
       return;

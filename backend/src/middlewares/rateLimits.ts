@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, signInSchema, type Clock } from '@porchlight/contract';
+import { LIMITS, MINUTE, SECOND, signInSchema, type Clock } from '@porchlight/contract';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit, type Options, type RateLimitInfo } from 'express-rate-limit';
 import { Refusal } from '../errors';
@@ -31,6 +31,11 @@ function addressOf(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }
 
+/** Cut short, because it is kept in memory and a stranger chooses it. */
+function usernameOf(request: Request): string {
+  return signInSchema.safeParse(request.body).data?.username.slice(0, LIMITS.username.max) ?? '';
+}
+
 /** For routes that need no token. Only failures count, so friends on one Wi-Fi can all join. */
 export function limitFailures(clock: Clock): RequestHandler {
   return limit(clock, {
@@ -50,8 +55,7 @@ export function limitWrongSignIns(clock: Clock): RequestHandler {
     windowMs: 15 * MINUTE,
     limit: 10,
     message: 'Too many wrong passwords. Wait up to 15 minutes and try again.',
-    keyGenerator: (request) =>
-      `${addressOf(request)} ${signInSchema.safeParse(request.body).data?.username}`,
+    keyGenerator: (request) => `${addressOf(request)} ${usernameOf(request)}`,
     skipSuccessfulRequests: true,
     requestWasSuccessful: (_request, { statusCode }) => statusCode !== 401,
   });
