@@ -1,9 +1,9 @@
 // `npm run dev`. Everything runs in this one process, so nothing outlives it.
 import { systemClock } from '@porchlight/contract';
-import cors from 'cors';
 import { createConsoleLogger } from '../backend/src/config/logger';
 import { HostError } from '../backend/src/errors';
 import { startServer } from '../backend/src/server';
+import { developmentRoutes, relayFromSource } from './fromSource';
 import { startLivePreview } from './preview/server/livePreview';
 import { startPhoneMetro } from './runner/phoneMetro';
 import { ensureSampleData } from './runner/sampleData';
@@ -22,11 +22,11 @@ async function start(): Promise<void> {
   const previewOrigins = ['localhost', '127.0.0.1'].map(
     (host) => `http://${host}:${settings.previewPort}`,
   );
+  const basics = { config: settings.server, clock: systemClock, logger: createConsoleLogger() };
   const server = await startServer({
-    config: settings.server,
-    clock: systemClock,
-    logger: createConsoleLogger(),
-    beforeRoutes: cors({ origin: previewOrigins, exposedHeaders: '*', maxAge: 600 }),
+    ...basics,
+    relay: relayFromSource(basics),
+    beforeRoutes: developmentRoutes(previewOrigins),
     onFatal: exitWith,
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {

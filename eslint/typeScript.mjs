@@ -46,5 +46,6 @@ export const typeScriptRules = [
   // One project for each part, so that linting a few files loads only the types that they need.
   typeChecked(phoneFiles, 'tsconfig.json'),
   typeChecked(serverFiles, 'backend/tsconfig.json'),
+  typeChecked(['backend/browser/**/*.ts'], 'backend/browser/tsconfig.json'),
   typeChecked(toolingFiles, 'dev/tsconfig.json'),
 ];

@@ -14,6 +14,8 @@ import { messagesRouter } from './modules/messages/messages.router';
 import { reactionsRouter } from './modules/reactions/reactions.router';
 import { openServerRouter } from './modules/server/server.router';
 import { openSessionsRouter, sessionsRouter } from './modules/sessions/sessions.router';
+import { openShareRouter } from './modules/share/share.router';
+import { voiceRouter } from './modules/voice/voice.router';
 import { STATIC_FOLDER } from './paths';
 import type { Services } from './services';
 
@@ -36,6 +38,7 @@ export function createApp(services: Services): Express {
 
   const failureLimit = limitFailures(clock);
   app.use(openServerRouter(services));
+  app.use(openShareRouter(services));
   app.use(openInvitesRouter(services, failureLimit));
   app.use(openAccountsRouter(services, failureLimit));
   app.use(openSessionsRouter(services, failureLimit));
@@ -51,6 +54,7 @@ export function createApp(services: Services): Express {
   app.use(membersRouter(services));
   app.use(invitesRouter(services));
   app.use(sessionsRouter(services));
+  app.use(voiceRouter(services));
 
   app.use(refuseUnknownRoute, handleErrors(logger));
   return app;

@@ -17,6 +17,10 @@ export interface EventMap {
   sessionEnded: { userId: string; sessionId: string };
   /** The member was removed, or deleted their account. */
   memberLeft: { userId: string };
+  /** Someone is the first in a call. A call that resumes after a restart does not count. */
+  callStarted: { conversationId: string; userId: string };
+  /** The member joined a call, moved to another, or left: then the conversation is null. */
+  memberCallChanged: { userId: string; conversationId: string | null };
   socketOpened: Connection;
   socketClosed: Connection;
 }

@@ -1,7 +1,9 @@
+import { join } from 'node:path';
 import { formatInviteCode, systemClock } from '@porchlight/contract';
 import { readConfig } from './config/config';
 import { createConsoleLogger, logFailure } from './config/logger';
 import { HostError } from './errors';
+import { RelayProcess } from './relay/RelayProcess';
 import { startServer } from './server';
 
 const logger = createConsoleLogger();
@@ -14,7 +16,15 @@ function exitWith(error: unknown): never {
 
 async function main(): Promise<void> {
   const config = readConfig(process.env);
-  const server = await startServer({ config, clock: systemClock, logger, onFatal: exitWith });
+  const program = { modulePath: join(__dirname, 'relay/child.js'), execArgv: [] };
+  const relay = new RelayProcess({ program, config, clock: systemClock, logger });
+  const server = await startServer({
+    config,
+    clock: systemClock,
+    logger,
+    relay,
+    onFatal: exitWith,
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => void server.stop().catch(exitWith));
   }

@@ -18,7 +18,9 @@ import { SendingService } from './modules/messages/sending.service';
 import { ReactionsService } from './modules/reactions/reactions.service';
 import { describeServer, loadServerState } from './modules/server/server.service';
 import { SessionsService } from './modules/sessions/sessions.service';
+import { VoiceService } from './modules/voice/voice.service';
 import { Hub } from './realtime/Hub';
+import type { Relay } from './relay/relay';
 import { Writer } from './writer/Writer';
 
 /** What the services get from outside. */
@@ -27,6 +29,7 @@ export interface Foundation {
   config: Config;
   database: Database;
   logger: Logger;
+  relay: Relay;
   /** Runs before every route. Development uses it to let the browser preview in. */
   beforeRoutes?: RequestHandler;
 }
@@ -51,6 +54,7 @@ export interface Services extends Core, FileServices {
   rooms: RoomsService;
   sending: SendingService;
   sessions: SessionsService;
+  voice: VoiceService;
 }
 
 /** A service or a router names what it depends on, and is handed just that. */
@@ -91,5 +95,6 @@ export async function createServices(foundation: Foundation): Promise<Services> 
     rooms,
     sending: new SendingService({ ...core, dms }),
     sessions,
+    voice: new VoiceService({ ...core, dms }),
   };
 }

@@ -56,6 +56,13 @@ export class Hub {
     this.sendTo((userId) => userId === memberId, frame);
   }
 
+  sendToSessions(sessionIds: string[], frame: ServerFrame): void {
+    const serialized = serialize(frame);
+    for (const connection of this.open) {
+      if (sessionIds.includes(connection.sessionId)) connection.sendSerialized(serialized);
+    }
+  }
+
   /** Each type has one handler. A socket's next frame waits until its last one is handled. */
   onFrame<Type extends PhoneFrame['type']>(
     type: Type,

@@ -4,13 +4,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Writable } from 'node:stream';
 import type { Clock, Conversation, Invite, SignedIn } from '@porchlight/contract';
-import cors from 'cors';
 import { Client, type QueryResultRow } from 'pg';
 import { createLogger, format, transports, type Logger } from 'winston';
 import { readConfig, type Config } from '../../../backend/src/config/config';
 import { onlyRow } from '../../../backend/src/db/database';
+import type { RelayProcess } from '../../../backend/src/relay/RelayProcess';
 import { startServer, type RunningServer, type ServerOptions } from '../../../backend/src/server';
 import { databaseUrl } from '../../database';
+import { developmentRoutes, relayFromSource } from '../../fromSource';
 import { freePort } from '../freePort';
 import { bodyOf, TestCaller, TestMember } from './TestMember';
 
@@ -33,6 +34,8 @@ export class TestServer<ServerClock extends Clock = Clock> {
   host!: TestMember;
   general!: Conversation;
   stranger!: TestCaller;
+  /** The real relay, used unless the options name another. It starts with the first call. */
+  relayProcess!: RelayProcess;
   /** Every session made through `join` or `signIn`. */
   members: TestMember[] = [];
   logLines: string[] = [];
@@ -65,12 +68,13 @@ export class TestServer<ServerClock extends Clock = Clock> {
   }
 
   async resume(): Promise<RunningServer> {
-    const { allowedOrigins } = this.options;
+    const logger = this.createLogger();
+    this.relayProcess = relayFromSource({ config: this.config, clock: this.clock, logger });
     this.running = await startServer({
       config: this.config,
-      logger: this.createLogger(),
-      beforeRoutes:
-        allowedOrigins && cors({ origin: allowedOrigins, exposedHeaders: '*', maxAge: 600 }),
+      logger,
+      relay: this.relayProcess,
+      beforeRoutes: developmentRoutes(this.options.allowedOrigins),
       onFatal: (error) => this.logLines.push(error.message),
       ...this.options,
       clock: this.clock,
