@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { DraftsProvider } from '../../features/composer';
 import { HistoryProvider } from '../../features/history';
 import { OutboxProvider } from '../../features/outbox';
 import { ClientProvider } from '../../shared/services';
@@ -15,7 +16,9 @@ export function ServiceProviders({ services, children }: ServiceProvidersProps):
     <ClientProvider value={services.client}>
       <QueryClientProvider client={services.client.cache.queries}>
         <HistoryProvider value={services.history}>
-          <OutboxProvider value={services.outbox}>{children}</OutboxProvider>
+          <OutboxProvider value={services.outbox}>
+            <DraftsProvider value={services.drafts}>{children}</DraftsProvider>
+          </OutboxProvider>
         </HistoryProvider>
       </QueryClientProvider>
     </ClientProvider>

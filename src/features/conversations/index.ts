@@ -1,3 +1,4 @@
+export { ConversationAvatar } from './components/ConversationAvatar';
 export {
   useConversation,
   useConversations,
@@ -12,3 +13,4 @@ export {
   receiveConversation,
 } from './services/conversationsCache';
 export { withReadMarker } from './services/conversationUpdates';
+export { summarizeMessage } from './summarizeMessage';

@@ -20,6 +20,7 @@ export type StackRoutes = {
   CreateAccount: { server: Server; inviteCode: string };
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Archived: undefined;
   /** With `messageId`, it opens at that message and highlights it. */
   Conversation: { conversationId: string; messageId?: string };
 };

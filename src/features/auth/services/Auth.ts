@@ -4,6 +4,7 @@ import type { Device } from '../../../shared/device/Device';
 import { createClient, type Client, type SessionEnd } from '../../../shared/services';
 import { createServiceContext } from '../../../shared/utils/createServiceContext';
 import { TaskQueue } from '../../../shared/utils/TaskQueue';
+import { OpenedLinks } from './OpenedLinks';
 
 const ACCOUNT_KEY = 'account';
 const REMOVED_KEY = 'removed';
@@ -30,17 +31,21 @@ export interface AuthHooks {
 /** Who is signed in. Each step waits for the one before, so a wipe never meets a sign-in. */
 export class Auth {
   readonly store = createStore<AuthState>(() => ({ status: 'loading' }));
+  readonly links: OpenedLinks;
   private readonly steps = new TaskQueue();
   private client: Client | null = null;
 
   constructor(
     private readonly device: Device,
     private readonly hooks: AuthHooks,
-  ) {}
+  ) {
+    this.links = new OpenedLinks(device.links);
+  }
 
   /** Picks up where the app left off, without the network. */
   restore(): Promise<void> {
     return this.steps.run(async () => {
+      if (this.store.getState().status !== 'loading') return;
       const { secureStore, storage } = this.device;
       const savedAccount = await storage.read(ACCOUNT_KEY);
       if (savedAccount === null) {
@@ -59,9 +64,8 @@ export class Auth {
     return this.steps.run(async () => {
       const before = this.store.getState();
       const owner = before.status === 'expired' ? before.account : null;
-      await this.close();
       // An outbox waits for its own member, and must never go out under another's name.
-      if (owner?.userId !== user.id || owner.server.id !== server.id) await this.hooks.wipe();
+      await this.close({ wipe: owner?.userId !== user.id || owner.server.id !== server.id });
 
       const account = { server, userId: user.id, username: user.username };
       await this.device.secureStore.write(JSON.stringify(session));
@@ -75,8 +79,7 @@ export class Auth {
     return this.steps.run(async () => {
       this.client?.api.delete('/sessions/current').catch(() => undefined);
       this.show({ status: 'signedOut' });
-      await this.close();
-      await this.hooks.wipe();
+      await this.close({ wipe: true });
     });
   }
 
@@ -97,17 +100,21 @@ export class Auth {
 
   private async onSessionEnded(reason: SessionEnd, account: Account): Promise<void> {
     this.show(reason === 'expired' ? { status: 'expired', account } : { status: 'removed' });
-    await this.close();
-    if (reason === 'expired') return;
-    await this.hooks.wipe();
+    await this.close({ wipe: reason === 'removed' });
     // The app may be in the background, and be ended before the member has read why.
-    await this.device.storage.write(REMOVED_KEY, 'true');
+    if (reason === 'removed') await this.device.storage.write(REMOVED_KEY, 'true');
   }
 
-  private async close(): Promise<void> {
+  private async close({ wipe }: { wipe: boolean }): Promise<void> {
     this.client = null;
-    await this.hooks.close();
-    await this.device.secureStore.clear();
+    this.links.retireLaunchLink();
+    try {
+      await this.hooks.close();
+      if (wipe) await this.hooks.wipe();
+    } finally {
+      // Last, because the next start finishes this step if the app is ended before it.
+      await this.device.secureStore.clear();
+    }
   }
 
   private show(state: AuthState): void {

@@ -16,15 +16,25 @@ export function useConversation(conversationId: string | null): Conversation | u
   return useQuery({ ...conversationsQuery(useClient()), select }).data;
 }
 
+/** The ids of the other people in a DM, in the order of their names. */
+export function useBuddiesOf(): (conversation: Conversation) => string[] {
+  const { userId } = useClient();
+  const nameOf = useNameOf();
+  return ({ memberIds }) =>
+    memberIds
+      .filter((id) => id !== userId)
+      .sort((first, second) => nameOf(first).localeCompare(nameOf(second)));
+}
+
 /** A room goes by its name, and a DM by the other people in it. */
 export function useTitleOf(): (conversation: Conversation) => string {
   const { t } = useTranslation();
-  const { userId } = useClient();
   const nameOf = useNameOf();
-  return ({ name, memberIds }) => {
-    if (name !== null) return name;
-    const others = memberIds.filter((id) => id !== userId).map(nameOf);
-    return others.length > 0 ? others.sort().join(', ') : t('conversations.onlyYou');
+  const buddiesOf = useBuddiesOf();
+  return (conversation) => {
+    if (conversation.name !== null) return conversation.name;
+    const names = buddiesOf(conversation).map(nameOf);
+    return names.length > 0 ? names.join(', ') : t('conversations.onlyYou');
   };
 }
 

@@ -1,0 +1,39 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HomeScreen } from '../../features/home';
+import { SettingsScreen } from '../../features/settings';
+import { TabBar, tabIcon, type IconName } from '../../shared/components';
+import type { TabRoutes } from '../../shared/navigation/routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function tab(title: string, openIcon: IconName, idleIcon: IconName): BottomTabNavigationOptions {
+  return { title, tabBarIcon: tabIcon(openIcon, idleIcon) };
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen
+        name="Rooms"
+        component={HomeScreen}
+        options={tab(t('home.tab'), 'chatbubbles', 'chatbubbles-outline')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(t('settings.title'), 'settings', 'settings-outline')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { displayAddress } from '@porchlight/contract';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, PasswordField, ScreenHeader } from '../../../../shared/components';
+import { useDevice } from '../../../../shared/device/Device';
+import { AddressField, UsernameField } from '../../components/fields';
+import { FormIntro } from '../../components/FormIntro';
+import { SubmitFooter } from '../../components/SubmitFooter';
+import { useAuthState } from '../../hooks/useAuthState';
+import { signInFormSchema } from '../../parsing/formSchemas';
+import { readInvite } from '../../parsing/invites';
+import { createSession } from '../../services/accounts';
+import { useAuth } from '../../services/Auth';
+import { describeAuthError } from '../../services/describeAuthError';
+import { ConnectionError, findServer } from '../../services/findServer';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { allowsPlainHttp } = useDevice();
+  const auth = useAuth();
+  const state = useAuthState();
+  const expired = state.status === 'expired' ? state.account : null;
+  const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm({
+    resolver: zodResolver(signInFormSchema(t)),
+    defaultValues: {
+      address: displayAddress(expired?.server.baseUrl ?? ''),
+      username: expired?.username ?? '',
+      password: '',
+    },
+  });
+
+  const signIn = handleSubmit(async ({ address, ...credentials }) => {
+    try {
+      const server = await findServer(address, allowsPlainHttp);
+      await auth.signIn(await createSession(server, credentials));
+    } catch (error) {
+      const field = error instanceof ConnectionError ? 'address' : 'root';
+      setError(field, { message: describeAuthError(error, t) }, { shouldFocus: true });
+    }
+  });
+
+  function submit(): void {
+    if (!formState.isSubmitting) void signIn();
+  }
+
+  /** The field must show where the password will go, which a pasted message would hide. */
+  function reduceInviteToAddress(text: string): void {
+    const invite = readInvite(text);
+    if (invite.found !== 'link') return;
+    setValue('address', displayAddress(invite.address), { shouldValidate: true });
+  }
+
+  const intro = expired
+    ? t('auth.signIn.expired', { name: expired.server.name, username: expired.username })
+    : t('auth.signIn.intro');
+
+  return (
+    <FormScreen
+      header={<ScreenHeader />}
+      footer={
+        <SubmitFooter
+          label={t('auth.signIn.submit')}
+          error={formState.errors.root?.message}
+          isSubmitting={formState.isSubmitting}
+          onSubmit={submit}
+        />
+      }
+    >
+      <FormIntro title={t('auth.signIn.title')} body={intro} />
+      <AddressField
+        control={control}
+        name="address"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={reduceInviteToAddress}
+        onSubmitEditing={() => setFocus('username')}
+      />
+      <UsernameField
+        control={control}
+        name="username"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormField,
+  FormScreen,
+  InlineNotice,
+  Text,
+  Touchable,
+} from '../../../../shared/components';
+import type { ScreenProps } from '../../../../shared/navigation/routes';
+import { AddressField } from '../../components/fields';
+import { useAuthState } from '../../hooks/useAuthState';
+import { Hero } from './Hero';
+import { Sky } from './Sky';
+import { useInviteForm } from './useInviteForm';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const wasRemoved = useAuthState().status === 'removed';
+  const { form, needsAddress, suggestAddressFrom, paste, submit } = useInviteForm();
+
+  const buttons = (
+    <>
+      <Button
+        label={t('auth.welcome.continue')}
+        loading={form.formState.isSubmitting}
+        onPress={submit}
+      />
+      <Button
+        label={t('auth.welcome.haveAccount')}
+        variant="plain"
+        size="medium"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </>
+  );
+
+  return (
+    <FormScreen background={<Sky />} footer={buttons}>
+      <Hero givesWay={needsAddress || wasRemoved} />
+      {wasRemoved && <InlineNotice message={t('auth.removed')} />}
+      <FormField
+        control={form.control}
+        name="invite"
+        label={t('auth.welcome.invite')}
+        placeholder={t('auth.welcome.invitePlaceholder')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType={needsAddress ? 'next' : 'go'}
+        submitBehavior="submit"
+        onChangeText={suggestAddressFrom}
+        onSubmitEditing={needsAddress ? () => form.setFocus('address') : submit}
+        trailing={
+          <Touchable className="justify-center px-3" onPress={() => void paste()}>
+            <Text variant="small" weight="medium" tone="action">
+              {t('auth.welcome.paste')}
+            </Text>
+          </Touchable>
+        }
+      />
+      {needsAddress && (
+        <AddressField
+          control={form.control}
+          name="address"
+          hint={t('auth.welcome.addressHint')}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../../shared/device/Device';
+import { useAppNavigation } from '../../../../shared/navigation/routes';
+import { useOpenedLink } from '../../hooks/useOpenedLink';
+import {
+  welcomeFormSchema,
+  type InviteToCheck,
+  type WelcomeValues,
+} from '../../parsing/formSchemas';
+import { readInvite } from '../../parsing/invites';
+import { checkInvite } from '../../services/accounts';
+import { describeAuthError } from '../../services/describeAuthError';
+import { ConnectionError, findServer } from '../../services/findServer';
+
+interface InviteForm {
+  form: UseFormReturn<WelcomeValues, unknown, InviteToCheck>;
+  /** A bare code names no server. */
+  needsAddress: boolean;
+  suggestAddressFrom: (text: string) => void;
+  paste: () => Promise<void>;
+  submit: () => void;
+}
+
+function isBareCode(text: string): boolean {
+  return readInvite(text).found === 'code';
+}
+
+/** Takes an invite that is typed, pasted or opened as a link, and leads to Create Account. */
+export function useInviteForm(): InviteForm {
+  const { t } = useTranslation();
+  const { allowsPlainHttp, clipboard } = useDevice();
+  const navigation = useAppNavigation();
+  const form = useForm<WelcomeValues, unknown, InviteToCheck>({
+    resolver: zodResolver(welcomeFormSchema(t)),
+    defaultValues: { invite: '', address: '' },
+  });
+  const needsAddress = isBareCode(useWatch({ control: form.control, name: 'invite' }));
+
+  async function check({ code, address }: InviteToCheck): Promise<void> {
+    const text = form.getValues('invite');
+    // A slow server may answer after the member has moved on to another invite or screen.
+    const isStillWanted = (): boolean =>
+      form.getValues('invite') === text && navigation.isFocused();
+    try {
+      const server = await findServer(address, allowsPlainHttp);
+      await checkInvite(server, code);
+      if (isStillWanted()) navigation.navigate('CreateAccount', { server, inviteCode: code });
+    } catch (error) {
+      const field = error instanceof ConnectionError && isBareCode(text) ? 'address' : 'invite';
+      if (isStillWanted()) form.setError(field, { message: describeAuthError(error, t) });
+    }
+  }
+
+  function submit(): void {
+    void form.handleSubmit(check)();
+  }
+
+  function suggestAddressFrom(text: string): void {
+    const invite = readInvite(text);
+    if (invite.found !== 'code' || !invite.address) return;
+    form.setValue('address', invite.address);
+    form.clearErrors('address');
+  }
+
+  async function paste(): Promise<void> {
+    const text = (await clipboard.read()).replace(/\s+/g, ' ').trim();
+    if (text === '') return form.setError('invite', { message: t('auth.problems.nothingToPaste') });
+    form.setValue('invite', text, { shouldValidate: true });
+    suggestAddressFrom(text);
+  }
+
+  useOpenedLink((link) => {
+    navigation.popTo('Welcome');
+    form.setValue('invite', link);
+    submit();
+  });
+
+  return { form, needsAddress, suggestAddressFrom, paste, submit };
+}

@@ -1,0 +1,22 @@
+import type { Conversation } from '@porchlight/contract';
+import type { ReactElement } from 'react';
+import { AvatarPair, RoomTile } from '../../../shared/components';
+import { useClient } from '../../../shared/services';
+import { MemberAvatar } from '../../members';
+import { useBuddiesOf } from '../hooks/useConversations';
+
+/** 48 across: a room's tile, or the other people in a DM. */
+export function ConversationAvatar({ conversation }: { conversation: Conversation }): ReactElement {
+  const { userId } = useClient();
+  const buddiesOf = useBuddiesOf();
+  if (conversation.name !== null) return <RoomTile name={conversation.name} />;
+
+  const [first = userId, second] = buddiesOf(conversation);
+  if (!second) return <MemberAvatar userId={first} size={48} />;
+  return (
+    <AvatarPair>
+      <MemberAvatar userId={first} size={32} />
+      <MemberAvatar userId={second} size={32} />
+    </AvatarPair>
+  );
+}

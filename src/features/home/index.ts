@@ -1,0 +1,2 @@
+export { ArchivedScreen } from './screens/ArchivedScreen/ArchivedScreen';
+export { HomeScreen } from './screens/HomeScreen/HomeScreen';

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState, SkeletonRows } from '../../../../shared/components';
+import { describeError } from '../../../../shared/services';
+import { useConversations } from '../../../conversations';
+import { useMembers } from '../../../members';
+import { ConversationList } from '../../components/ConversationList';
+import { useConversationLists } from '../../hooks/useConversationLists';
+import { ArchivedRow } from './ArchivedRow';
+
+export function OpenConversations(): ReactElement {
+  const { t } = useTranslation();
+  const { open, archived } = useConversationLists();
+  // The rows need the members too, for their names.
+  const missing = [useConversations(), useMembers()].filter(({ data }) => data === undefined);
+  const failed = missing.find(({ isError }) => isError);
+
+  function retry(): void {
+    for (const query of missing) void query.refetch();
+  }
+
+  if (failed) return <ErrorState cause={describeError(failed.error, t)} onRetry={retry} />;
+  if (missing.length > 0) return <SkeletonRows />;
+  return (
+    <ConversationList
+      conversations={open}
+      empty={
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('home.empty.title')}
+          body={t('home.empty.body')}
+        />
+      }
+      footer={archived.length > 0 ? <ArchivedRow /> : undefined}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Skeleton, SkeletonGroup, Text } from '../../../../shared/components';
+import { MemberAvatar, useMe } from '../../../members';
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  if (!me) return <LoadingCard />;
+  return (
+    <Card className="flex-row items-center gap-3">
+      <MemberAvatar userId={me.id} size={56} />
+      <View className="flex-1">
+        <Text variant="heading" numberOfLines={2} className="text-left">
+          {me.displayName}
+        </Text>
+        <Text variant="small" tone="hint">
+          {t(`settings.handle.${me.role}`, { username: me.username })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function LoadingCard(): ReactElement {
+  return (
+    <Card>
+      <SkeletonGroup className="flex-row items-center gap-3">
+        <Skeleton className="size-14 rounded-full" />
+        <Skeleton className="h-4 w-2/5 rounded-full" />
+      </SkeletonGroup>
+    </Card>
+  );
+}
