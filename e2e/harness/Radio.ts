@@ -14,6 +14,8 @@ export class Radio {
     const radio = new Radio(context, `${previewUrl}/**`);
     // Chromium's offline mode leaves open WebSockets open, so they pass through here.
     await context.routeWebSocket(/./, (socket) => radio.connect(socket));
+    // A page loaded in airplane mode no longer counts as local, and must ask to reach loopback.
+    await context.grantPermissions(['local-network-access']);
     return radio;
   }
 

@@ -1,3 +1,3 @@
-export { expectFont, expectGone, expectShown } from './expectations';
+export { expectFont, expectGone, expectNoBadges, expectShown } from './expectations';
 export type { Phone } from './Phone';
 export { stageForEachJourney } from './stageForEachJourney';

@@ -1,3 +1,4 @@
+import type { Locator } from 'playwright-core';
 import type { Phone } from '../harness/Phone';
 
 export async function send(phone: Phone, body: string): Promise<void> {
@@ -7,4 +8,14 @@ export async function send(phone: Phone, body: string): Promise<void> {
 
 export async function openMessageActions(phone: Phone, body: string): Promise<void> {
   await phone.longPress(phone.text(body), phone.button('Copy text'));
+}
+
+export async function react(phone: Phone, body: string, emoji: string): Promise<void> {
+  await openMessageActions(phone, body);
+  await phone.page.getByRole('dialog').getByText(emoji).tap();
+}
+
+/** The chip under a message. */
+export function reaction(phone: Phone, emoji: string, count: number): Locator {
+  return phone.page.getByRole('button').filter({ hasText: new RegExp(`^${emoji}\\s*${count}$`) });
 }
