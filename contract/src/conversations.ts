@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import type { Message } from './messages';
-import { idSchema, textSchema } from './values';
+import { idSchema, lineSchema } from './values';
 
 export interface Conversation {
   id: string;
@@ -21,7 +21,7 @@ export interface ConversationList {
   conversations: Conversation[];
 }
 
-export const roomNameSchema = textSchema('a name for the room', LIMITS.roomName);
+export const roomNameSchema = lineSchema('a name for the room', LIMITS.roomName);
 
 const { min, max } = LIMITS.dmBuddies;
 const BUDDY_COUNT = `Pick ${min} to ${max} buddies.`;
@@ -41,7 +41,7 @@ export type CreateConversationRequest = z.infer<typeof createConversationSchema>
 
 export const updateRoomSchema = z.object({
   name: roomNameSchema.optional(),
-  archived: z.boolean().optional(),
+  archived: z.boolean('This must be true or false.').optional(),
 });
 export type UpdateRoomRequest = z.infer<typeof updateRoomSchema>;
 

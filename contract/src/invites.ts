@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { serverSchema } from './server';
-import { wholeNumberSchema } from './values';
+import { visibleText, wholeNumberSchema } from './values';
 
 export const INVITE_CODE_LENGTH = 12;
 
@@ -32,7 +32,9 @@ export type InviteCheck = z.infer<typeof inviteCheckSchema>;
 
 /** Drops spaces and every kind of dash, since keyboards turn a hyphen into longer ones. */
 export function normalizeInviteCode(typed: string): string {
-  return typed.replace(/[\s\u2010-\u2015\u2212-]/g, '').toUpperCase();
+  return visibleText(typed)
+    .replace(/[\s\u2010-\u2015\u2212-]/g, '')
+    .toUpperCase();
 }
 
 /** The code in groups of four, to read aloud or copy by eye. */

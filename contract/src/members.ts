@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { textSchema } from './values';
+import { lineSchema } from './values';
 
 export const roleSchema = z.enum(['host', 'member'], 'A role is "host" or "member".');
 export type Role = z.infer<typeof roleSchema>;
@@ -29,4 +29,4 @@ export const usernameSchema = z
   .min(min, `Use ${min} to ${max} characters.`)
   .max(max, `Use ${min} to ${max} characters.`);
 
-export const displayNameSchema = textSchema('a display name', LIMITS.displayName);
+export const displayNameSchema = lineSchema('a display name', LIMITS.displayName);

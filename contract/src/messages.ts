@@ -86,7 +86,7 @@ export const editMessageSchema = z.object({ body: messageBodySchema });
 export const pageQuerySchema = z
   .object({
     limit: z.coerce
-      .number()
+      .number('The limit must be a number.')
       .pipe(wholeNumberSchema({ min: 1, max: LIMITS.page.max }))
       .default(LIMITS.page.default),
     before: idSchema.optional(),

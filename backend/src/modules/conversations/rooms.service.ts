@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { toTime, type Conversation, type UpdateRoomRequest, type User } from '@porchlight/contract';
+import {
+  toTime,
+  visibleText,
+  type Conversation,
+  type UpdateRoomRequest,
+  type User,
+} from '@porchlight/contract';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../db/database';
 import { conversations, readMarkers } from '../../db/schema/conversations';
@@ -17,8 +23,11 @@ function systemMessage(conversationId: string, senderId: string, body: string): 
   return { id, conversationId, senderId, body, kind: 'system', searchText: '', replyToId: null };
 }
 
-function comparable(name: string | null): string | undefined {
-  return name?.normalize().toLowerCase();
+/** Upper case, because there "ß" meets "ss", and the two Greek sigmas meet. */
+function comparable(name: string | null): string {
+  return visibleText(name ?? '')
+    .normalize('NFKC')
+    .toUpperCase();
 }
 
 export class RoomsService {
