@@ -9,6 +9,8 @@ export class ApiError extends Error {
     readonly refusal: RefusalBody['error'] | null = null,
     /** In milliseconds. */
     readonly retryAfter = 0,
+    /** Why nothing answered, in the words of the phone's own network library. */
+    readonly networkFailure = '',
   ) {
     super(refusal?.message ?? (status ? `Unexpected answer with status ${status}` : 'No answer'));
   }

@@ -43,6 +43,7 @@ export class Cache {
   private readonly shrinkers = new Map<unknown, (data: never) => unknown>();
   private readonly saves = new TaskQueue();
   private currentCursor: string | null = null;
+  private savedCursor: string | null = null;
   private cancelSave: Cancel | null = null;
   private subscriptions: Cancel[] = [];
 
@@ -65,15 +66,18 @@ export class Cache {
 
   /** Fetches now. A fetch already under way is dropped, as it may have been answered too early. */
   async refetch<Data>(query: Query<Data>): Promise<Data> {
-    await this.queries.cancelQueries({ queryKey: query.queryKey, exact: true });
-    return this.queries.fetchQuery({ ...query, staleTime: 0 });
+    const filter = { queryKey: query.queryKey, exact: true };
+    await this.queries.cancelQueries(filter);
+    // With `staleTime: 0` instead, a phone whose clock was set back would take its copy as fresh.
+    void this.queries.invalidateQueries({ ...filter, refetchType: 'none' });
+    return this.queries.query(query);
   }
 
   async start(): Promise<void> {
     const { lifecycle, storage } = this.device;
     const keys = (await storage.keys()).filter((key) => key.startsWith(KEY_PREFIX));
-    // A value that cannot be read is only a copy, and is fetched again.
-    await Promise.allSettled(keys.map((key) => this.restore(key)));
+    // A value that cannot be read is fetched again. Left in place, it would fall behind the cursor.
+    await Promise.all(keys.map((key) => this.restore(key).catch(() => storage.remove(key))));
     this.currentCursor = await storage.read(CURSOR_KEY);
 
     this.subscriptions = [
@@ -109,7 +113,10 @@ export class Cache {
   }
 
   private saveSoon(): void {
-    this.cancelSave ??= this.device.clock.after(SAVE_DELAY, () => void this.save());
+    const { clock, lifecycle } = this.device;
+    // In the background the timer might never fire.
+    if (!lifecycle.isForeground()) void this.save();
+    else this.cancelSave ??= clock.after(SAVE_DELAY, () => void this.save());
   }
 
   /** The cursor goes last, so that an app killed halfway catches up from the earlier one. */
@@ -119,7 +126,9 @@ export class Cache {
     this.unsaved.clear();
     try {
       await Promise.all(changes.map(([storageKey, queryKey]) => this.write(storageKey, queryKey)));
-      if (cursor !== null) await this.device.storage.write(CURSOR_KEY, cursor);
+      if (cursor === null || cursor === this.savedCursor) return;
+      await this.device.storage.write(CURSOR_KEY, cursor);
+      this.savedCursor = cursor;
     } catch {
       // The phone may be full. The next save tries these again.
       for (const [storageKey, queryKey] of changes) this.unsaved.set(storageKey, queryKey);

@@ -33,6 +33,7 @@ export class Socket {
   private failures = 0;
   private lastHeardAt = 0;
   private isStarted = false;
+  private hasSkippedWait = false;
   private subscriptions: Cancel[] = [];
   private cancelNextStep: Cancel | null = null;
   private cancelGrace: Cancel | null = null;
@@ -48,14 +49,12 @@ export class Socket {
   }
 
   start(): void {
-    const { clock, connectivity, lifecycle } = this.device;
+    const { connectivity, lifecycle } = this.device;
     this.isStarted = true;
     this.subscriptions = [
       connectivity.onChange(() => this.connect()),
       lifecycle.onChange((isForeground) => {
-        // Timers stand still in the background, so the silence is measured here as well.
-        const isAlive = this.isReady && clock.now() - this.lastHeardAt < KEEPALIVE_INTERVAL;
-        if (isForeground && !isAlive) this.connect();
+        if (isForeground) this.onForeground();
       }),
     ];
     this.connect();
@@ -65,7 +64,7 @@ export class Socket {
     this.isStarted = false;
     for (const cancel of this.subscriptions) cancel();
     this.disconnect();
-    this.cancelGrace?.();
+    this.stopGrace();
   }
 
   /** `on('ready', …)` runs on every connection, which is the time to fetch what was missed. */
@@ -84,12 +83,24 @@ export class Socket {
     return this.isReady;
   }
 
+  /** Timers stand still in the background, so the silence is measured here as well. */
+  private onForeground(): void {
+    const silence = Math.abs(this.device.clock.now() - this.lastHeardAt);
+    if (this.isReady && silence < KEEPALIVE_INTERVAL) return;
+    this.stopGrace();
+    this.connect();
+  }
+
   private connect(): void {
     if (!this.isStarted) return;
     this.disconnect();
     const { accessToken } = this.tokens;
     const webSocket = new WebSocket(this.url);
-    webSocket.onopen = () => webSocket.send(JSON.stringify({ type: 'hello', accessToken }));
+    webSocket.onopen = () => {
+      // Android ignores `close` while a socket is still connecting.
+      if (webSocket !== this.webSocket) webSocket.close();
+      else webSocket.send(JSON.stringify({ type: 'hello', accessToken }));
+    };
     webSocket.onmessage = ({ data }) => {
       if (webSocket === this.webSocket) this.receive(JSON.parse(String(data)) as ServerFrame);
     };
@@ -107,8 +118,8 @@ export class Socket {
     this.schedule(SILENCE_LIMIT, () => this.connect());
     if (frame.type === 'ready') {
       this.failures = 0;
-      this.cancelGrace?.();
-      this.cancelGrace = null;
+      this.hasSkippedWait = false;
+      this.stopGrace();
       this.store.setState({ isReady: true, isOffline: false });
     }
     this.frames.emit(frame);
@@ -119,10 +130,17 @@ export class Socket {
     if (code === CLOSE_CODES.removed) this.tokens.reportRemoved();
     if (code !== CLOSE_CODES.unauthorized) return;
     this.tokens.renew(accessToken).then(
-      () => this.webSocket ?? this.connect(),
+      () => this.onRenewed(),
       // Either the session has ended, or the retry that is already set will renew again.
       () => undefined,
     );
+  }
+
+  /** The wait is skipped only once, or a server that refuses every token would be flooded. */
+  private onRenewed(): void {
+    if (this.webSocket || this.hasSkippedWait) return;
+    this.hasSkippedWait = true;
+    this.connect();
   }
 
   private retryLater(): void {
@@ -137,9 +155,15 @@ export class Socket {
     webSocket?.close();
     this.cancelNextStep?.();
     this.store.setState({ isReady: false });
-    this.cancelGrace ??= this.device.clock.after(OFFLINE_GRACE, () =>
-      this.store.setState({ isOffline: true }),
-    );
+    this.cancelGrace ??= this.device.clock.after(OFFLINE_GRACE, () => {
+      // Phones cut a background app's connections, which must not flash a banner on its return.
+      if (this.device.lifecycle.isForeground()) this.store.setState({ isOffline: true });
+    });
+  }
+
+  private stopGrace(): void {
+    this.cancelGrace?.();
+    this.cancelGrace = null;
   }
 
   private schedule(delay: number, step: () => void): void {

@@ -1,5 +1,5 @@
 import { SECOND } from '@porchlight/contract';
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 import { ApiError, readAnswer } from './ApiError';
 
 /** Android would otherwise wait for ever. */
@@ -25,8 +25,10 @@ export async function sendRequest<Body>(baseUrl: string, request: HttpRequest): 
     timeout: TIMEOUT,
     responseType: 'text',
     validateStatus: () => true,
-  }).catch(() => {
-    throw new ApiError(null);
+  }).catch((error: AxiosError) => {
+    // React Native leaves the system's description of a failure where the answer would be.
+    const sent = error.request as { responseText?: string } | undefined;
+    throw new ApiError(null, null, 0, sent?.responseText || error.message);
   });
   const retryAfterSeconds = Number(response.headers['retry-after']);
   return readAnswer({ status: response.status, text: response.data, retryAfterSeconds });

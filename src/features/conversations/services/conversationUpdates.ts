@@ -1,4 +1,5 @@
-import { quoteOf, type Conversation, type Message } from '@porchlight/contract';
+import type { Conversation, Message } from '@porchlight/contract';
+import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 
 /** A read marker never moves back. */
 export function withReadMarker(conversation: Conversation, readAt: string): Conversation {
@@ -6,15 +7,19 @@ export function withReadMarker(conversation: Conversation, readAt: string): Conv
   return isLater ? { ...conversation, lastReadAt: readAt } : conversation;
 }
 
+/** Of two copies with one version the known one stays, as its quote may have been mended since. */
+function supersedes(message: Message, last: Message | null): boolean {
+  if (last?.id === message.id) return message.version > last.version;
+  return message.senderId !== null && message.seq > (last?.seq ?? 0);
+}
+
 function withLastMessage(conversation: Conversation, message: Message): Conversation {
   const last = conversation.lastMessage;
-  const isNewer =
-    last?.id === message.id
-      ? message.version >= last.version
-      : message.senderId !== null && message.seq > (last?.seq ?? 0);
-  if (isNewer) return { ...conversation, lastMessage: message, lastMessageAt: message.createdAt };
-  if (last?.replyToId !== message.id) return conversation;
-  return { ...conversation, lastMessage: { ...last, replyTo: quoteOf(message) } };
+  if (supersedes(message, last)) {
+    return { ...conversation, lastMessage: message, lastMessageAt: message.createdAt };
+  }
+  const lastMessage = last && withQuoteOf(last, message);
+  return lastMessage === last ? conversation : { ...conversation, lastMessage };
 }
 
 /** The conversation as the server would list it after this message was sent or changed. */
@@ -35,5 +40,7 @@ export function mergeConversation(
 ): Conversation {
   if (!known) return received;
   const read = withReadMarker(received, known.lastReadAt);
-  return known.lastMessage ? withLastMessage(read, known.lastMessage) : read;
+  const { lastMessage, lastMessageAt } = known;
+  if (!lastMessage || (read.lastMessage && supersedes(read.lastMessage, lastMessage))) return read;
+  return { ...read, lastMessage, lastMessageAt };
 }

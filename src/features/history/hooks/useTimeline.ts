@@ -7,9 +7,6 @@ import type { Timeline } from '../services/timeline';
 export function useTimeline({ conversationId, aroundId }: Place): UseQueryResult<Timeline> {
   const history = useHistory();
   const timeline = useQuery(history.query({ conversationId, aroundId }));
-  useEffect(
-    () => () => history.release({ conversationId, aroundId }),
-    [history, conversationId, aroundId],
-  );
+  useEffect(() => () => history.release(conversationId), [history, conversationId]);
   return timeline;
 }

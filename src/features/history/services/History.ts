@@ -52,7 +52,7 @@ export class History {
           (timeline) => timeline && withChanges(timeline, changed),
         );
       }
-      this.release({ conversationId });
+      this.trim(conversationId);
     }
     noteMessages(this.client, messages);
     this.arrivals.emit(messages);
@@ -92,18 +92,17 @@ export class History {
   }
 
   /** Lets go of what scrolling and jumping loaded, unless a screen is showing it. */
-  release(place: Place): void {
-    const filter = { queryKey: keyOf(place), exact: true, type: 'inactive' } as const;
-    if (place.aroundId) this.queries.removeQueries(filter);
-    else
-      this.queries.setQueriesData<Timeline>(filter, (timeline) => timeline && newestPart(timeline));
+  release(conversationId: string): void {
+    this.queries.removeQueries({ queryKey: [...AROUND_KEY, conversationId], type: 'inactive' });
+    this.trim(conversationId);
   }
 
   /** Loads the conversations that the phone lacks, so that they open at once, and offline. */
   async prefetch(conversationIds: string[]): Promise<void> {
     for (const conversationId of conversationIds) {
       if (!this.client.socket.isReady) return;
-      await this.queries.prefetchQuery(this.query({ conversationId }));
+      // One that fails is fetched when it is opened, or on the next connection.
+      await this.queries.query(this.query({ conversationId })).catch(() => undefined);
     }
   }
 
@@ -111,6 +110,13 @@ export class History {
   reset(): void {
     this.versions.clear();
     for (const queryKey of [NEWEST_KEY, AROUND_KEY]) void this.queries.resetQueries({ queryKey });
+  }
+
+  private trim(conversationId: string): void {
+    this.queries.setQueriesData<Timeline>(
+      { queryKey: keyOf({ conversationId }), type: 'inactive' },
+      (timeline) => timeline && newestPart(timeline),
+    );
   }
 
   /** `missed` arrived while the page was on its way, when there was no place for it yet. */

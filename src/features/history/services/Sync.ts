@@ -2,6 +2,7 @@ import {
   MESSAGE_FRAME_TYPES,
   type Cancel,
   type Changes,
+  type Conversation,
   type MessageFrame,
 } from '@porchlight/contract';
 import { isRefusal, serverQuery, type Client, type Service } from '../../../shared/services';
@@ -46,7 +47,7 @@ export class Sync implements Service {
       socket.on('catch-up', () => this.startRound()),
       socket.on('member', ({ member }) => this.whenCaughtUp(() => receiveMember(client, member))),
       socket.on('conversation', ({ conversation }) =>
-        this.whenCaughtUp(() => receiveConversation(client, conversation)),
+        this.whenCaughtUp(() => this.onConversation(conversation)),
       ),
       ...MESSAGE_FRAME_TYPES.map((type) => socket.on(type, (frame) => this.onMessage(frame))),
     ];
@@ -56,6 +57,11 @@ export class Sync implements Service {
     for (const cancel of this.subscriptions) cancel();
     this.round?.cancelRetry?.();
     this.round = null;
+  }
+
+  private onConversation(conversation: Conversation): void {
+    receiveConversation(this.client, conversation);
+    void this.history.prefetch([conversation.id]);
   }
 
   private onMessage({ message, cursor }: MessageFrame): void {

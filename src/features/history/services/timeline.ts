@@ -1,4 +1,5 @@
-import { quoteOf, type Message, type MessagePage } from '@porchlight/contract';
+import type { Message, MessagePage } from '@porchlight/contract';
+import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 
 /** An unbroken stretch of one conversation, oldest first. Paging grows it at either end. */
 export type Timeline = MessagePage;
@@ -16,20 +17,23 @@ function covers({ messages, hasOlder, hasNewer }: Timeline, seq: number): boolea
   return reachesBack && reachesForward;
 }
 
-function merge(known: Message[], received: Message[]): Message[] {
+function latestById(known: Message[], received: Message[]): Map<string, Message> {
   const byId = new Map(known.map((message) => [message.id, message]));
   for (const message of received) {
     if (message.version > (byId.get(message.id)?.version ?? 0)) byId.set(message.id, message);
   }
-  return [...byId.values()].sort((first, second) => first.seq - second.seq);
+  return byId;
 }
 
-/** The server sends no new copy of a reply when the message that it quotes changes. */
+function merge(known: Message[], received: Message[]): Message[] {
+  return [...latestById(known, received).values()].sort((first, second) => first.seq - second.seq);
+}
+
 function mendQuotes(messages: Message[], changed: Message[]): Message[] {
-  const changedById = new Map(changed.map((message) => [message.id, message]));
+  const latest = latestById(messages, changed);
   return messages.map((message) => {
-    const quoted = message.replyToId && changedById.get(message.replyToId);
-    return quoted ? { ...message, replyTo: quoteOf(quoted) } : message;
+    const quoted = message.replyToId && latest.get(message.replyToId);
+    return quoted ? withQuoteOf(message, quoted) : message;
   });
 }
 

@@ -77,8 +77,8 @@ export class Lane {
       if (!failure) throw error;
       if (!isMoot(entry, error)) return giveUp(entry, failure);
     }
+    await entries.change((all) => remove(all, entry.number));
     this.failures = 0;
-    return entries.change((all) => remove(all, entry.number));
   }
 
   private waitAfter(error: unknown): void {

@@ -6,7 +6,7 @@ import { Listeners } from '../../../shared/utils/Listeners';
 import type { History } from '../../history';
 import type { Entry, Failure, Write } from './entries';
 import { Lane } from './Lane';
-import { add, confirmSent, fail, remove, retry } from './queue';
+import { add, fail, reconcile, remove, retry } from './queue';
 import { SavedEntries } from './SavedEntries';
 
 /** Everything that the member does to messages goes through here, online or not. */
@@ -34,7 +34,7 @@ export class Outbox implements Service {
       socket.on('ready', () => this.hurry()),
       // Going to the background counts too: it is the last chance before the phone pauses the app.
       device.lifecycle.onChange(() => this.hurry()),
-      this.history.onReceive((messages) => this.confirm(messages)),
+      this.history.onReceive((messages) => void this.onReceive(messages)),
     ];
     this.hurry();
   }
@@ -48,6 +48,7 @@ export class Outbox implements Service {
 
   /** Resolves once the write is on disk and shows. It rejects if the phone cannot save it. */
   async add(write: Write): Promise<void> {
+    if (this.isStopped) throw new Error('The outbox is closed.');
     const number = this.entries.takeNumber();
     const queuedAt = this.client.device.clock.now();
     const entry = { ...write, number, queuedAt, isAttempted: false, failure: null };
@@ -71,13 +72,11 @@ export class Outbox implements Service {
     for (const conversationId of conversationIds) this.laneOf(conversationId)?.hurry();
   }
 
-  private confirm(messages: Message[]): void {
-    const ids = messages
-      .filter(({ senderId }) => senderId === this.client.userId)
-      .map(({ id }) => id);
-    if (ids.length === 0) return;
-    // If this cannot be saved, the send is repeated, which does no harm.
-    this.entries.change((all) => confirmSent(all, ids)).catch(() => undefined);
+  private async onReceive(messages: Message[]): Promise<void> {
+    // If this cannot be saved, a write is repeated, which does no harm.
+    await this.entries.change((all) => reconcile(all, messages)).catch(() => undefined);
+    // Changes may have been waiting behind a send that had only seemed to fail.
+    for (const lane of this.lanes.values()) lane.resume();
   }
 
   private readonly giveUp = async (entry: Entry, failure: Failure): Promise<void> => {

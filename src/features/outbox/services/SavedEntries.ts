@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import type { Storage } from '../../../shared/device/storage';
 import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import type { Entry } from './entries';
@@ -48,6 +49,7 @@ export class SavedEntries {
     if (!this.isOpen) return;
     await this.changes.run(async () => {
       const entries = reduce(this.all);
+      if (shallow(entries, this.all)) return;
       await this.save(this.all, entries);
       this.store.setState({ entries });
     });

@@ -1,17 +1,27 @@
 import type { Message, SendMessageRequest } from '@porchlight/contract';
-import { ApiError, isRefusal, type Client } from '../../../shared/services';
+import { ApiError, isRefusal, refusalOf, type Client } from '../../../shared/services';
 import { noteRead } from '../../conversations';
 import type { History } from '../../history';
-import type { Failure, Write } from './entries';
+import type { Failure, Send, Write } from './entries';
 
-function request({ api }: Client, write: Exclude<Write, { kind: 'read' }>): Promise<Message> {
+async function send(client: Client, write: Send): Promise<Message> {
+  const { conversationId, messageId: id, body, replyTo, poll } = write;
+  const message: SendMessageRequest = { id, body, poll, replyToId: replyTo?.id };
+  try {
+    return await client.api.post(`/conversations/${conversationId}/messages`, message);
+  } catch (error) {
+    if (!replyTo || refusalOf(error)?.field !== 'replyToId') throw error;
+    // The quoted message was never sent, or a restore lost it. No retry would bring it back.
+    return send(client, { ...write, replyTo: null });
+  }
+}
+
+function request(client: Client, write: Exclude<Write, { kind: 'read' }>): Promise<Message> {
+  const { api } = client;
   const path = `/messages/${write.messageId}`;
   switch (write.kind) {
-    case 'send': {
-      const { messageId: id, body, replyTo, poll } = write;
-      const message: SendMessageRequest = { id, body, poll, replyToId: replyTo?.id };
-      return api.post(`/conversations/${write.conversationId}/messages`, message);
-    }
+    case 'send':
+      return send(client, write);
     case 'edit':
       return api.patch(path, { body: write.body });
     case 'delete':

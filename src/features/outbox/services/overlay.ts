@@ -1,10 +1,5 @@
-import {
-  quoteOf,
-  toTime,
-  type Conversation,
-  type Message,
-  type Reaction,
-} from '@porchlight/contract';
+import { toTime, type Conversation, type Message, type Reaction } from '@porchlight/contract';
+import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 import { withReadMarker } from '../../conversations';
 import type { Timeline } from '../../history';
 import type { Entry, Send } from './entries';
@@ -122,7 +117,7 @@ function toUnsentMessage(send: Entry & Send, userId: string): ShownMessage {
 /** A queued reply carries its quote as it was, and the quoted message may have changed since. */
 function withCurrentQuote(reply: ShownMessage, known: Map<string, Message>): ShownMessage {
   const quoted = reply.replyToId && known.get(reply.replyToId);
-  return quoted ? { ...reply, replyTo: quoteOf(quoted) } : reply;
+  return quoted ? withQuoteOf(reply, quoted) : reply;
 }
 
 /** `entries` are those of the timeline's conversation. */

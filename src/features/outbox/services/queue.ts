@@ -1,13 +1,11 @@
+import type { Message } from '@porchlight/contract';
+import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 import type { Entry, Failure, Write } from './entries';
 
 // The outbox's rules, as pure functions from one list of entries to the next.
 
 function sendOf(entries: Entry[], messageId: string): Entry | undefined {
   return entries.find((entry) => entry.kind === 'send' && entry.messageId === messageId);
-}
-
-function withoutMessage(entries: Entry[], messageId: string): Entry[] {
-  return entries.filter((entry) => entry.messageId !== messageId || entry.kind === 'read');
 }
 
 /** Writes set a state, so only the last one about the same thing has to go out. */
@@ -20,19 +18,42 @@ function replaces(write: Write, earlier: Write): boolean {
   return write.messageId === earlier.messageId;
 }
 
+/** A read marker only points at its message, and holds whatever becomes of it. */
+function isWriteTo(messageId: string, entry: Entry): boolean {
+  return entry.messageId === messageId && entry.kind !== 'read';
+}
+
+function withRewrittenSend(entries: Entry[], messageId: string, body: string): Entry[] {
+  return entries.map((entry) => {
+    if (entry.kind !== 'send') return entry;
+    if (entry.replyTo?.id === messageId) return { ...entry, replyTo: { ...entry.replyTo, body } };
+    return entry.messageId === messageId ? { ...entry, body } : entry;
+  });
+}
+
+function withoutQuotesOf(entries: Entry[], messageId: string): Entry[] {
+  return entries.map((entry) =>
+    entry.kind === 'send' && entry.replyTo?.id === messageId ? { ...entry, replyTo: null } : entry,
+  );
+}
+
+function withDelete(entries: Entry[], added: Entry): Entry[] {
+  const { messageId } = added;
+  const send = sendOf(entries, messageId);
+  // A send that is under way must land first, or it could arrive after its own delete.
+  const isUnderWay = (entry: Entry): boolean => entry === send && send.isAttempted && !send.failure;
+  const kept = entries.filter((entry) => !isWriteTo(messageId, entry) || isUnderWay(entry));
+  if (!send) return [...kept, added];
+  return withoutQuotesOf(send.isAttempted ? [...kept, added] : kept, messageId);
+}
+
+/** A send that was attempted may have landed, so a change to it has to follow it to the server. */
 export function add(entries: Entry[], added: Entry): Entry[] {
+  if (added.kind === 'delete') return withDelete(entries, added);
   const send = sendOf(entries, added.messageId);
   if (send && added.kind === 'send') return entries;
-
-  // A send that was attempted may have landed, so a change to it has to follow it to the server.
-  if (send && !send.isAttempted) {
-    if (added.kind === 'delete') return withoutMessage(entries, added.messageId);
-    if (added.kind === 'edit') {
-      return entries.map((entry) => (entry === send ? { ...entry, body: added.body } : entry));
-    }
-  }
-  if (send?.failure && added.kind === 'delete') {
-    return [...withoutMessage(entries, added.messageId), added];
+  if (send && !send.isAttempted && added.kind === 'edit') {
+    return withRewrittenSend(entries, added.messageId, added.body);
   }
   return [...entries.filter((entry) => !replaces(added, entry)), added];
 }
@@ -74,7 +95,21 @@ export function retry(entries: Entry[], messageId: string, now: number): Entry[]
   );
 }
 
-/** Drops the sends that the server turns out to have, though their answers were lost. */
-export function confirmSent(entries: Entry[], messageIds: string[]): Entry[] {
-  return entries.filter((entry) => entry.kind !== 'send' || !messageIds.includes(entry.messageId));
+/**
+ * Takes in what the server now holds. A send that it has is done, though its answer was lost. A
+ * deleted message needs no more changes, and its text must not stay in an edit or a quote.
+ */
+export function reconcile(entries: Entry[], messages: Message[]): Entry[] {
+  const byId = new Map(messages.map((message) => [message.id, message]));
+  const isDone = (entry: Entry): boolean => {
+    const message = byId.get(entry.messageId);
+    if (!message) return false;
+    return message.deleted ? isWriteTo(message.id, entry) : entry.kind === 'send';
+  };
+  const withCurrentQuote = (entry: Entry): Entry => {
+    if (entry.kind !== 'send') return entry;
+    const quoted = entry.replyTo && byId.get(entry.replyTo.id);
+    return quoted ? withQuoteOf(entry, quoted) : entry;
+  };
+  return entries.filter((entry) => !isDone(entry)).map(withCurrentQuote);
 }
