@@ -14,6 +14,7 @@ export { IconButton, type IconButtonProps } from './controls/IconButton';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { Switch } from './controls/Switch';
 
+export { BareInput } from './fields/BareInput';
 export { FieldError } from './fields/FieldError';
 export { FormField } from './fields/FormField';
 export { PasswordField } from './fields/PasswordField';

@@ -1,1 +1,55 @@
-export const messages = {} as const;
+export const messages = {
+  offline: 'Offline. Messages will send when you’re back.',
+  empty: {
+    title: 'Nothing here yet',
+    room: 'Everyone in {{server}} can read this room. Say the first thing.',
+    dm: 'This is just between you and {{names}}. Say hello.',
+    readOnly: 'Nobody wrote here',
+  },
+  notOnThisPhone: {
+    title: 'Not on this phone yet',
+    body: 'These messages will load when you’re back online. You can still write one.',
+  },
+  paging: {
+    loading: { older: 'Loading older messages', newer: 'Loading newer messages' },
+    failed: { older: 'Older messages didn’t load.', newer: 'Newer messages didn’t load.' },
+    offline: {
+      older: 'Older messages will load when you’re back online.',
+      newer: 'Newer messages will load when you’re back online.',
+    },
+  },
+  jump: {
+    toNewest: 'Go to the newest message',
+    finding: 'Finding the message',
+    offline: 'That message isn’t on this phone. You can go to it when you’re back online.',
+    gone: 'That message is no longer here.',
+  },
+  pending: 'Pending',
+  edited: 'edited',
+  spoken: '{{name}}, {{time}}: {{summary}}',
+  spokenQuote: 'In reply to {{name}}: {{text}}',
+  quoteHint: 'Goes to that message',
+  linkFailed: 'This phone couldn’t open that link.',
+  actions: {
+    all: 'Reactions and more',
+    reply: 'Reply',
+    copy: 'Copy text',
+    whoReacted: 'Who reacted',
+    moreEmoji: 'More emoji',
+    reactWith: 'React with {{emoji}}',
+    openLink: 'Open {{link}}',
+    discardEdit: 'Discard edit',
+    keepMessage: 'Keep message',
+  },
+  reactions: {
+    chip_one: '{{emoji}}, 1 person',
+    chip_other: '{{emoji}}, {{count}} people',
+    none: 'Nobody has a reaction on this message now.',
+    full: 'A message holds {{count}} different reactions at most. Join one that is there.',
+  },
+  confirmDelete: {
+    title: 'Delete this message?',
+    body: 'It goes for everyone, and can’t be brought back.',
+    unsentBody: 'It won’t be sent, and can’t be brought back.',
+  },
+} as const;

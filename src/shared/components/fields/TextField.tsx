@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { colors } from '../../theme/tokens';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Text } from '../basics/Text';
+import { BareInput, type BareInputProps } from './BareInput';
 import { FieldError } from './FieldError';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends BareInputProps {
   label: string;
   /** Keeps the label for screen readers alone. */
   hideLabel?: boolean;
@@ -15,7 +15,6 @@ export interface TextFieldProps extends TextInputProps {
   leading?: ReactNode;
   /** A control of 44 at the end, such as an `IconButton`. */
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -47,14 +46,10 @@ export function TextField({
         )}
       >
         {leading}
-        <TextInput
+        <BareInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.hint}
-          cursorColor={colors.action}
-          selectionColor={colors['switch-on']}
-          className="min-w-0 flex-1 self-stretch px-0 py-3 font-regular text-input text-primary"
+          className="self-stretch px-0"
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

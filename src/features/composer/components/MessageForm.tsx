@@ -1,0 +1,78 @@
+import { LIMITS, textLength, type Conversation } from '@porchlight/contract';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { BareInput, IconButton } from '../../../shared/components';
+import { useComposer } from '../hooks/useComposer';
+import { shownText } from '../services/draft';
+import { useDrafts } from '../services/Drafts';
+import { completeMention, mentionAt } from '../services/mentionSuggestions';
+import { ComposerNote } from './ComposerNote';
+import { DraftBar } from './DraftBar';
+import { MentionSuggestions } from './MentionSuggestions';
+
+export interface MessageFormProps {
+  conversation: Conversation;
+  /** Called once a new message is in the outbox. */
+  onSent: () => void;
+}
+
+export function MessageForm({ conversation, onSent }: MessageFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { begun } = useDrafts();
+  const { draft, problem, setText, submit } = useComposer(conversation.id, onSent);
+  const input = useRef<TextInput>(null);
+  const [caret, setCaret] = useState(Infinity);
+
+  const text = shownText(draft);
+  const length = textLength(text.trim());
+  const mention = mentionAt(text, Math.min(caret, text.length));
+
+  useEffect(
+    () =>
+      begun.add((conversationId) => {
+        if (conversationId === conversation.id) input.current?.focus();
+      }),
+    [begun, conversation.id],
+  );
+
+  function replaceText(replacement: { text: string; caret: number }): void {
+    setText(replacement.text);
+    setCaret(replacement.caret);
+    input.current?.focus();
+  }
+
+  return (
+    <View className="gap-2">
+      {mention && (
+        <MentionSuggestions
+          conversation={conversation}
+          typed={mention.username}
+          onPick={(username) => replaceText(completeMention(text, mention, username))}
+        />
+      )}
+      <DraftBar conversationId={conversation.id} draft={draft} />
+      <ComposerNote charactersLeft={LIMITS.messageBody - length} problem={problem} />
+      <View className="flex-row items-end gap-2">
+        {/* No `maxLength`, which would cut a long paste without a word. */}
+        <BareInput
+          ref={input}
+          multiline
+          aria-label={t('composer.message')}
+          placeholder={t('composer.message')}
+          value={text}
+          onChangeText={setText}
+          onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+          className="max-h-32 min-h-11 rounded-sheet bg-field px-4"
+        />
+        <IconButton
+          variant="action"
+          icon={draft.edit ? 'checkmark' : 'arrow-up'}
+          label={t(draft.edit ? 'composer.saveEdit' : 'composer.send')}
+          disabled={length === 0 || length > LIMITS.messageBody}
+          onPress={submit}
+        />
+      </View>
+    </View>
+  );
+}

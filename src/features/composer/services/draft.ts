@@ -1,0 +1,51 @@
+import type { Quote } from '@porchlight/contract';
+
+/** Drafts are saved as they are, so a new field needs a value in `EMPTY_DRAFT`. */
+export interface Draft {
+  text: string;
+  replyTo: Quote | null;
+  /** While there is an edit, it has the composer, and the text and reply wait beneath it. */
+  edit: { original: Quote; text: string } | null;
+}
+
+export const EMPTY_DRAFT: Draft = { text: '', replyTo: null, edit: null };
+
+export function isEmpty({ text, replyTo, edit }: Draft): boolean {
+  return text === '' && !replyTo && !edit;
+}
+
+export function hasUnsavedEdit({ edit }: Draft): boolean {
+  return edit !== null && edit.text.trim() !== edit.original.body;
+}
+
+export function shownText({ text, edit }: Draft): string {
+  return edit ? edit.text : text;
+}
+
+export function withShownText(draft: Draft, text: string): Draft {
+  return draft.edit ? { ...draft, edit: { ...draft.edit, text } } : { ...draft, text };
+}
+
+/** What is left once the composer's content has gone out. */
+export function afterSending(draft: Draft): Draft {
+  return draft.edit ? { ...draft, edit: null } : EMPTY_DRAFT;
+}
+
+/** Puts back what could not be sent, ahead of anything typed since. */
+export function withUnsent(current: Draft, unsent: Draft): Draft {
+  if (unsent.edit) return { ...current, edit: unsent.edit };
+  const text = [unsent.text, current.text].filter((part) => part !== '').join('\n');
+  return { ...current, text, replyTo: current.replyTo ?? unsent.replyTo };
+}
+
+/** The messages whose text the draft holds a copy of. */
+export function quotedIds({ replyTo, edit }: Draft): string[] {
+  return [replyTo, edit?.original].flatMap((quote) => (quote && !quote.deleted ? [quote.id] : []));
+}
+
+/** Follows an edit or a deletion of a message that the draft quotes. */
+export function withChangedQuote(draft: Draft, changed: Quote): Draft {
+  const replyTo = draft.replyTo?.id === changed.id ? changed : draft.replyTo;
+  if (draft.edit?.original.id !== changed.id) return { ...draft, replyTo };
+  return { ...draft, replyTo, edit: changed.deleted ? null : { ...draft.edit, original: changed } };
+}

@@ -1,0 +1,3 @@
+export { EmojiButton } from './components/EmojiButton';
+export { EmojiPicker } from './components/EmojiPicker';
+export { usePickEmoji } from './hooks/usePickEmoji';

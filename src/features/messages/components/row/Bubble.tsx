@@ -1,0 +1,62 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text, Touchable } from '../../../../shared/components';
+import { summarizeMessage } from '../../../conversations';
+import type { ShownMessage } from '../../../outbox';
+import type { MessageGestures } from '../../hooks/useMessageGestures';
+import { isLargeEmoji } from '../../services/textParts';
+import { MessageText } from './MessageText';
+import { QuotedMessage } from './QuotedMessage';
+
+/** A finger that only starts a scroll on a bubble has left again by then. */
+const PRESS_DELAY = 100;
+const LONG_PRESS_DELAY = 300;
+
+interface BubbleProps {
+  message: ShownMessage;
+  isOwn: boolean;
+  gestures: MessageGestures;
+  onJump: (messageId: string) => void;
+}
+
+export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): ReactElement {
+  const { t } = useTranslation();
+  const { body, deleted, localState, replyTo } = message;
+  const shape = clsx('max-w-full rounded-bubble', isOwn ? 'rounded-br-md' : 'rounded-bl-md');
+
+  if (deleted) {
+    return (
+      <View {...gestures.spoken} className={clsx(shape, 'border border-white/15 px-3.5 py-2.5')}>
+        <Text variant="small" tone="hint">
+          {summarizeMessage(message, t)}
+        </Text>
+      </View>
+    );
+  }
+
+  const ownFill = localState === 'pending' ? 'bg-bubble-own/70' : 'bg-bubble-own';
+  const frame = clsx('px-3.5 py-2.5', isOwn ? ownFill : 'bg-bubble-friend');
+  const isBare = isLargeEmoji(message) && !replyTo;
+  return (
+    // Not one element to a screen reader, which could then not reach the controls inside it.
+    <Touchable
+      accessible={false}
+      role="none"
+      unstable_pressDelay={PRESS_DELAY}
+      delayLongPress={LONG_PRESS_DELAY}
+      onLongPress={gestures.openSheet}
+      className={clsx(shape, 'justify-center gap-1.5', !isBare && frame)}
+    >
+      {replyTo && (
+        <QuotedMessage quote={replyTo} onJump={onJump} onLongPress={gestures.openSheet} />
+      )}
+      {body !== '' && (
+        <View {...gestures.spoken}>
+          <MessageText message={message} gestures={gestures} />
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,40 @@
+import { clsx } from 'clsx';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../../shared/components';
+import { Highlight } from './Highlight';
+import { MemberMessage, type MemberMessageProps } from './MemberMessage';
+
+interface MessageRowProps extends MemberMessageProps {
+  /** Set on the first message of a day. */
+  dayLabel: string | undefined;
+  isHighlighted: boolean;
+}
+
+/** Its props keep their identity, so it renders again only when its own message or place changes. */
+export const MessageRow = memo(function MessageRow({
+  dayLabel,
+  isHighlighted,
+  ...props
+}: MessageRowProps): ReactElement {
+  const { message, startsRun } = props;
+  return (
+    <View>
+      {dayLabel ? (
+        <Text role="heading" variant="caption" tone="hint" className="px-5 pt-4 text-center">
+          {dayLabel}
+        </Text>
+      ) : null}
+      <View className={clsx('py-0.5', startsRun && 'mt-2')}>
+        {isHighlighted && <Highlight message={message} />}
+        {message.kind === 'system' ? (
+          <Text variant="caption" tone="secondary" className="px-10 text-center">
+            {message.body}
+          </Text>
+        ) : (
+          <MemberMessage {...props} />
+        )}
+      </View>
+    </View>
+  );
+});

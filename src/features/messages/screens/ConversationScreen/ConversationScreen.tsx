@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OfflinePill, Screen, ScreenHeader } from '../../../../shared/components';
+import type { ScreenProps } from '../../../../shared/navigation/routes';
+import { useIsOffline } from '../../../../shared/services';
+import { Composer } from '../../../composer';
+import { useConversation, useConversationTitle } from '../../../conversations';
+import { useJumps } from '../../hooks/useJumps';
+import { useReadMarker } from '../../hooks/useReadMarker';
+import { Messages } from './Messages';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+  const { t } = useTranslation();
+  const { conversationId } = route.params;
+  const conversation = useConversation(conversationId);
+  const title = useConversationTitle(conversationId);
+  const isOffline = useIsOffline();
+  const jumps = useJumps(route.params);
+  useReadMarker(conversation);
+
+  return (
+    <Screen edges={['top']}>
+      <ScreenHeader title={title} />
+      {isOffline && <OfflinePill message={t('messages.offline')} className="mx-4 mb-2" />}
+      <View className="flex-1">
+        <Messages conversation={conversation} jumps={jumps} />
+      </View>
+      {conversation && <Composer conversation={conversation} onSent={jumps.toNewest} />}
+    </Screen>
+  );
+}
