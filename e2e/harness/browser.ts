@@ -4,7 +4,7 @@ import { type Browser, chromium } from 'playwright-core';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(moreArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH || findOnPath(),
     args: [
@@ -16,6 +16,7 @@ export function launchBrowser(): Promise<Browser> {
       '--disable-gpu',
       // Letters are spaced as on a phone.
       '--font-render-hinting=none',
+      ...moreArguments,
     ],
   });
 }
