@@ -2,11 +2,18 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useSignedInLinks } from '../../features/auth';
 import { ArchivedScreen } from '../../features/home';
+import { ConversationScreen } from '../../features/messages';
 import { useDroppedWriteToasts } from '../../features/outbox';
 import { OverlayHost } from '../../shared/components';
+import type { ScreenProps } from '../../shared/navigation/routes';
 import { navigationTheme } from '../../shared/theme/navigationTheme';
 import { Stack, STACK_OPTIONS } from './stack';
 import { Tabs } from './Tabs';
+
+/** Going from one conversation to another reuses the route, so the key gives it a fresh screen. */
+function ConversationRoute(props: ScreenProps<'Conversation'>): ReactElement {
+  return <ConversationScreen key={props.route.params.conversationId} {...props} />;
+}
 
 export function SignedInStack(): ReactElement {
   useDroppedWriteToasts();
@@ -16,6 +23,7 @@ export function SignedInStack(): ReactElement {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Archived" component={ArchivedScreen} />
+        <Stack.Screen name="Conversation" component={ConversationRoute} />
       </Stack.Navigator>
       <OverlayHost />
     </NavigationContainer>
