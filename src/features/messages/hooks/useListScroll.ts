@@ -39,7 +39,10 @@ export function useListScroll(
     if (reached.current === destination) return;
     reached.current = destination;
     isFollowing.current = index < 0;
-    if (index < 0) return list.current?.scrollToEnd({ animated });
+    if (index < 0) {
+      list.current?.scrollToEnd({ animated });
+      return;
+    }
     void list.current?.scrollToIndex({ index, animated, ...WITH_CONTEXT }).then(() => {
       isFollowing.current ||= shouldFollow(false, position.current, position.current);
     });
