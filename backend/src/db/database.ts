@@ -22,6 +22,10 @@ export function connectionOptions(databaseUrl: string): ClientConfig {
 export function openDatabase(databaseUrl: string): Database {
   const pool = new Pool({
     ...connectionOptions(databaseUrl),
+    // Otherwise the first message after ten quiet seconds would wait for a new connection.
+    min: 1,
+    // PostgreSQL overestimates small tables, and would spend 50 ms compiling a 1 ms query.
+    options: '-c jit=off',
     // A transaction whose connection died unnoticed would hold the writer's counter for hours.
     idle_in_transaction_session_timeout: MINUTE,
   });
