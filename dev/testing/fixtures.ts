@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toTime, type Conversation, type Message, type User } from '@porchlight/contract';
+import { quoteOf, toTime, type Conversation, type Message, type User } from '@porchlight/contract';
 
 /** Shortly before the manual clock's starting time. */
 const EARLIER = Date.parse('2027-01-07T09:00:00Z');
@@ -64,6 +64,14 @@ export function aMessage(body: string, fields: Partial<Message> = {}): Message {
     poll: null,
     ...fields,
   };
+}
+
+export function aReplyTo(quoted: Message, body: string, fields: Partial<Message> = {}): Message {
+  return aMessage(body, { replyToId: quoted.id, replyTo: quoteOf(quoted), ...fields });
+}
+
+export function deleted(message: Message): Message {
+  return changed(message, { body: '', deleted: true, replyToId: null, replyTo: null });
 }
 
 /** The message's next version. */

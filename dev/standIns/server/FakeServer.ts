@@ -91,6 +91,21 @@ export class FakeServer {
     this.answers = Router()[method](path, handler).use(this.answers);
   }
 
+  /** Answers with a web page, as a proxy or a captive portal does. */
+  answerWithPage(method: Method, path: string, status: number): void {
+    const handler: RequestHandler = (_request, response) => {
+      response.status(status).send('<h1>This is not Porchlight</h1>');
+    };
+    this.answers = Router()[method](path, handler).use(this.answers);
+  }
+
+  /** The bodies of the requests made with this method to paths with this ending, oldest first. */
+  bodiesSent(method: Method, pathEnd: string): unknown[] {
+    return this.requests
+      .filter((seen) => seen.method === method.toUpperCase() && seen.path.endsWith(pathEnd))
+      .map((seen) => seen.body);
+  }
+
   announce(message: Message, type: MessageFrameType = 'message.created'): void {
     this.socket.play({ type, message, cursor: FAKE_CURSOR });
   }

@@ -1,5 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
-import type { PhoneFrame, ServerFrame } from '@porchlight/contract';
+import { CLOSE_CODES, type PhoneFrame, type ServerFrame } from '@porchlight/contract';
 import { WebSocketServer } from 'ws';
 
 export const FAKE_CURSOR = 'cursor';
@@ -8,6 +8,8 @@ export const FAKE_CURSOR = 'cursor';
 export class ScriptedSocket {
   /** What the app has sent, oldest first. */
   readonly received: PhoneFrame[] = [];
+  /** A hello with a token that fails this is closed as unauthorized. */
+  acceptsToken: (accessToken: string) => boolean = () => true;
   private readonly sockets: WebSocketServer;
 
   constructor(server: HttpServer) {
@@ -16,8 +18,9 @@ export class ScriptedSocket {
       socket.on('message', (data: Buffer) => {
         const frame = JSON.parse(String(data)) as PhoneFrame;
         this.received.push(frame);
-        if (frame.type === 'hello')
-          socket.send(JSON.stringify({ type: 'ready', cursor: FAKE_CURSOR }));
+        if (frame.type !== 'hello') return;
+        if (!this.acceptsToken(frame.accessToken)) socket.close(CLOSE_CODES.unauthorized);
+        else socket.send(JSON.stringify({ type: 'ready', cursor: FAKE_CURSOR }));
       }),
     );
   }

@@ -1,7 +1,8 @@
 import type { User } from '@porchlight/contract';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, configure, waitFor } from '@testing-library/react-native';
 import { Runtime } from '../../../src/core/Runtime';
-import type { Services } from '../../../src/core/services';
+import { stopServices, type Services } from '../../../src/core/services';
+import type { Entry } from '../../../src/features/outbox';
 import {
   createMemoryDevice,
   type MemoryDevice,
@@ -9,6 +10,7 @@ import {
 } from '../../standIns/memoryDevice';
 import { FakeServer, type FakeGroup } from '../../standIns/server/FakeServer';
 import { general, maya, sam, theo } from '../fixtures';
+import { servicesOf } from './inspect';
 
 export interface Scene extends Partial<FakeGroup>, MemoryDeviceOptions {
   /** Sam unless told otherwise. Null is a fresh install. */
@@ -16,6 +18,9 @@ export interface Scene extends Partial<FakeGroup>, MemoryDeviceOptions {
   /** Runs before the app starts: the place to give the server its answers. */
   prepare?: (server: FakeServer, device: MemoryDevice) => unknown;
 }
+
+// The usual second is too short for real connections on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 const openPhones: TestPhone[] = [];
 
@@ -38,13 +43,31 @@ export class TestPhone {
   }
 
   get services(): Services {
-    const { services } = this.runtime.store.getState();
-    if (!services) throw new Error('Nobody is signed in.');
-    return services;
+    return servicesOf(this.runtime);
+  }
+
+  get entries(): Entry[] {
+    return this.services.outbox.store.getState().entries;
+  }
+
+  /** The texts that the cache holds of a conversation's newest messages. */
+  cachedTexts(conversationId = general.id): string[] | undefined {
+    return this.services.history.timelineAt({ conversationId })?.messages.map(({ body }) => body);
   }
 
   async untilCaughtUp(): Promise<void> {
     await waitFor(() => expect(this.services.sync.isCaughtUp).toBe(true), { interval: 5 });
+  }
+
+  /** Caught up, and with each conversation's first page in the cache. */
+  async untilLoaded(): Promise<void> {
+    await this.untilCaughtUp();
+    const { queries } = this.services.client.cache;
+    await waitFor(() => expect(queries.isFetching()).toBe(0), { interval: 5 });
+  }
+
+  async untilSent(): Promise<void> {
+    await waitFor(() => expect(this.entries).toEqual([]), { interval: 5 });
   }
 
   /** Moves the phone's clock on, and lets the screens follow. */
@@ -68,8 +91,10 @@ export class TestPhone {
 
   /** Kills the app and starts it again on the same storage. */
   async restart(launch?: Pick<MemoryDeviceOptions, 'initialLink'>): Promise<void> {
-    this.runtime.store.getState().services?.client.socket.stop();
+    const { services } = this.runtime.store.getState();
     this.device = this.device.restart(launch);
+    // They can save nothing any more, and this keeps them off the network too.
+    if (services) void stopServices(services);
     this.runtime = new Runtime(this.device);
     await this.runtime.started;
   }
