@@ -18,7 +18,14 @@ export class HitCounter implements Store {
     const window = this.windows.get(key) ?? { hits: 0, endsAt: now + this.windowLength };
     window.hits += 1;
     this.windows.set(key, window);
-    return { totalHits: window.hits, resetTime: new Date(window.endsAt) };
+    // The library would compare a reset time with the system's clock.
+    return { totalHits: window.hits, resetTime: undefined };
+  }
+
+  /** Milliseconds until this key's count starts again. */
+  timeLeft(key: string): number {
+    const window = this.windows.get(key);
+    return window ? window.endsAt - this.clock.now() : 0;
   }
 
   decrement(key: string): void {

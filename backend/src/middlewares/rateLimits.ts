@@ -13,14 +13,15 @@ declare module 'express-serve-static-core' {
 type Rule = Partial<Options> & { windowMs: number; limit: number; message: string };
 
 function limit(clock: Clock, rule: Rule): RequestHandler {
+  const store = new HitCounter(clock, rule.windowMs);
   return rateLimit({
     ...rule,
-    store: new HitCounter(clock, rule.windowMs),
+    store,
     legacyHeaders: false,
     // Its checks print stack traces about `trust proxy`, which is the host's setting.
     validate: false,
     handler: (request, _response, next) => {
-      const wait = (request.rateLimit?.resetTime?.getTime() ?? 0) - clock.now();
+      const wait = store.timeLeft(request.rateLimit?.key ?? '');
       const retryAfterSeconds = Math.max(1, Math.ceil(wait / SECOND));
       next(new Refusal('too_often', rule.message, { retryAfterSeconds }));
     },
