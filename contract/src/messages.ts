@@ -61,7 +61,7 @@ export const messageBodySchema = textSchema('a message', { min: 0, max: LIMITS.m
 export const sendMessageSchema = z
   .object({
     id: idSchema,
-    body: messageBodySchema.default(''),
+    body: messageBodySchema.nullish().transform((body) => body ?? ''),
     replyToId: idSchema.nullable().default(null),
     attachmentIds: z
       .array(idSchema)
