@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type {
+  Changes,
   Conversation,
   ConversationList,
   Message,
@@ -10,6 +11,7 @@ import type {
   User,
 } from '@porchlight/contract';
 import supertest, { type Test } from 'supertest';
+import { onlyRow } from '../../../backend/src/db/database';
 import { TestSocket } from './TestSocket';
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -82,6 +84,17 @@ export class TestMember extends TestCaller {
 
   page(conversationId: string, query: object = {}): Promise<MessagePage> {
     return bodyOf(this.get(`/conversations/${conversationId}/messages`).query(query));
+  }
+
+  changes(since: string): Promise<Changes> {
+    return bodyOf(this.get('/changes').query({ since }));
+  }
+
+  /** The cursor that `/changes` takes to list what happens from now on. */
+  async cursor(): Promise<string> {
+    const socket = await this.connect();
+    await socket.close();
+    return onlyRow(await socket.received('ready')).cursor;
   }
 
   /** A socket that has said hello and is ready. */

@@ -44,10 +44,12 @@ export class TestSocket {
     }
   }
 
-  /** Every frame of this type that the server has sent so far. Use it to show that none was. */
-  async received<Type extends FrameType>(type: Type): Promise<FrameOfType<ServerFrame, Type>[]> {
+  /** Every frame of these types that the server has sent so far. Use it to show that none was. */
+  async received<Type extends FrameType>(
+    ...types: Type[]
+  ): Promise<FrameOfType<ServerFrame, Type>[]> {
     await this.roundTrip();
-    return this.ofType(type);
+    return this.ofType(...types);
   }
 
   /** Frames keep their order, so by the pong everything sent before it has arrived. */
@@ -62,9 +64,9 @@ export class TestSocket {
     await this.closed;
   }
 
-  private ofType<Type extends FrameType>(type: Type): FrameOfType<ServerFrame, Type>[] {
-    return this.frames.filter(
-      (frame): frame is FrameOfType<ServerFrame, Type> => frame.type === type,
+  private ofType<Type extends FrameType>(...types: Type[]): FrameOfType<ServerFrame, Type>[] {
+    return this.frames.filter((frame): frame is FrameOfType<ServerFrame, Type> =>
+      types.some((type) => type === frame.type),
     );
   }
 

@@ -30,6 +30,10 @@ export class ClockedServer extends TestServer<ManualClock> {
       }
     }
   }
+
+  async emptyTables(): Promise<void> {
+    await this.query(EMPTY_TABLES);
+  }
 }
 
 /** Gives each test in the file a newly started server, with empty tables and a manual clock. */
@@ -42,7 +46,7 @@ export function serverForEachTest(options: TestServerOptions = {}): ClockedServe
   beforeEach(() => server.open(createManualClock()));
   afterEach(async () => {
     await server.stop();
-    await server.query(EMPTY_TABLES);
+    await server.emptyTables();
   });
   afterAll(() => dropDatabase(server.databaseName));
   return server;

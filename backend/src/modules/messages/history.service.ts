@@ -64,13 +64,14 @@ export class HistoryService {
     return { messages: newer.messages, hasOlder, hasNewer: newer.hasMore };
   }
 
+  /** Half on each side. Near either end of the history, the other side fills the page. */
   private async pageAround(id: string, seq: number, limit: number): Promise<MessagePage> {
-    const half = Math.floor(limit / 2);
-    const older = await this.load(inHistory(id, lt(messages.seq, seq)), desc(messages.seq), half);
-    const rest = limit - older.messages.length;
+    const older = await this.load(inHistory(id, lt(messages.seq, seq)), desc(messages.seq), limit);
+    const rest = limit - Math.min(older.messages.length, Math.floor(limit / 2));
     const newer = await this.load(inHistory(id, gte(messages.seq, seq)), asc(messages.seq), rest);
     const both = [...older.messages.reverse(), ...newer.messages];
-    return { messages: both, hasOlder: older.hasMore, hasNewer: newer.hasMore };
+    const hasOlder = older.hasMore || both.length > limit;
+    return { messages: both.slice(-limit), hasOlder, hasNewer: newer.hasMore };
   }
 
   private async load(where: SQL | undefined, orderBy: SQL, limit: number): Promise<Run> {
