@@ -10,9 +10,9 @@ export const auth = {
   welcome: {
     tagline: 'A quiet place for your friends.\nCome in when the light is on.',
     invite: 'Invite link or code',
-    invitePlaceholder: 'Paste what your friend sent',
+    invitePlaceholder: 'What your friend sent',
     paste: 'Paste',
-    addressHint: 'A code needs the address that came with it.',
+    addressHint: 'It came with the code.',
     continue: 'Continue',
     haveAccount: 'I already have an account',
   },
@@ -24,10 +24,15 @@ export const auth = {
   },
   signIn: {
     title: 'Welcome back',
-    intro: 'Sign in to the server where your account lives.',
+    intro: 'Sign in to your group’s server.',
     expired:
       'Your session on {{name}} has ended. Sign in again as @{{username}}, and anything unsent will go out.',
     submit: 'Sign in',
+  },
+  switchAccount: {
+    title: 'Use another account?',
+    body: 'This erases the phone’s copy of {{name}}, with anything that @{{username}} hasn’t sent yet.',
+    confirm: 'Erase and continue',
   },
   problems: {
     nothingToPaste: 'There’s nothing to paste. Copy your friend’s invite first.',

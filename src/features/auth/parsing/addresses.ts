@@ -1,6 +1,8 @@
 import { URL } from 'react-native-url-polyfill';
 
 const WEB_SCHEME = /^https?:\/\//i;
+/** Mistyped ones too, such as `https:/` and `https//`. */
+const ANY_SCHEME = /^\w+(:\/|\/\/)/;
 const LOCAL_HOST = /^(localhost|[\d.]+|\[.+\]|[^/:]+\.local)([:/]|$)/;
 
 export function parseUrl(text: string): URL | null {
@@ -14,7 +16,7 @@ export function parseUrl(text: string): URL | null {
 /** Host, port and path, with no final slash. It has a scheme only if the word had one. */
 export function normalizeAddress(word: string): string | null {
   const hasScheme = WEB_SCHEME.test(word);
-  if (!hasScheme && /:\/|\/\//.test(word)) return null;
+  if (!hasScheme && ANY_SCHEME.test(word)) return null;
 
   const url = parseUrl(hasScheme ? word : `https://${word}`);
   // `friend.example@other.example` reads as one server and leads to another.

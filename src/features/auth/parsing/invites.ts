@@ -10,7 +10,7 @@ export type PastedInvite =
   | { found: 'nothing'; problem: 'noInvite' | 'notAnInvite' | 'brokenLink' | 'lookAlike' };
 
 const CODE = new RegExp(`^[${INVITE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
-const MISTYPED_CODE = new RegExp(`^(?=.*\\d)[A-Z\\d]{${INVITE_CODE_LENGTH}}$`);
+const CODE_SHAPE = new RegExp(`^[A-Z\\d]{${INVITE_CODE_LENGTH}}$`);
 
 const GROUP = `[${INVITE_ALPHABET}]{4}`;
 const DASH = '[\\u2010-\\u2015\\u2212-]';
@@ -23,14 +23,18 @@ const CODES_IN_A_SENTENCE = [
 
 const LOOKS_LIKE_ADDRESS = /^(https?:\/\/|localhost\b|(\d+\.){3}\d+|[^/]+\.[a-z]{2})/i;
 
+/** A word may be stuck to the end of a link. */
+function codeOfLink(spelled: string): string {
+  return normalizeInviteCode(spelled).slice(0, INVITE_CODE_LENGTH);
+}
+
 function readInviteLink(text: string): PastedInvite | null {
   const links = findLinks(text)
     .filter(({ kind }) => kind === 'join')
-    .map(({ address, code }) => ({ address, code: normalizeInviteCode(code) }));
+    .map(({ address, code }) => ({ address, code: codeOfLink(code) }));
   // Other sites have /join/ links too, so the one whose code looks most like ours wins.
   const link =
-    links.find(({ code }) => CODE.test(code)) ??
-    links.find(({ code }) => code.length === INVITE_CODE_LENGTH);
+    links.find(({ code }) => CODE.test(code)) ?? links.find(({ code }) => CODE_SHAPE.test(code));
   return link ? { found: 'link', ...link } : null;
 }
 
@@ -63,6 +67,6 @@ export function readInvite(text: string): PastedInvite {
 
   if (words.length === 0) return { found: 'nothing', problem: 'noInvite' };
   if (findLinks(text).length > 0) return { found: 'nothing', problem: 'brokenLink' };
-  const isMistyped = MISTYPED_CODE.test(normalizeInviteCode(sentence));
+  const isMistyped = CODE_SHAPE.test(normalizeInviteCode(sentence)) && /\d/.test(sentence);
   return { found: 'nothing', problem: isMistyped ? 'lookAlike' : 'notAnInvite' };
 }

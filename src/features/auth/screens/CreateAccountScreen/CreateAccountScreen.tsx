@@ -9,6 +9,7 @@ import { refusalOf } from '../../../../shared/services';
 import { UsernameField } from '../../components/fields';
 import { FormIntro } from '../../components/FormIntro';
 import { SubmitFooter } from '../../components/SubmitFooter';
+import { useConfirmSwitch } from '../../hooks/useConfirmSwitch';
 import { accountFormSchema } from '../../parsing/formSchemas';
 import { createAccount } from '../../services/accounts';
 import { useAuth } from '../../services/Auth';
@@ -18,12 +19,14 @@ export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>): Re
   const { server, inviteCode } = route.params;
   const { t } = useTranslation();
   const auth = useAuth();
+  const confirmSwitch = useConfirmSwitch();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(accountFormSchema),
     defaultValues: { username: '', displayName: '', password: '' },
   });
 
   const join = handleSubmit(async (values) => {
+    if (!(await confirmSwitch(server, values.username))) return;
     try {
       await auth.signIn(await createAccount(server, { ...values, inviteCode }));
     } catch (error) {

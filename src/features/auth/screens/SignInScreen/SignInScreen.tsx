@@ -5,10 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, PasswordField, ScreenHeader } from '../../../../shared/components';
 import { useDevice } from '../../../../shared/device/Device';
+import { isRefusal } from '../../../../shared/services';
 import { AddressField, UsernameField } from '../../components/fields';
 import { FormIntro } from '../../components/FormIntro';
 import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAuthState } from '../../hooks/useAuthState';
+import { useConfirmSwitch } from '../../hooks/useConfirmSwitch';
 import { signInFormSchema } from '../../parsing/formSchemas';
 import { readInvite } from '../../parsing/invites';
 import { createSession } from '../../services/accounts';
@@ -16,10 +18,16 @@ import { useAuth } from '../../services/Auth';
 import { describeAuthError } from '../../services/describeAuthError';
 import { ConnectionError, findServer } from '../../services/findServer';
 
+function fieldAtFault(error: unknown): 'address' | 'password' | 'root' {
+  if (error instanceof ConnectionError) return 'address';
+  return isRefusal(error, 'wrong_credentials') ? 'password' : 'root';
+}
+
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { allowsPlainHttp } = useDevice();
   const auth = useAuth();
+  const confirmSwitch = useConfirmSwitch();
   const state = useAuthState();
   const expired = state.status === 'expired' ? state.account : null;
   const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm({
@@ -34,10 +42,14 @@ export function SignInScreen(): ReactElement {
   const signIn = handleSubmit(async ({ address, ...credentials }) => {
     try {
       const server = await findServer(address, allowsPlainHttp);
+      if (!(await confirmSwitch(server, credentials.username))) return;
       await auth.signIn(await createSession(server, credentials));
     } catch (error) {
-      const field = error instanceof ConnectionError ? 'address' : 'root';
-      setError(field, { message: describeAuthError(error, t) }, { shouldFocus: true });
+      setError(
+        fieldAtFault(error),
+        { message: describeAuthError(error, t) },
+        { shouldFocus: true },
+      );
     }
   });
 

@@ -50,7 +50,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         autoComplete="off"
         autoCorrect={false}
         returnKeyType={needsAddress ? 'next' : 'go'}
-        submitBehavior="submit"
+        submitBehavior={needsAddress ? 'submit' : 'blurAndSubmit'}
         onChangeText={suggestAddressFrom}
         onSubmitEditing={needsAddress ? () => form.setFocus('address') : submit}
         trailing={

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, SkeletonRows } from '../../../../shared/components';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  ErrorState,
+  SkeletonRows,
+  useTabBarClearance,
+} from '../../../../shared/components';
 import { describeError } from '../../../../shared/services';
 import { useConversations } from '../../../conversations';
 import { useMembers } from '../../../members';
@@ -10,6 +16,7 @@ import { ArchivedRow } from './ArchivedRow';
 
 export function OpenConversations(): ReactElement {
   const { t } = useTranslation();
+  const paddingBottom = useTabBarClearance();
   const { open, archived } = useConversationLists();
   // The rows need the members too, for their names.
   const missing = [useConversations(), useMembers()].filter(({ data }) => data === undefined);
@@ -19,7 +26,13 @@ export function OpenConversations(): ReactElement {
     for (const query of missing) void query.refetch();
   }
 
-  if (failed) return <ErrorState cause={describeError(failed.error, t)} onRetry={retry} />;
+  if (failed) {
+    return (
+      <View className="flex-1" style={{ paddingBottom }}>
+        <ErrorState cause={describeError(failed.error, t)} onRetry={retry} />
+      </View>
+    );
+  }
   if (missing.length > 0) return <SkeletonRows />;
   return (
     <ConversationList
