@@ -12,10 +12,10 @@ export async function openMessageActions(phone: Phone, body: string): Promise<vo
 
 export async function react(phone: Phone, body: string, emoji: string): Promise<void> {
   await openMessageActions(phone, body);
-  await phone.page.getByRole('dialog').getByText(emoji).tap();
+  await phone.button(`React with ${emoji}`).tap();
 }
 
 /** The chip under a message. */
 export function reaction(phone: Phone, emoji: string, count: number): Locator {
-  return phone.page.getByRole('button').filter({ hasText: new RegExp(`^${emoji}\\s*${count}$`) });
+  return phone.button(new RegExp(`^${emoji}, ${count} `));
 }
