@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { SECOND, type Cancel, type Clock } from '@porchlight/contract';
 import type { Config } from '../config/config';
-import type { Relay, RelayCommand, RelayEvent } from './relay';
+import { PORT_UNAVAILABLE, type Relay, type RelayCommand, type RelayEvent } from './relay';
 
 export const IDLE_LIFETIME = 30 * SECOND;
 export const REPLY_TIMEOUT = 20 * SECOND;
@@ -20,6 +20,11 @@ export interface RelayProcessOptions {
   config: Pick<Config, 'callDomain' | 'callPort'>;
   clock: Clock;
   logger: { warn: (message: string) => void };
+}
+
+function causeOfExit(code: number | null, signal: string | null): string {
+  if (code === PORT_UNAVAILABLE) return 'it cannot open its port: free it, or change CALL_PORT';
+  return signal ?? `exit code ${code}`;
 }
 
 /**
@@ -78,7 +83,7 @@ export class RelayProcess implements Relay {
     });
     child.on('message', (event: RelayEvent) => this.receive(event));
     child.on('error', (error) => this.abandon(child, error.message));
-    child.on('exit', (code, signal) => this.abandon(child, signal ?? `exit code ${code}`));
+    child.on('exit', (code, signal) => this.abandon(child, causeOfExit(code, signal)));
     return child;
   }
 

@@ -1,6 +1,6 @@
 /** The entry point of the relay's process. `RelayProcess` starts it with a domain and a port. */
 import { openCallPort } from './network/callPort';
-import type { RelayAddress, RelayCommand } from './relay';
+import { PORT_UNAVAILABLE, type RelayAddress, type RelayCommand } from './relay';
 import { Switchboard } from './Switchboard';
 
 async function run(address: RelayAddress): Promise<void> {
@@ -14,7 +14,4 @@ async function run(address: RelayAddress): Promise<void> {
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
 
 const [domain = '', port] = process.argv.slice(2);
-run({ domain, port: Number(port) }).catch((error: unknown) => {
-  process.stderr.write(`Calls cannot use port ${port}. Free it, or set CALL_PORT. ${error}\n`);
-  process.exit(1);
-});
+run({ domain, port: Number(port) }).catch(() => process.exit(PORT_UNAVAILABLE));

@@ -26,3 +26,6 @@ export interface RelayAddress {
   domain: string;
   port: number;
 }
+
+/** The exit code of a relay that could not open its port. */
+export const PORT_UNAVAILABLE = 69;

@@ -7,16 +7,15 @@ import {
   type ServerFrame,
 } from '@porchlight/contract';
 import { createScreenTrack, textLikenessOf } from './picture';
+import { reroute, type Route } from './route';
 import { createToneTrack, listenTo } from './sound';
 
-const UDP_CANDIDATES = /^a=candidate:.* udp .*\r\n/gm;
+const POLL_INTERVAL = 10;
 
-export interface CallerOptions {
+export interface CallerOptions extends Route {
   baseUrl: string;
   accessToken: string;
   conversationId: string;
-  /** Hides the relay's UDP addresses, as a network that blocks UDP does in effect. */
-  isTcpOnly?: boolean;
 }
 
 /** A member in a browser, with a made-up microphone and screen, who reports what reaches them. */
@@ -39,12 +38,10 @@ export class Caller {
     this.socket.addEventListener('open', () => this.socket.send(hello));
     this.ready = new Promise((resolve) => {
       this.socket.addEventListener('message', ({ data }) => {
-        const frame: ServerFrame = JSON.parse(data);
+        const frame = JSON.parse(String(data)) as ServerFrame;
         if (frame.type === 'ready') resolve();
         if (frame.type !== 'call.offer' && frame.type !== 'call.closed') return;
-        if (frame.type === 'call.offer' && options.isTcpOnly) {
-          frame.sdp = frame.sdp.replace(UDP_CANDIDATES, '');
-        }
+        if (frame.type === 'call.offer') frame.sdp = reroute(frame.sdp, options);
         for (const link of this.links.values()) link.receive(frame);
       });
     });
@@ -80,6 +77,7 @@ export class Caller {
 
   leave(role: CallRole): void {
     this.links.get(role)?.leave();
+    this.peers.delete(role);
   }
 
   /** The tones that this caller hears now, in hertz, lowest first. */
@@ -95,10 +93,19 @@ export class Caller {
   /** One field of WebRTC's statistics, summed over a connection's entries of one type. */
   async count(role: CallRole, type: RTCStatsType, field: string): Promise<number> {
     let sum = 0;
-    (await this.peers.get(role)?.getStats())?.forEach((entry) => {
-      if (entry.type === type) sum += entry[field] ?? 0;
+    (await this.peers.get(role)?.getStats())?.forEach((entry: Record<string, unknown>) => {
+      if (entry.type === type) sum += Number(entry[field] ?? 0);
     });
     return sum;
+  }
+
+  /** Resolves as soon as something has come in, as counted by this field. */
+  async untilCounted(role: CallRole, field: string): Promise<void> {
+    while ((await this.count(role, 'inbound-rtp', field)) === 0) {
+      const state = this.states[role];
+      if (state?.status === 'ended') throw new Error(`The call ended: ${state.reason}.`);
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL));
+    }
   }
 
   protocol(role: CallRole): string | null {
@@ -139,6 +146,6 @@ export class Caller {
       headers: { Authorization: `Bearer ${accessToken}` },
     });
     if (!response.ok) throw new Error(await response.text());
-    return response.json();
+    return (await response.json()) as CallToken;
   }
 }
