@@ -31,6 +31,7 @@ export function useListScroll(
   const reached = useRef(destination);
   const isFollowing = useRef(destination.messageId === null);
   const position = useRef<ScrollPosition>({ fromStart: 0, fromEnd: 0 });
+  const height = useRef(0);
   const keyboardInset = useRef(0);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const index = rows.findIndex((row) => row.message.id === destination.messageId);
@@ -48,9 +49,21 @@ export function useListScroll(
     });
   }, [animated, destination, index]);
 
-  function follow(): void {
-    if (isFollowing.current && !hasNewer)
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated });
+  function follow(options: { animated: boolean }): void {
+    if (isFollowing.current) list.current?.getNativeScrollRef()?.scrollToEnd(options);
+  }
+
+  /** The messages hold on to the bottom edge, so a banner that appears above moves none of them. */
+  function noteHeight(newHeight: number): void {
+    const lost = (height.current || newHeight) - newHeight;
+    height.current = newHeight;
+    if (isFollowing.current) follow({ animated: false });
+    else if (lost !== 0 && newHeight > 0) {
+      list.current?.scrollToOffset({
+        offset: list.current.getAbsoluteLastScrollOffset() + lost,
+        animated: false,
+      });
+    }
   }
 
   function noteScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
@@ -65,8 +78,8 @@ export function useListScroll(
     initialScrollIndex: index < 0 ? undefined : index,
     initialScrollIndexParams: index < 0 ? AS_FAR_AS_IT_GOES : WITH_CONTEXT,
     onScroll: ({ nativeEvent }) => noteScroll(nativeEvent),
-    onContentSizeChange: follow,
-    onLayout: follow,
+    onContentSizeChange: () => follow({ animated }),
+    onLayout: ({ nativeEvent }) => noteHeight(nativeEvent.layout.height),
     overrideProps: {
       // Android's scroll events leave out the room that is made for the keyboard.
       onContentInsetChange: ({ bottom }: { bottom: number }) => (keyboardInset.current = bottom),

@@ -75,7 +75,7 @@ export class Jumps {
   private async fetch(place: Place, destination: Destination): Promise<Place> {
     this.store.setState({ isFinding: true });
     try {
-      await this.client.cache.queries.fetchQuery(this.history.query(place));
+      await this.client.cache.queries.query(this.history.query(place));
       return place;
     } finally {
       if (this.latest === destination) this.store.setState({ isFinding: false });
