@@ -10,7 +10,11 @@ declare module 'express-serve-static-core' {
   }
 }
 
-type Rule = Partial<Options> & { windowMs: number; limit: number; message: string };
+interface Rule extends Partial<Options> {
+  windowMs: number;
+  limit: number;
+  message: string;
+}
 
 function limit(clock: Clock, rule: Rule): RequestHandler {
   const store = new HitCounter(clock, rule.windowMs);
