@@ -1,5 +1,6 @@
 import { isDiskFull } from '../../../db/errors';
 import type { Upload } from '../http/receiveUpload';
+import { Turns } from '../Turns';
 import type { Cleaned, StillPurpose } from './Cleaned';
 
 const UNKNOWN_MIME = 'application/octet-stream';
@@ -30,10 +31,8 @@ function asPlainFile(path: string, mime: string): Cleaned {
  */
 export class Cleaner {
   /** One picture and one recording at a time, so that memory does not grow with the uploads. */
-  private readonly queues: Record<'pictures' | 'recordings', Promise<unknown>> = {
-    pictures: Promise.resolve(),
-    recordings: Promise.resolve(),
-  };
+  private readonly pictureTurns = new Turns();
+  private readonly recordingTurns = new Turns();
 
   /** Whatever cannot be shown comes back as a plain file, untouched. */
   async clean(upload: Upload, { isVoice }: { isVoice: boolean }): Promise<Cleaned> {
@@ -50,32 +49,23 @@ export class Cleaner {
   async still(source: string, purpose: StillPurpose): Promise<string | null> {
     if (!PICTURE_MIME.test(await mimeOf(source))) return null;
     const { writeStill } = await import('./pictures');
-    return this.inTurn('pictures', () => writeStill(source, purpose));
+    return this.pictureTurns.take(() => writeStill(source, purpose)).catch(asUnreadable);
   }
 
   private async photo(path: string, mime: string): Promise<Cleaned | null> {
     const { cleanPhoto } = await import('./pictures');
-    return this.inTurn('pictures', () => cleanPhoto(path, mime));
+    return this.pictureTurns.take(() => cleanPhoto(path, mime)).catch(asUnreadable);
   }
 
   private async voiceClip(path: string): Promise<Cleaned | null> {
     const { cleanVoiceClip } = await import('./recordings');
-    return this.inTurn('recordings', () => cleanVoiceClip(path));
+    return this.recordingTurns.take(() => cleanVoiceClip(path)).catch(asUnreadable);
   }
 
   private async video({ path, posterPath }: Upload): Promise<Cleaned | null> {
     const { cleanVideo } = await import('./recordings');
-    const video = await this.inTurn('recordings', () => cleanVideo(path));
+    const video = await this.recordingTurns.take(() => cleanVideo(path)).catch(asUnreadable);
     if (!video || !posterPath) return video;
     return { ...video, thumbnailPath: await this.still(posterPath, 'thumbnail') };
-  }
-
-  private inTurn<Result>(
-    queue: 'pictures' | 'recordings',
-    job: () => Promise<Result>,
-  ): Promise<Result | null> {
-    const result = this.queues[queue].then(job);
-    this.queues[queue] = result.catch(() => undefined);
-    return result.catch(asUnreadable);
   }
 }

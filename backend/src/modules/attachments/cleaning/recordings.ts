@@ -1,9 +1,11 @@
 import { LONGEST_VOICE_SECONDS, MEGABYTE } from '@porchlight/contract';
 import {
   Conversion,
+  EncodedPacketSink,
   FilePathSource,
-  FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MovOutputFormat,
   MP3,
   Mp3OutputFormat,
@@ -13,13 +15,17 @@ import {
   OggOutputFormat,
   Output,
   QTFF,
+  StreamTarget,
   WAVE,
   WavOutputFormat,
   WEBM,
   WebMOutputFormat,
   type InputFormat,
+  type InputTrack,
   type OutputFormat,
+  type StreamTargetChunk,
 } from 'mediabunny';
+import { FLUSH_BYTES, writeSteadily, type WriteChunk } from '../store/writeSteadily';
 import type { Cleaned } from './Cleaned';
 
 /** A recording is written in the container that it came in, so its name stays true. */
@@ -33,12 +39,12 @@ const CONTAINERS = new Map<InputFormat, OutputFormat>([
   [WAVE, new WavOutputFormat()],
 ]);
 
-/** Copying can move the end by a packet or two. More than this means that part is missing. */
-const DURATION_TOLERANCE_SECONDS = 0.25;
-
 /** No real video passes these, but a damaged one can claim to. */
 const LONGEST_EDGE = 16_384;
 const LONGEST_VIDEO_SECONDS = 7 * 24 * 60 * 60;
+
+// A member's odd file is nothing for the host's log.
+Logging.level = LogLevel.Silent;
 
 type Copy = Pick<Cleaned, 'path' | 'mime' | 'durationSec' | 'thumbnailPath'>;
 
@@ -52,21 +58,29 @@ function reading<Result>(path: string, read: (input: Input) => Promise<Result>):
   return read(input).finally(() => input.dispose());
 }
 
-/** Copies the picture and sound as they are. Tags and data tracks, which hold locations, stay out. */
-async function copyPackets(input: Input, format: OutputFormat, path: string): Promise<void> {
-  const output = new Output({ format, target: new FilePathTarget(path, { chunkSize: MEGABYTE }) });
-  const conversion = await Conversion.init({
-    input,
-    output,
-    tags: {},
-    copy: { mode: 'forced', shiftTolerance: Infinity },
-    showWarnings: false,
+function toTarget(write: WriteChunk): StreamTarget {
+  const stream = new WritableStream<StreamTargetChunk>({
+    write: ({ data, position }) => write(data, position),
   });
+  return new StreamTarget(stream, { chunked: true, chunkSize: FLUSH_BYTES });
+}
+
+/** A conversion would quietly copy what there is of a file that was cut short. */
+async function requireWhole(track: InputTrack): Promise<void> {
+  const lastPacket = await new EncodedPacketSink(track).getPacket(Infinity);
+  if (!lastPacket) throw new Error('The recording is cut short.');
+}
+
+/** Copies the picture and sound as they are. Tags and data tracks, which hold locations, stay out. */
+async function copyPackets(input: Input, output: Output): Promise<void> {
+  const copy = { mode: 'forced', shiftTolerance: Infinity } as const;
+  const conversion = await Conversion.init({ input, output, copy, tags: {}, showWarnings: false });
   // A spare track may go, such as an iPhone's spatial sound, but never all the sound or picture.
   const keptTypes = conversion.utilizedTracks.map((track) => track.type);
   if (conversion.discardedTracks.some(({ track }) => !keptTypes.includes(track.type))) {
     throw new Error('The recording has a track that cannot be copied.');
   }
+  for (const track of conversion.utilizedTracks) await requireWhole(track);
   await conversion.execute();
 }
 
@@ -74,13 +88,12 @@ async function writeCopy(input: Input, source: string, kind: 'audio' | 'video'):
   const format = CONTAINERS.get(await input.getFormat());
   if (!format) throw new Error('The recording is in an unknown container.');
   const path = `${source}.clean`;
-  await copyPackets(input, format, path);
+  await writeSteadily(path, (write) =>
+    copyPackets(input, new Output({ format, target: toTarget(write) })),
+  );
 
-  const durationSec = await reading(path, lengthOf);
-  if (durationSec < (await lengthOf(input)) - DURATION_TOLERANCE_SECONDS) {
-    throw new Error('The recording is cut short.');
-  }
-  return { path, mime: format.mimeType.replace(/^\w+/, kind), durationSec, thumbnailPath: null };
+  const mime = format.mimeType.replace(/^\w+/, kind);
+  return { path, mime, durationSec: await lengthOf(input), thumbnailPath: null };
 }
 
 async function lengthOf(input: Input): Promise<number> {

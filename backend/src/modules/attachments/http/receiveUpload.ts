@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { MEDIA_LIMITS, MEGABYTE } from '@porchlight/contract';
 import type { Request, RequestHandler, Response } from 'express';
-import multer, { diskStorage, MulterError } from 'multer';
+import multer, { MulterError, type StorageEngine } from 'multer';
 import { Refusal } from '../../../errors';
 import type { UploadArea } from '../store/UploadArea';
+import { writeSteadily } from '../store/writeSteadily';
 
 /** The largest file, with room for a poster and the fields. */
 const LARGEST_REQUEST = MEDIA_LIMITS.fileBytes + 4 * MEGABYTE;
@@ -36,9 +39,23 @@ function explain(error: unknown): Error {
   return isFromOurDisk ? error : unreadable();
 }
 
+function storageIn(folder: string): StorageEngine {
+  return {
+    _handleFile: (_request, { stream }, done) => {
+      const path = join(folder, randomUUID());
+      const chunks: AsyncIterable<Buffer> = stream;
+      writeSteadily(path, async (write) => {
+        for await (const chunk of chunks) await write(chunk);
+      }).then(() => done(null, { path }), done);
+    },
+    // The whole folder goes when the request ends.
+    _removeFile: (_request, _file, done) => done(null),
+  };
+}
+
 function formReader(folder: string): RequestHandler {
   return multer({
-    storage: diskStorage({ destination: folder }),
+    storage: storageIn(folder),
     defParamCharset: 'utf8',
     limits: { fileSize: MEDIA_LIMITS.fileBytes, parts: 20, fieldSize: 64 * 1024 },
   }).fields([
