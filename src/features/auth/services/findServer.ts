@@ -1,6 +1,6 @@
 import { serverSchema, type Server } from '@porchlight/contract';
 import { URL } from 'react-native-url-polyfill';
-import { ApiError, sendRequest } from '../../../shared/services';
+import { sendRequest, type ApiError } from '../../../shared/services';
 import { toBaseUrl } from '../parsing/addresses';
 
 type ConnectionProblem = 'noServer' | 'notPorchlight' | 'notSecure';
