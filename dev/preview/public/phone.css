@@ -34,12 +34,15 @@ body,
   color: #ffb4ab;
   font-size: 12px;
   white-space: pre-wrap;
+  overflow-wrap: anywhere;
   user-select: text;
 }
 
 /* As on a phone: no scroll bars, no ring around a field, and a long press selects nothing. */
 * {
   scrollbar-width: none;
+  /* Chromium's scroll anchoring would fight FlashList's own. */
+  overflow-anchor: none;
 }
 
 body {
