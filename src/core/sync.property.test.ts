@@ -6,7 +6,7 @@ import { expectNothingLost } from '../../dev/testing/sync/verify';
 import { World } from '../../dev/testing/sync/World';
 
 const firstSeed = Number(process.env.SYNC_FIRST_SEED ?? 1);
-const seedCount = Number(process.env.SYNC_SEEDS ?? 12);
+const seedCount = Number(process.env.SYNC_SEEDS ?? 20);
 const seeds = Array.from({ length: seedCount }, (_, index) => firstSeed + index);
 
 let server: ServerProcess;

@@ -85,6 +85,8 @@ export class FaultyProxy {
     const body = await buffer(incoming);
     const headers = { ...incoming.headers, connection: 'close' };
     const outgoing = request(url, { method: incoming.method, headers }).end(body);
+    // A server that answers before it has read the whole body may reset the connection afterwards.
+    outgoing.on('error', () => undefined);
     const [head] = (await once(outgoing, 'response')) as [IncomingMessage];
     return { head, body: await buffer(head) };
   }

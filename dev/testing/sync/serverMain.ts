@@ -1,14 +1,21 @@
 import { HOUR, type SignedIn } from '@porchlight/contract';
-import { dropDatabase, ensureDatabase, scratchDatabaseName } from '../../database';
-import { createManualClock, type ManualClock } from '../../standIns/manualClock';
-import { TestServer } from '../server/TestServer';
+import {
+  dropDatabase,
+  ensureDatabase,
+  scratchDatabaseName,
+  skipCommitFlushes,
+} from '../../database';
+import { createManualClock } from '../../standIns/manualClock';
+import { ClockedServer } from '../server/serverForEachTest';
 
 // The program that `ServerProcess` runs: the real server, and the commands that a test can give it.
 
 const EARLIER_MESSAGES = 10;
 
-const server = new TestServer<ManualClock>(scratchDatabaseName(), {});
-const databaseMade = ensureDatabase(server.databaseName);
+const server = new ClockedServer(scratchDatabaseName(), {});
+const databaseMade = ensureDatabase(server.databaseName).then(() =>
+  skipCommitFlushes(server.databaseName),
+);
 
 const commands = {
   /** Starts a new group: General with some history, and a DM that Maya has yet to learn of. */
@@ -38,7 +45,7 @@ const commands = {
 
   async close(): Promise<void> {
     await server.stop();
-    await server.query('truncate users, conversations cascade');
+    await server.emptyTables();
   },
 };
 
