@@ -1,3 +1,19 @@
+-- The three characters that start at each place in each word, or fewer at a word's end.
+-- Unlike pg_trgm, this keeps emoji and punctuation, and is the same in every locale.
+-- It is PL/pgSQL because that keeps its plan from one send to the next.
+CREATE FUNCTION search_pieces(folded text) RETURNS tsvector
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+DECLARE
+	letters text[] := string_to_array(folded, NULL);
+BEGIN
+	RETURN array_to_tsvector(ARRAY(
+		SELECT split_part(one || coalesce(two, '') || coalesce(three, ''), ' ', 1)
+		FROM (SELECT unnest(letters), unnest(letters[2:]), unnest(letters[3:])) AS piece (one, two, three)
+		WHERE one <> ' '
+	));
+END
+$$;
+--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"uploader_id" uuid NOT NULL,
@@ -182,4 +198,7 @@ CREATE INDEX "attachments_in_media_by_type" ON "attachments" USING btree ("conve
 CREATE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."sender_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_version" ON "messages" USING btree ("version");--> statement-breakpoint
 CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_with_text" ON "messages" USING btree ("seq") WHERE "messages"."search_text" <> '';--> statement-breakpoint
+CREATE INDEX "messages_with_files" ON "messages" USING btree ("seq") WHERE "messages"."kind" in ('attachment', 'voice');--> statement-breakpoint
+CREATE INDEX "messages_by_pieces" ON "messages" USING gin (search_pieces("search_text"));--> statement-breakpoint
 CREATE INDEX "token_pairs_by_session" ON "token_pairs" USING btree ("session_id");
