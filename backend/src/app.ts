@@ -11,7 +11,9 @@ import { invitesRouter, openInvitesRouter } from './modules/invites/invites.rout
 import { mediaRouter } from './modules/media/media.router';
 import { membersRouter } from './modules/members/members.router';
 import { messagesRouter } from './modules/messages/messages.router';
+import { pollsRouter } from './modules/polls/polls.router';
 import { reactionsRouter } from './modules/reactions/reactions.router';
+import { searchRouter } from './modules/search/search.router';
 import { openServerRouter } from './modules/server/server.router';
 import { openSessionsRouter, sessionsRouter } from './modules/sessions/sessions.router';
 import { openShareRouter } from './modules/share/share.router';
@@ -47,6 +49,8 @@ export function createApp(services: Services): Express {
   app.use(authenticate(sessions), limitWrites(clock, config.writesPerMinute));
   app.use(messagesRouter(services));
   app.use(reactionsRouter(services));
+  app.use(pollsRouter(services));
+  app.use(searchRouter(services));
   app.use(conversationsRouter(services));
   app.use(attachmentsRouter(services));
   app.use(mediaRouter(services));

@@ -10,6 +10,8 @@ export interface EventMap {
   /** A module stops its timers and finishes its work here, while the database is still open. */
   stopping: undefined;
   messageChanged: { type: MessageFrameType; message: Message };
+  /** The closer is null when the poll's time ran out. */
+  pollClosed: { message: Message; closerId: string | null };
   conversationRead: { userId: string; conversationId: string };
   conversationChanged: ConversationRecord;
   /** No row refers to these stored files any more. */

@@ -15,7 +15,10 @@ import { MemberDirectory } from './modules/members/MemberDirectory';
 import { HistoryService } from './modules/messages/history.service';
 import { MessagesService } from './modules/messages/messages.service';
 import { SendingService } from './modules/messages/sending.service';
+import { PollsService } from './modules/polls/polls.service';
+import { PollTimer } from './modules/polls/PollTimer';
 import { ReactionsService } from './modules/reactions/reactions.service';
+import { SearchService } from './modules/search/search.service';
 import { describeServer, loadServerState } from './modules/server/server.service';
 import { SessionsService } from './modules/sessions/sessions.service';
 import { VoiceService } from './modules/voice/voice.service';
@@ -50,8 +53,10 @@ export interface Services extends Core, FileServices {
   history: HistoryService;
   invites: InvitesService;
   messages: MessagesService;
+  polls: PollsService;
   reactions: ReactionsService;
   rooms: RoomsService;
+  search: SearchService;
   sending: SendingService;
   sessions: SessionsService;
   voice: VoiceService;
@@ -82,6 +87,7 @@ export async function createServices(foundation: Foundation): Promise<Services> 
   const rooms = new RoomsService({ ...core, conversations });
   const dms = new DmsService({ ...core, conversations });
   const messages = new MessagesService(core);
+  new PollTimer(core).listen();
   return {
     ...core,
     ...(await createFileServices(core)),
@@ -91,8 +97,10 @@ export async function createServices(foundation: Foundation): Promise<Services> 
     history: new HistoryService(core),
     invites,
     messages,
+    polls: new PollsService({ ...core, messages }),
     reactions: new ReactionsService({ ...core, messages }),
     rooms,
+    search: new SearchService({ ...core, messages }),
     sending: new SendingService({ ...core, dms }),
     sessions,
     voice: new VoiceService({ ...core, dms }),

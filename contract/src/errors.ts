@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   deleted: 409,
   too_late: 409,
   poll_closed: 409,
+  already_counted: 409,
   too_many_reactions: 409,
   last_host: 409,
   call_full: 409,

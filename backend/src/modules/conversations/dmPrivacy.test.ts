@@ -24,10 +24,14 @@ const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
   ['delete', '/messages/:message', 404],
   ['put', '/messages/:message/reactions/👍', 404],
   ['delete', '/messages/:message/reactions/👍', 404],
+  ['put', '/messages/:message/vote', 404, { optionIndexes: [0] }],
+  ['post', '/messages/:message/close-poll', 404],
+  ['get', '/search?q=party&conversationId=:dm', 404],
+  ['get', '/search?q=party&before=:message', 404],
 ];
 
 /** Every route that gathers from all the conversations that a member sees. */
-const ROUTES_THAT_LIST = ['/conversations', '/changes?since=:cursor'];
+const ROUTES_THAT_LIST = ['/conversations', '/changes?since=:cursor', '/search?q=party'];
 
 // The outsider is the host, who may do the most.
 const server = serverForEachTest();

@@ -1,4 +1,10 @@
-import { EMPTY_MESSAGE, isWithinEditWindow, toTime, type Message } from '@porchlight/contract';
+import {
+  EMPTY_MESSAGE,
+  isWithinEditWindow,
+  searchTextOf,
+  toTime,
+  type Message,
+} from '@porchlight/contract';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
 import { attachments } from '../../db/schema/attachments';
@@ -9,7 +15,6 @@ import type { Needs } from '../../services';
 import type { Write } from '../../writer/Write';
 import { releaseAttachments } from '../attachments/messageAttachments';
 import { requireWritable } from '../conversations/requireWritable';
-import { searchTextOf } from '../search/searchText';
 import type { Viewer } from '../sessions/sessions.service';
 import { findMessage } from './loadMessages';
 

@@ -1,5 +1,6 @@
 import {
   isReadOnly,
+  searchTextOf,
   type Attachment,
   type Message,
   type MessageKind,
@@ -13,7 +14,6 @@ import { claimAttachments, requireUnclaimed } from '../attachments/messageAttach
 import type { ConversationRecord } from '../conversations/ConversationDirectory';
 import { requireWritable } from '../conversations/requireWritable';
 import { createPoll } from '../polls/createPoll';
-import { searchTextOf } from '../search/searchText';
 import type { Viewer } from '../sessions/sessions.service';
 import { findMessage } from './loadMessages';
 

@@ -43,9 +43,9 @@ export async function deliver(client: Client, history: History, write: Write): P
   noteRead(client, conversationId, readAt);
 }
 
-/** A change to a message that is gone has nothing left to do, and nothing to tell the member. */
+/** A change that is made, or whose message is gone, leaves nothing to do or to tell the member. */
 export function isMoot(write: Write, error: unknown): boolean {
-  return write.kind !== 'send' && isRefusal(error, 'not_found', 'deleted');
+  return write.kind !== 'send' && isRefusal(error, 'not_found', 'deleted', 'already_counted');
 }
 
 /** The failure, if this error is one that waiting cannot heal. */
