@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { SECOND, type Cancel, type Message } from '@porchlight/contract';
 import { inTransaction, onlyRow } from '../db/database';
 import { isDatabaseUnreachable } from '../db/errors';
@@ -73,6 +74,8 @@ export class Writer {
   private startBatch(): Batch {
     const drafts: Draft[] = [];
     const results = this.enqueue(async () => {
+      // Requests that arrived together are still being read. This lets them share the commit.
+      await setImmediate();
       this.waitingBatch = null;
       if (this.isInDoubt) await this.recover();
       const { broadcaster, needs } = this;
