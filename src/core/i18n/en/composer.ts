@@ -18,10 +18,7 @@ export const composer = {
   charactersLeft_other: '{{count}} characters left',
   tooLong_one: 'That’s 1 character too long. Shorten it, or send it in parts.',
   tooLong_other: 'That’s {{count, number}} characters too long. Shorten it, or send it in parts.',
-  quote: {
-    deleted: 'Message deleted',
-    withoutText: 'Attachment or poll',
-  },
+  quoteWithoutText: 'Attachment or poll',
   readOnly: {
     room: 'This room is archived. You can read it, and a host can bring it back.',
     dm: 'Everyone else has left this conversation. You can still read it.',

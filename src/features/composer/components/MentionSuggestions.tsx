@@ -1,7 +1,7 @@
 import type { Conversation } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../shared/components';
 import { useClient } from '../../../shared/services';
 import { MemberAvatar, useMembers } from '../../members';
@@ -36,15 +36,16 @@ export function MentionSuggestions({
       contentContainerClassName="gap-2 px-3"
     >
       {suggested.map(({ id, username, displayName }) => (
-        <Chip
-          key={id}
-          label={
-            displayName.toLowerCase() === username ? displayName : `@${username} · ${displayName}`
-          }
-          aria-label={t('composer.mention', { name: displayName, username })}
-          leading={<MemberAvatar userId={id} size={28} />}
-          onPress={() => onPick(username)}
-        />
+        <View key={id} className="max-w-64">
+          <Chip
+            label={
+              displayName.toLowerCase() === username ? displayName : `@${username} · ${displayName}`
+            }
+            aria-label={t('composer.mention', { name: displayName, username })}
+            leading={<MemberAvatar userId={id} size={28} />}
+            onPress={() => onPick(username)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

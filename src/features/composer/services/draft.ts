@@ -1,4 +1,5 @@
 import type { Quote } from '@porchlight/contract';
+import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 
 /** Drafts are saved as they are, so a new field needs a value in `EMPTY_DRAFT`. */
 export interface Draft {
@@ -45,7 +46,7 @@ export function quotedIds({ replyTo, edit }: Draft): string[] {
 
 /** Follows an edit or a deletion of a message that the draft quotes. */
 export function withChangedQuote(draft: Draft, changed: Quote): Draft {
-  const replyTo = draft.replyTo?.id === changed.id ? changed : draft.replyTo;
-  if (draft.edit?.original.id !== changed.id) return { ...draft, replyTo };
-  return { ...draft, replyTo, edit: changed.deleted ? null : { ...draft.edit, original: changed } };
+  const mended = withQuoteOf(draft, changed);
+  if (draft.edit?.original.id !== changed.id) return mended;
+  return { ...mended, edit: changed.deleted ? null : { ...draft.edit, original: changed } };
 }
