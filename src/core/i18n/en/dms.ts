@@ -1,1 +1,18 @@
-export const dms = {} as const;
+export const dms = {
+  title: 'New message',
+  find: 'Find a buddy',
+  pickSomeone: 'Pick a buddy',
+  messageOne: 'Message {{first}}',
+  messageTwo: 'Message {{first}} and {{second}}',
+  messageMany: 'Message {{total}} buddies',
+  full: 'A DM holds you and up to {{max}} buddies.',
+  offline: 'Offline. You can open a DM that you already have.',
+  noMatch: {
+    title: 'Nobody by that name',
+    body: 'Check the spelling, or try their username.',
+  },
+  alone: {
+    title: 'Just you so far',
+    body: 'Friends show up here once they join with a host’s invite.',
+  },
+} as const;

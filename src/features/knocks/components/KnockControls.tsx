@@ -1,0 +1,70 @@
+import { KNOCK_LIFETIME, MINUTE } from '@porchlight/contract';
+import type { TFunction } from 'i18next';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, InlineNotice, Text } from '../../../shared/components';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { describeError, isRefusal, useIsOffline } from '../../../shared/services';
+import { useMemberName } from '../../members';
+import { useKnock, type Knocking } from '../hooks/useKnock';
+
+interface KnockControlsProps {
+  buddyId: string;
+  /** A button that shares the row with Knock. */
+  children: ReactNode;
+}
+
+function describeOutcome(
+  { latest, isWaiting }: Knocking,
+  name: string,
+  t: TFunction,
+): string | undefined {
+  if (!latest) return undefined;
+  if (latest.reply !== 'none') return t(`knocks.answers.${latest.reply}`, { name });
+  if (latest.isExpired) return t('knocks.notes.unanswered');
+  const minutes = KNOCK_LIFETIME / MINUTE;
+  return isWaiting ? t('knocks.notes.waiting', { name, minutes }) : t('knocks.notes.sent');
+}
+
+/** The Knock button, and under it what has become of the last knock on this buddy. */
+export function KnockControls({ buddyId, children }: KnockControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const name = useMemberName(buddyId);
+  const knocking = useKnock(buddyId);
+  const { knock, isSending, error } = knocking;
+  const outcome = describeOutcome(knocking, name, t);
+  useAnnouncement(outcome);
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="min-w-[45%] grow">{children}</View>
+        <View className="min-w-[45%] grow">
+          <Button
+            label={isOffline ? t('common.offline') : t('knocks.knock')}
+            icon="hand-left"
+            variant="knock"
+            disabled={isOffline}
+            loading={isSending}
+            onPress={knock}
+          />
+        </View>
+      </View>
+      {error && (
+        <InlineNotice
+          message={describeError(error, t)}
+          kind={isRefusal(error, 'knocked_recently') ? 'info' : 'error'}
+        />
+      )}
+      <Text
+        variant={outcome ? 'small' : 'caption'}
+        tone={outcome ? 'knock' : 'hint'}
+        className="text-center"
+      >
+        {outcome ?? t('knocks.notes.about', { name })}
+      </Text>
+    </View>
+  );
+}
