@@ -1,4 +1,4 @@
-import type { Message, MessageFrameType } from '@porchlight/contract';
+import type { Knock, Message, MessageFrameType } from '@porchlight/contract';
 import { logFailure, type Logger } from './config/logger';
 import type { ConversationRecord } from './modules/conversations/ConversationDirectory';
 import type { Connection } from './realtime/Connection';
@@ -23,6 +23,8 @@ export interface EventMap {
   callStarted: { conversationId: string; userId: string };
   /** The member joined a call, moved to another, or left: then the conversation is null. */
   memberCallChanged: { userId: string; conversationId: string | null };
+  knockSent: Knock;
+  knockAnswered: Knock;
   socketOpened: Connection;
   socketClosed: Connection;
 }

@@ -11,12 +11,14 @@ import { ConversationsService } from './modules/conversations/conversations.serv
 import { DmsService } from './modules/conversations/dms.service';
 import { RoomsService } from './modules/conversations/rooms.service';
 import { InvitesService } from './modules/invites/invites.service';
+import { KnocksService } from './modules/knocks/knocks.service';
 import { MemberDirectory } from './modules/members/MemberDirectory';
 import { HistoryService } from './modules/messages/history.service';
 import { MessagesService } from './modules/messages/messages.service';
 import { SendingService } from './modules/messages/sending.service';
 import { PollsService } from './modules/polls/polls.service';
 import { PollTimer } from './modules/polls/PollTimer';
+import { PresenceService } from './modules/presence/presence.service';
 import { ReactionsService } from './modules/reactions/reactions.service';
 import { SearchService } from './modules/search/search.service';
 import { describeServer, loadServerState } from './modules/server/server.service';
@@ -52,8 +54,10 @@ export interface Services extends Core, FileServices {
   dms: DmsService;
   history: HistoryService;
   invites: InvitesService;
+  knocks: KnocksService;
   messages: MessagesService;
   polls: PollsService;
+  presence: PresenceService;
   reactions: ReactionsService;
   rooms: RoomsService;
   search: SearchService;
@@ -87,6 +91,7 @@ export async function createServices(foundation: Foundation): Promise<Services> 
   const rooms = new RoomsService({ ...core, conversations });
   const dms = new DmsService({ ...core, conversations });
   const messages = new MessagesService(core);
+  const voice = new VoiceService({ ...core, dms });
   new PollTimer(core).listen();
   return {
     ...core,
@@ -96,13 +101,15 @@ export async function createServices(foundation: Foundation): Promise<Services> 
     dms,
     history: new HistoryService(core),
     invites,
+    knocks: new KnocksService(core),
     messages,
     polls: new PollsService({ ...core, messages }),
+    presence: new PresenceService({ ...core, voice }),
     reactions: new ReactionsService({ ...core, messages }),
     rooms,
     search: new SearchService({ ...core, messages }),
     sending: new SendingService({ ...core, dms }),
     sessions,
-    voice: new VoiceService({ ...core, dms }),
+    voice,
   };
 }

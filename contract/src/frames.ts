@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import type { Conversation } from './conversations';
+import { knockReplyFrameSchema, type KnockFrame } from './knocks';
 import { SECOND } from './limits';
 import type { User } from './members';
 import type { Message } from './messages';
+import type { PresenceFrame } from './presence';
 import { voicePhoneFrameSchemas, type VoiceServerFrame } from './voice';
 
 export const KEEPALIVE_INTERVAL = 25 * SECOND;
@@ -41,11 +43,14 @@ export type ServerFrame =
   | MessageFrame
   | { type: 'member'; member: User }
   | { type: 'conversation'; conversation: Conversation }
+  | PresenceFrame
+  | KnockFrame
   | VoiceServerFrame;
 
 export const phoneFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), accessToken: z.string() }),
   z.object({ type: z.literal('heartbeat') }),
+  knockReplyFrameSchema,
   ...voicePhoneFrameSchemas,
 ]);
 export type PhoneFrame = z.infer<typeof phoneFrameSchema>;

@@ -1,5 +1,7 @@
+import { Heartbeat, Presences } from '../features/buddies';
 import { Drafts } from '../features/composer';
 import { History, Sync } from '../features/history';
+import { Knocks } from '../features/knocks';
 import { Outbox } from '../features/outbox';
 import type { Client, Service } from '../shared/services';
 
@@ -10,6 +12,9 @@ export interface Services {
   sync: Sync;
   outbox: Outbox;
   drafts: Drafts;
+  heartbeat: Heartbeat;
+  presences: Presences;
+  knocks: Knocks;
 }
 
 export function createServices(client: Client): Services {
@@ -17,7 +22,10 @@ export function createServices(client: Client): Services {
   const sync = new Sync(client, history);
   const outbox = new Outbox(client, history);
   const drafts = new Drafts(client, history);
-  return { client, history, sync, outbox, drafts };
+  const heartbeat = new Heartbeat(client);
+  const presences = new Presences(client);
+  const knocks = new Knocks(client);
+  return { client, history, sync, outbox, drafts, heartbeat, presences, knocks };
 }
 
 /** The cache is read before anything uses it, and the socket opens once everyone is listening. */
@@ -27,6 +35,9 @@ function inStartOrder(services: Services): Service[] {
     services.sync,
     services.outbox,
     services.drafts,
+    services.heartbeat,
+    services.presences,
+    services.knocks,
     services.client.socket,
   ];
 }

@@ -5,6 +5,7 @@ import { generalEpisodes } from './general';
 import { movingDayEpisodes } from './movingDay';
 import { readingEpisodes } from './reading';
 import { recipeEpisodes } from './recipes';
+import { statusEpisodes } from './statuses';
 import { tripEpisodes } from './trips';
 
 /** A room or a feature adds one file here. Episodes play in the order of their times. */
@@ -15,5 +16,6 @@ export const episodes: Episode[] = [
   ...movingDayEpisodes,
   ...readingEpisodes,
   ...recipeEpisodes,
+  ...statusEpisodes,
   ...tripEpisodes,
 ];

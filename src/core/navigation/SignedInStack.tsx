@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useSignedInLinks } from '../../features/auth';
+import { NewDmScreen } from '../../features/dms';
 import { ArchivedScreen } from '../../features/home';
+import { KnockBanner } from '../../features/knocks';
 import { ConversationScreen } from '../../features/messages';
 import { useDroppedWriteToasts } from '../../features/outbox';
 import { OverlayHost } from '../../shared/components';
@@ -23,9 +25,14 @@ export function SignedInStack(): ReactElement {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Archived" component={ArchivedScreen} />
+        <Stack.Screen
+          name="NewDm"
+          component={NewDmScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
         <Stack.Screen name="Conversation" component={ConversationRoute} />
       </Stack.Navigator>
-      <OverlayHost />
+      <OverlayHost banner={<KnockBanner />} />
     </NavigationContainer>
   );
 }

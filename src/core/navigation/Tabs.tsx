@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BuddiesScreen } from '../../features/buddies';
 import { HomeScreen } from '../../features/home';
 import { SettingsScreen } from '../../features/settings';
 import { TabBar, tabIcon, type IconName } from '../../shared/components';
@@ -28,6 +29,11 @@ export function Tabs(): ReactElement {
         name="Rooms"
         component={HomeScreen}
         options={tab(t('home.tab'), 'chatbubbles', 'chatbubbles-outline')}
+      />
+      <Tab.Screen
+        name="Buddies"
+        component={BuddiesScreen}
+        options={tab(t('buddies.title'), 'people', 'people-outline')}
       />
       <Tab.Screen
         name="Settings"

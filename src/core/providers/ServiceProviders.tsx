@@ -1,7 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { PresencesProvider } from '../../features/buddies';
 import { DraftsProvider } from '../../features/composer';
 import { HistoryProvider } from '../../features/history';
+import { KnocksProvider } from '../../features/knocks';
 import { OutboxProvider } from '../../features/outbox';
 import { ClientProvider } from '../../shared/services';
 import type { Services } from '../services';
@@ -17,7 +19,11 @@ export function ServiceProviders({ services, children }: ServiceProvidersProps):
       <QueryClientProvider client={services.client.cache.queries}>
         <HistoryProvider value={services.history}>
           <OutboxProvider value={services.outbox}>
-            <DraftsProvider value={services.drafts}>{children}</DraftsProvider>
+            <DraftsProvider value={services.drafts}>
+              <PresencesProvider value={services.presences}>
+                <KnocksProvider value={services.knocks}>{children}</KnocksProvider>
+              </PresencesProvider>
+            </DraftsProvider>
           </OutboxProvider>
         </HistoryProvider>
       </QueryClientProvider>

@@ -12,6 +12,7 @@ import type {
 
 export type TabRoutes = {
   Rooms: undefined;
+  Buddies: undefined;
   Settings: undefined;
 };
 
@@ -21,6 +22,7 @@ export type StackRoutes = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Archived: undefined;
+  NewDm: undefined;
   /** With `messageId`, it opens at that message and highlights it. */
   Conversation: { conversationId: string; messageId?: string };
 };

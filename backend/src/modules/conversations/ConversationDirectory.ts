@@ -13,6 +13,7 @@ export interface ConversationRecord extends Pick<
   'id' | 'kind' | 'name' | 'archived' | 'memberIds'
 > {
   createdAt: string;
+  foundersKey: string | null;
   /** Members of an empty DM who have yet to learn of it. */
   hiddenFromIds: string[];
 }
@@ -24,9 +25,12 @@ export function canSee(userId: string, conversation: ConversationRecord): boolea
 }
 
 async function loadRecords(queries: Queries, where?: SQL): Promise<ConversationRecord[]> {
-  const { id, kind, name, archived, createdAt } = conversations;
+  const { id, kind, name, archived, createdAt, foundersKey } = conversations;
   const rows = await queries
-    .select({ conversation: { id, kind, name, archived, createdAt }, member: dmMembers })
+    .select({
+      conversation: { id, kind, name, archived, createdAt, foundersKey },
+      member: dmMembers,
+    })
     .from(conversations)
     .leftJoin(dmMembers, eq(dmMembers.conversationId, id))
     .where(where)

@@ -43,12 +43,23 @@ export async function loadViews(
     .from(readMarkers)
     .where(and(inArray(readMarkers.conversationId, ids), inArray(readMarkers.userId, userIds)));
 
-  return ({ id, kind, name, memberIds, archived, createdAt }, userId) => {
+  return ({ id, kind, name, memberIds, archived, createdAt, foundersKey }, userId) => {
     const lastMessage = lastMessages.find((message) => message.conversationId === id) ?? null;
     const marker = markers.find((row) => row.conversationId === id && row.userId === userId);
     // Both times start at the conversation's own, so that a new one is not bold.
     const lastMessageAt = lastMessage?.createdAt ?? createdAt;
     const lastReadAt = marker?.lastReadAt ?? createdAt;
-    return { id, kind, name, memberIds, archived, lastMessageAt, lastReadAt, lastMessage };
+    const hasLostMember = memberIds.length < (foundersKey?.split(',').length ?? 0);
+    return {
+      id,
+      kind,
+      name,
+      memberIds,
+      hasLostMember,
+      archived,
+      lastMessageAt,
+      lastReadAt,
+      lastMessage,
+    };
   };
 }

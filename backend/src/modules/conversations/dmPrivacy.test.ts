@@ -31,7 +31,12 @@ const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
 ];
 
 /** Every route that gathers from all the conversations that a member sees. */
-const ROUTES_THAT_LIST = ['/conversations', '/changes?since=:cursor', '/search?q=party'];
+const ROUTES_THAT_LIST = [
+  '/conversations',
+  '/changes?since=:cursor',
+  '/presence',
+  '/search?q=party',
+];
 
 // The outsider is the host, who may do the most.
 const server = serverForEachTest();

@@ -46,6 +46,18 @@ test('one more person makes another DM', async () => {
   expect(await outcomeOf(open(maya, [server.host.id, theo.id]))).toBe('201');
 });
 
+test('a DM that has lost a member says so, and those who remain get another', async () => {
+  const theo = await server.join('theo');
+  await server.host.openDm(maya, theo);
+  await server.query('delete from dm_members where user_id = $1', [theo.id]);
+  await server.restart();
+
+  expect(await server.host.conversations()).toContainEqual(
+    expect.objectContaining({ kind: 'dm', hasLostMember: true }),
+  );
+  expect(await server.host.openDm(maya)).toMatchObject({ hasLostMember: false });
+});
+
 test('two friends who start a DM at once get the same one', async () => {
   const [hers, his] = await Promise.all([maya.openDm(server.host), server.host.openDm(maya)]);
 

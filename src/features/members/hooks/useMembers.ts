@@ -1,5 +1,6 @@
 import type { User } from '@porchlight/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../shared/services';
 import { membersQuery } from '../services/membersCache';
@@ -7,6 +8,19 @@ import { membersQuery } from '../services/membersCache';
 /** Everyone, removed members too. */
 export function useMembers(): UseQueryResult<User[]> {
   return useQuery(membersQuery(useClient()));
+}
+
+/** The other members who are still here, in the order of their names. */
+export function useBuddies(): User[] {
+  const { userId } = useClient();
+  const { data: members } = useMembers();
+  return useMemo(
+    () =>
+      (members ?? [])
+        .filter(({ id, removed }) => id !== userId && !removed)
+        .sort((first, second) => first.displayName.localeCompare(second.displayName)),
+    [members, userId],
+  );
 }
 
 /** It renders again only when this one member changes. */

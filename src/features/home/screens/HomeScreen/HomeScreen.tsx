@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Logo, OfflinePill, Screen, TabHeader } from '../../../../shared/components';
 import { useIsOffline, useServer } from '../../../../shared/services';
+import { NewDmButton } from '../../../dms';
 import { OpenConversations } from './OpenConversations';
 
 export function HomeScreen(): ReactElement {
@@ -8,7 +9,7 @@ export function HomeScreen(): ReactElement {
   const isOffline = useIsOffline();
   return (
     <Screen edges={['top']}>
-      <TabHeader title={name} leading={<Logo />} />
+      <TabHeader title={name} leading={<Logo />} trailing={<NewDmButton />} />
       {isOffline && <OfflinePill className="mx-5 mb-2" />}
       <OpenConversations />
     </Screen>

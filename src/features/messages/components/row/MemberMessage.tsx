@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useClient } from '../../../../shared/services';
-import { MemberAvatar } from '../../../members';
+import { ProfileAvatar } from '../../../buddies';
 import { useMessageGestures } from '../../hooks/useMessageGestures';
 import type { Row } from '../../services/rows';
 import { Bubble } from './Bubble';
@@ -34,7 +34,7 @@ export function MemberMessage({
     <SwipeToReply onReply={gestures.reply}>
       {showsSender && <SenderLine senderId={senderId} sentAt={message.createdAt} />}
       <View className={clsx('flex-row gap-2 pl-4', isOwn ? 'pr-4' : 'pr-10')}>
-        <View className="w-8">{showsSender && <MemberAvatar userId={senderId} size={32} />}</View>
+        <View className="w-8">{showsSender && <ProfileAvatar userId={senderId} />}</View>
         <View className={clsx('flex-1', isOwn ? 'items-end pl-6' : 'items-start')}>
           <Bubble message={message} isOwn={isOwn} gestures={gestures} onJump={onJump} />
           {message.reactions.length > 0 && (
