@@ -14,9 +14,8 @@ export class UnfinishedUpload {
   constructor(
     private readonly server: TestServer,
     fileBytes?: number,
-    member = server.host,
   ) {
-    const authorization = `Bearer ${member.session.accessToken}`;
+    const authorization = `Bearer ${server.host.session.accessToken}`;
     const headers = { authorization, 'content-type': MULTIPART.type };
     this.request = request(`${server.url}/attachments`, { method: 'POST', headers });
     if (fileBytes) this.request.setHeader('content-length', formLength(fileBytes));
@@ -32,10 +31,6 @@ export class UnfinishedUpload {
 
   send(bytes: number): void {
     this.request.write(Buffer.alloc(bytes));
-  }
-
-  finish(): void {
-    this.request.end(MULTIPART.end);
   }
 
   /** Resolves once the server is taking it in. It must be the only upload under way. */

@@ -125,3 +125,14 @@ test('an upload holds its room on the disk only while it is under way', async ()
 
   await requestUpload(server.host, fileOf(1000)).expect(201);
 });
+
+test('a disk that fills in the middle of an upload gives the same refusal', async () => {
+  const handle = await fileSystem.open(__filename);
+  await handle.close();
+  const noSpace = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
+  jest.spyOn(Object.getPrototypeOf(handle), 'write').mockRejectedValue(noSpace);
+
+  await requestUpload(server.host, fileOf(MEGABYTE)).expect(507);
+
+  expect(filesOnDisk(server)).toEqual([]);
+});

@@ -1,7 +1,6 @@
 import { LONGEST_VOICE_SECONDS, MEGABYTE } from '@porchlight/contract';
 import {
   Conversion,
-  EncodedPacketSink,
   FilePathSource,
   Input,
   Logging,
@@ -21,11 +20,10 @@ import {
   WEBM,
   WebMOutputFormat,
   type InputFormat,
-  type InputTrack,
   type OutputFormat,
   type StreamTargetChunk,
 } from 'mediabunny';
-import { FLUSH_BYTES, writeSteadily, type WriteChunk } from '../store/writeSteadily';
+import { STEP_BYTES, writeSteadily, type WriteChunk } from '../store/writeSteadily';
 import type { Cleaned } from './Cleaned';
 
 /** A recording is written in the container that it came in, so its name stays true. */
@@ -42,6 +40,9 @@ const CONTAINERS = new Map<InputFormat, OutputFormat>([
 /** No real video passes these, but a damaged one can claim to. */
 const LONGEST_EDGE = 16_384;
 const LONGEST_VIDEO_SECONDS = 7 * 24 * 60 * 60;
+
+/** A whole recording's stated duration can be off by a few packets. */
+const STATED_DURATION_SLACK_SECONDS = 0.4;
 
 // A member's odd file is nothing for the host's log.
 Logging.level = LogLevel.Silent;
@@ -62,13 +63,15 @@ function toTarget(write: WriteChunk): StreamTarget {
   const stream = new WritableStream<StreamTargetChunk>({
     write: ({ data, position }) => write(data, position),
   });
-  return new StreamTarget(stream, { chunked: true, chunkSize: FLUSH_BYTES });
+  return new StreamTarget(stream, { chunked: true, chunkSize: STEP_BYTES });
 }
 
 /** A conversion would quietly copy what there is of a file that was cut short. */
-async function requireWhole(track: InputTrack): Promise<void> {
-  const lastPacket = await new EncodedPacketSink(track).getPacket(Infinity);
-  if (!lastPacket) throw new Error('The recording is cut short.');
+async function requireWhole(input: Input): Promise<void> {
+  const statedEnd = (await input.getDurationFromMetadata()) ?? 0;
+  const missingSeconds = statedEnd - (await input.computeDuration());
+  if (missingSeconds > STATED_DURATION_SLACK_SECONDS)
+    throw new Error('The recording is cut short.');
 }
 
 /** Copies the picture and sound as they are. Tags and data tracks, which hold locations, stay out. */
@@ -80,13 +83,13 @@ async function copyPackets(input: Input, output: Output): Promise<void> {
   if (conversion.discardedTracks.some(({ track }) => !keptTypes.includes(track.type))) {
     throw new Error('The recording has a track that cannot be copied.');
   }
-  for (const track of conversion.utilizedTracks) await requireWhole(track);
   await conversion.execute();
 }
 
 async function writeCopy(input: Input, source: string, kind: 'audio' | 'video'): Promise<Copy> {
   const format = CONTAINERS.get(await input.getFormat());
   if (!format) throw new Error('The recording is in an unknown container.');
+  await requireWhole(input);
   const path = `${source}.clean`;
   await writeSteadily(path, (write) =>
     copyPackets(input, new Output({ format, target: toTarget(write) })),

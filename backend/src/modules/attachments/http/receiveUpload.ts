@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { addAbortSignal } from 'node:stream';
 import { MEDIA_LIMITS, MEGABYTE } from '@porchlight/contract';
 import type { Request, RequestHandler, Response } from 'express';
 import multer, { MulterError, type StorageEngine } from 'multer';
@@ -39,11 +40,13 @@ function explain(error: unknown): Error {
   return isFromOurDisk ? error : unreadable();
 }
 
-function storageIn(folder: string): StorageEngine {
+function storageIn(folder: string, signal: AbortSignal): StorageEngine {
   return {
     _handleFile: (_request, { stream }, done) => {
       const path = join(folder, randomUUID());
-      const chunks: AsyncIterable<Buffer> = stream;
+      addAbortSignal(signal, stream);
+      // If a failed write destroyed the stream, multer would report that and not the disk's error.
+      const chunks: AsyncIterable<Buffer> = stream.iterator({ destroyOnReturn: false });
       writeSteadily(path, async (write) => {
         for await (const chunk of chunks) await write(chunk);
       }).then(() => done(null, { path }), done);
@@ -53,9 +56,9 @@ function storageIn(folder: string): StorageEngine {
   };
 }
 
-function formReader(folder: string): RequestHandler {
+function formReader(folder: string, signal: AbortSignal): RequestHandler {
   return multer({
-    storage: storageIn(folder),
+    storage: storageIn(folder, signal),
     defParamCharset: 'utf8',
     limits: { fileSize: MEDIA_LIMITS.fileBytes, parts: 20, fieldSize: 64 * 1024 },
   }).fields([
@@ -67,15 +70,18 @@ function formReader(folder: string): RequestHandler {
 async function readForm(request: Request, response: Response, folder: string): Promise<Upload> {
   // multer would wait for ever on a request that was cut off before it began to listen.
   if (request.destroyed) throw unreadable();
+  const overflow = new AbortController();
   await new Promise<void>((resolve, reject) => {
-    void formReader(folder)(request, response, (error?: unknown) =>
+    void formReader(folder, overflow.signal)(request, response, (error?: unknown) =>
       error ? reject(explain(error)) : resolve(),
     );
     // multer reads a refused request to its end, and one with no stated length may have none.
     let receivedBytes = 0;
     request.on('data', (chunk: Buffer) => {
       receivedBytes += chunk.length;
-      if (receivedBytes > LARGEST_REQUEST) reject(tooLarge());
+      if (receivedBytes <= LARGEST_REQUEST) return;
+      reject(tooLarge());
+      overflow.abort();
     });
   });
 

@@ -2,8 +2,10 @@ import { open, type FileHandle } from 'node:fs/promises';
 import { setTimeout as rest } from 'node:timers/promises';
 import { Turns } from '../Turns';
 
-export const FLUSH_BYTES = 256 * 1024;
+export const STEP_BYTES = 256 * 1024;
 const REST_MILLISECONDS = 4;
+/** How far writing may run ahead of a flush, so that a slow disk gets fewer and larger ones. */
+const MOST_STEPS_AHEAD = 16;
 
 /** With no position, it appends. */
 export type WriteChunk = (data: Uint8Array, position?: number) => Promise<void>;
@@ -11,11 +13,37 @@ export type WriteChunk = (data: Uint8Array, position?: number) => Promise<void>;
 /** These turns share out the real disk, so they span the process and follow no `Clock`. */
 const diskTurns = new Turns();
 
-function flush(file: FileHandle): Promise<void> {
-  return diskTurns.take(async () => {
-    await file.datasync();
-    await rest(REST_MILLISECONDS);
-  });
+/** A disk that is filling up takes part of a write, and reports its error on the rest. */
+async function writeWhole(file: FileHandle, data: Uint8Array, position?: number): Promise<void> {
+  const { bytesWritten } = await file.write(data, 0, data.length, position);
+  if (bytesWritten === data.length) return;
+  const nextPosition = position === undefined ? undefined : position + bytesWritten;
+  await writeWhole(file, data.subarray(bytesWritten), nextPosition);
+}
+
+/** Flushes a file in the background, one flush at a time. */
+class Flusher {
+  private latest = Promise.resolve();
+  /** Null when no flush is under way. */
+  private stepsAhead: number | null = null;
+
+  constructor(private readonly file: FileHandle) {}
+
+  async afterStep(): Promise<void> {
+    if (this.stepsAhead !== null && this.stepsAhead < MOST_STEPS_AHEAD) {
+      this.stepsAhead += 1;
+      return;
+    }
+    await this.finish();
+    this.stepsAhead = 0;
+    this.latest = this.file.datasync().finally(() => (this.stepsAhead = null));
+    // A failure is thrown by the next `finish`, and must not count as unhandled until then.
+    this.latest.catch(() => undefined);
+  }
+
+  finish(): Promise<void> {
+    return this.latest;
+  }
 }
 
 /**
@@ -27,17 +55,19 @@ export async function writeSteadily(
   fill: (write: WriteChunk) => Promise<void>,
 ): Promise<void> {
   const file = await open(path, 'w');
-  let unflushedBytes = 0;
-
-  const write: WriteChunk = async (data, position) => {
-    const { bytesWritten } = await file.write(data, 0, data.length, position);
-    if (bytesWritten < data.length) {
-      throw Object.assign(new Error('The disk took only part of a write.'), { code: 'ENOSPC' });
-    }
-    unflushedBytes += bytesWritten;
-    if (unflushedBytes < FLUSH_BYTES) return;
-    unflushedBytes = 0;
-    await flush(file);
-  };
-  await fill(write).finally(() => file.close());
+  const flusher = new Flusher(file);
+  let bytesInStep = 0;
+  try {
+    await fill(async (data, position) => {
+      await writeWhole(file, data, position);
+      bytesInStep += data.length;
+      if (bytesInStep < STEP_BYTES) return;
+      bytesInStep = 0;
+      await flusher.afterStep();
+      await diskTurns.take(() => rest(REST_MILLISECONDS));
+    });
+    await flusher.finish();
+  } finally {
+    await file.close();
+  }
 }
