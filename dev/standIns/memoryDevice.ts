@@ -1,6 +1,7 @@
 import type { Device } from '../../src/shared/device/Device';
 import { AppProcess } from './appProcess';
 import { createManualClock, type ManualClock } from './manualClock';
+import { MemoryDateTimePicker } from './memoryDateTimePicker';
 import { createMemoryStorage, createPlainSecureStore } from './memoryStorage';
 
 /** A phone in memory, with handles for what its owner and its system would do. */
@@ -73,6 +74,7 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
       write: (text) => copiedTexts.push(text),
     },
     haptics: { light: () => (hapticCount += 1) },
+    DateTimePicker: MemoryDateTimePicker,
 
     copiedTexts,
     openedUrls,

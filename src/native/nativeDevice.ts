@@ -2,6 +2,7 @@ import { systemClock } from '@porchlight/contract';
 import type { Device } from '../shared/device/Device';
 import { clipboard } from './clipboard';
 import { createConnectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
@@ -19,5 +20,6 @@ export function createNativeDevice(): Device {
     links,
     clipboard,
     haptics,
+    DateTimePicker,
   };
 }

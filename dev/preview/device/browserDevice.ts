@@ -1,6 +1,7 @@
 import { systemClock } from '@porchlight/contract';
 import type { Device } from '../../../src/shared/device/Device';
 import { createPlainSecureStore } from '../../standIns/memoryStorage';
+import { DateTimePicker } from './DateTimePicker';
 import { createLinks } from './links';
 import { clipboard, connectivity, haptics, lifecycle } from './system';
 import { createTabStorage } from './tabStorage';
@@ -17,5 +18,6 @@ export function createBrowserDevice(): Device {
     links: createLinks(),
     clipboard,
     haptics,
+    DateTimePicker,
   };
 }

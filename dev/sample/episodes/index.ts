@@ -3,6 +3,7 @@ import { dmEpisodes } from './dms';
 import { gameNightEpisodes } from './gameNight';
 import { generalEpisodes } from './general';
 import { movingDayEpisodes } from './movingDay';
+import { pollEpisodes } from './polls';
 import { readingEpisodes } from './reading';
 import { recipeEpisodes } from './recipes';
 import { statusEpisodes } from './statuses';
@@ -14,6 +15,7 @@ export const episodes: Episode[] = [
   ...gameNightEpisodes,
   ...generalEpisodes,
   ...movingDayEpisodes,
+  ...pollEpisodes,
   ...readingEpisodes,
   ...recipeEpisodes,
   ...statusEpisodes,

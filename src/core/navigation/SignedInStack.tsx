@@ -6,6 +6,8 @@ import { ArchivedScreen } from '../../features/home';
 import { KnockBanner } from '../../features/knocks';
 import { ConversationScreen } from '../../features/messages';
 import { useDroppedWriteToasts } from '../../features/outbox';
+import { PollComposerScreen } from '../../features/polls';
+import { ConversationSearchScreen } from '../../features/search';
 import { OverlayHost } from '../../shared/components';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { navigationTheme } from '../../shared/theme/navigationTheme';
@@ -31,6 +33,12 @@ export function SignedInStack(): ReactElement {
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="Conversation" component={ConversationRoute} />
+        <Stack.Screen name="ConversationSearch" component={ConversationSearchScreen} />
+        <Stack.Screen
+          name="PollComposer"
+          component={PollComposerScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
       </Stack.Navigator>
       <OverlayHost banner={<KnockBanner />} />
     </NavigationContainer>

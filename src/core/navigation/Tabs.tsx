@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuddiesScreen } from '../../features/buddies';
 import { HomeScreen } from '../../features/home';
+import { SearchScreen } from '../../features/search';
 import { SettingsScreen } from '../../features/settings';
 import { TabBar, tabIcon, type IconName } from '../../shared/components';
 import type { TabRoutes } from '../../shared/navigation/routes';
@@ -34,6 +35,11 @@ export function Tabs(): ReactElement {
         name="Buddies"
         component={BuddiesScreen}
         options={tab(t('buddies.title'), 'people', 'people-outline')}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={tab(t('search.title'), 'search', 'search-outline')}
       />
       <Tab.Screen
         name="Settings"

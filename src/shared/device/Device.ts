@@ -1,5 +1,6 @@
 import type { Clock } from '@porchlight/contract';
 import { createServiceContext } from '../utils/createServiceContext';
+import type { DateTimePicker } from './dateTimePicker';
 import type { SecureStore, Storage } from './storage';
 import type { Clipboard, Connectivity, Haptics, Lifecycle, Links } from './system';
 
@@ -15,6 +16,7 @@ export interface Device {
   links: Links;
   clipboard: Clipboard;
   haptics: Haptics;
+  DateTimePicker: DateTimePicker;
 }
 
 export const [DeviceProvider, useDevice] = createServiceContext<Device>('The device');

@@ -13,6 +13,7 @@ import type {
 export type TabRoutes = {
   Rooms: undefined;
   Buddies: undefined;
+  Search: undefined;
   Settings: undefined;
 };
 
@@ -23,8 +24,11 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Archived: undefined;
   NewDm: undefined;
-  /** With `messageId`, it opens at that message and highlights it. */
-  Conversation: { conversationId: string; messageId?: string };
+  /** With `messageId`, it opens at that message and highlights it. Null goes to the newest. */
+  Conversation: { conversationId: string; messageId?: string | null };
+  ConversationSearch: { conversationId: string };
+  /** With `unsentId`, it starts from that poll in the outbox, and replaces it. */
+  PollComposer: { conversationId: string; unsentId?: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -3,6 +3,7 @@ import { browsing } from './browsing';
 import { messages } from './messages';
 import { networkFaults } from './networkFaults';
 import { phoneFaults } from './phoneFaults';
+import { polls } from './polls';
 import { reactions } from './reactions';
 import { reading } from './reading';
 import { serverFaults } from './serverFaults';
@@ -10,6 +11,7 @@ import { serverFaults } from './serverFaults';
 export const topics: Topic[] = [
   messages,
   reactions,
+  polls,
   reading,
   browsing,
   networkFaults,

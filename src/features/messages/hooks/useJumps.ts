@@ -21,7 +21,7 @@ export function useJumps(params: StackRoutes['Conversation']): JumpControls {
   const history = useHistory();
   const toast = useToast();
   const [jumps] = useState(() => new Jumps(client, history, params.conversationId));
-  const [isOpening, setIsOpening] = useState(params.messageId !== undefined);
+  const [isOpening, setIsOpening] = useState(Boolean(params.messageId));
 
   // Every row is given this, and would render again if it changed.
   const toMessage = useCallback(
@@ -37,7 +37,8 @@ export function useJumps(params: StackRoutes['Conversation']): JumpControls {
 
   useEffect(() => {
     if (params.messageId) toMessage(params.messageId);
-  }, [params, toMessage]);
+    if (params.messageId === null) jumps.toNewest();
+  }, [jumps, params, toMessage]);
 
   return { ...useStore(jumps.store), isOpening, toMessage, toNewest: jumps.toNewest };
 }

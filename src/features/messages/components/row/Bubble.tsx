@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text, Touchable } from '../../../../shared/components';
 import { summarizeMessage } from '../../../conversations';
 import type { ShownMessage } from '../../../outbox';
+import { PollCard } from '../../../polls';
 import type { MessageGestures } from '../../hooks/useMessageGestures';
 import { isLargeEmoji } from '../../services/textParts';
 import { MessageText } from './MessageText';
@@ -23,7 +24,7 @@ interface BubbleProps {
 
 export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): ReactElement {
   const { t } = useTranslation();
-  const { body, deleted, localState, replyTo } = message;
+  const { body, deleted, localState, poll, replyTo } = message;
   const shape = clsx('max-w-full rounded-bubble', isOwn ? 'rounded-br-md' : 'rounded-bl-md');
 
   if (deleted) {
@@ -47,7 +48,7 @@ export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): React
       unstable_pressDelay={PRESS_DELAY}
       delayLongPress={LONG_PRESS_DELAY}
       onLongPress={gestures.openSheet}
-      className={clsx(shape, 'justify-center gap-1.5', !isBare && frame)}
+      className={clsx(shape, 'justify-center gap-1.5', !isBare && frame, poll && 'w-72')}
     >
       {replyTo && (
         <QuotedMessage quote={replyTo} onJump={onJump} onLongPress={gestures.openSheet} />
@@ -56,6 +57,15 @@ export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): React
         <View {...gestures.spoken}>
           <MessageText message={message} gestures={gestures} />
         </View>
+      )}
+      {poll && (
+        <PollCard
+          key={message.id}
+          message={message}
+          poll={poll}
+          spoken={gestures.spoken}
+          onLongPress={gestures.openSheet}
+        />
       )}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OfflinePill, Screen, ScreenHeader } from '../../../../shared/components';
+import { IconButton, OfflinePill, Screen, ScreenHeader } from '../../../../shared/components';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { useIsOffline } from '../../../../shared/services';
 import { Composer } from '../../../composer';
@@ -10,7 +10,10 @@ import { useJumps } from '../../hooks/useJumps';
 import { useReadMarker } from '../../hooks/useReadMarker';
 import { Messages } from './Messages';
 
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+export function ConversationScreen({
+  navigation,
+  route,
+}: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
   const { conversationId } = route.params;
   const conversation = useConversation(conversationId);
@@ -21,7 +24,16 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 
   return (
     <Screen edges={['top']}>
-      <ScreenHeader title={title} />
+      <ScreenHeader
+        title={title}
+        trailing={
+          <IconButton
+            icon="search-outline"
+            label={t('search.inConversation')}
+            onPress={() => navigation.navigate('ConversationSearch', { conversationId })}
+          />
+        }
+      />
       {isOffline && <OfflinePill message={t('messages.offline')} className="mx-4 mb-2" />}
       <View className="flex-1">
         <Messages conversation={conversation} jumps={jumps} />
