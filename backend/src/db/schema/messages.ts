@@ -1,5 +1,5 @@
 import type { MessageKind } from '@porchlight/contract';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { time } from './columns';
 import { conversations } from './conversations';
@@ -29,6 +29,14 @@ export const messages = pgTable(
     index('messages_in_order').on(table.conversationId, table.seq).where(isNotNull(table.senderId)),
     index('messages_by_version').on(table.version),
     index('messages_by_sender').on(table.senderId, table.seq),
+    // The rest are for search. The first migration defines `search_pieces`.
+    index('messages_with_text')
+      .on(table.seq)
+      .where(sql`${table.searchText} <> ''`),
+    index('messages_with_files')
+      .on(table.seq)
+      .where(sql`${table.kind} in ('attachment', 'voice')`),
+    index('messages_by_pieces').using('gin', sql`search_pieces(${table.searchText})`),
   ],
 );
 

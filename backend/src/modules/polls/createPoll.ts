@@ -1,4 +1,4 @@
-import type { NewPoll } from '@porchlight/contract';
+import { isPastClosingTime, type NewPoll } from '@porchlight/contract';
 import { polls } from '../../db/schema/polls';
 import { Refusal } from '../../errors';
 import type { Write } from '../../writer/Write';
@@ -9,7 +9,7 @@ export async function createPoll(
   poll: NewPoll,
   now: number,
 ): Promise<void> {
-  if (poll.closesAt !== null && Date.parse(poll.closesAt) <= now) {
+  if (isPastClosingTime(poll, now)) {
     throw new Refusal('invalid', "The poll's closing time has passed.", { field: 'poll.closesAt' });
   }
   await transaction.insert(polls).values({ messageId, ...poll });

@@ -1,0 +1,34 @@
+import { and, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { messages } from '../../db/schema/messages';
+
+/** As `search_pieces` cuts them in the database. */
+const PIECE_LENGTH = 3;
+
+/** Nearly every message has these, so the index would only list them all. */
+const LONE_LETTER = /^[a-z]$/;
+
+/** The rule for a match. Both the text and the words are folded. */
+export function containsEvery(searchText: SQLWrapper, words: string[]): SQL | undefined {
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return and(...patterns.map((pattern) => like(sql`${searchText}`, pattern)));
+}
+
+function quote(piece: string): string {
+  return `'${piece.replace(/['\\]/g, '$&$&')}'`;
+}
+
+/** A word that is shorter than a piece is the start of one, wherever in a message it stands. */
+function termsOf(word: string): string[] {
+  const letters = Array.from(word);
+  if (letters.length < PIECE_LENGTH) return [`${quote(word)}:*`];
+  return Array.from({ length: letters.length - PIECE_LENGTH + 1 }, (_, start) =>
+    quote(letters.slice(start, start + PIECE_LENGTH).join('')),
+  );
+}
+
+/** What the index can answer. It holds for every match, and for a few other messages too. */
+export function hasPiecesOf(words: string[]): SQL {
+  const telling = words.filter((word) => !LONE_LETTER.test(word));
+  const terms = new Set((telling.length > 0 ? telling : words).flatMap(termsOf));
+  return sql`search_pieces(${messages.searchText}) @@ ${[...terms].join(' & ')}::tsquery`;
+}

@@ -1,0 +1,107 @@
+import { SEARCH_LIMITS } from '@porchlight/contract';
+import { share } from '../../../../dev/testing/files';
+import { DINNER } from '../../../../dev/testing/pollFixtures';
+import { outcomeOf, serverForEachTest } from '../../../../dev/testing/server';
+import { buryHistory, search, textsFound } from '../../../../dev/testing/server/search';
+import { NEWEST_TO_READ } from './findMatches';
+
+const server = serverForEachTest();
+const RECIPE = { name: 'Nonna’s dough.pdf', data: Buffer.from('Flour and water') };
+
+const say = (body: string) => server.host.send(server.general.id, body);
+const pizzaTexts = (filters = {}) => textsFound(server.host, { q: 'pizza', ...filters });
+
+test('it covers rooms and the member’s own DMs, newest first', async () => {
+  const [maya, theo] = await Promise.all([server.join('maya'), server.join('theo')]);
+  await say('pizza in a room');
+  await maya.send((await maya.openDm(server.host)).id, 'pizza in our DM');
+  await maya.send((await maya.openDm(theo)).id, 'pizza in their DM');
+
+  expect(await pizzaTexts()).toEqual(['pizza in our DM', 'pizza in a room']);
+  expect(await pizzaTexts({ senderId: maya.id })).toEqual(['pizza in our DM']);
+  await buryHistory(server);
+  expect(await pizzaTexts()).toEqual(['pizza in our DM', 'pizza in a room']);
+});
+
+test('an archived room stays in search', async () => {
+  await say('pizza');
+  await server.host.patch(`/conversations/${server.general.id}`, { archived: true }).expect(200);
+
+  expect(await pizzaTexts()).toEqual(['pizza']);
+});
+
+test('filters narrow the results, alone and together', async () => {
+  const maya = await server.join('maya');
+  const trips = await server.host.createRoom('Trips');
+  await share(server.host, trips.id, [RECIPE], 'pizza 1');
+  await maya.send(trips.id, 'pizza 2');
+  await maya.send(server.general.id, 'pizza 3');
+
+  expect(await pizzaTexts({ conversationId: trips.id })).toEqual(['pizza 2', 'pizza 1']);
+  expect(await pizzaTexts({ senderId: maya.id })).toEqual(['pizza 3', 'pizza 2']);
+  expect(await pizzaTexts({ conversationId: trips.id, senderId: maya.id })).toEqual(['pizza 2']);
+  expect(await pizzaTexts({ hasAttachment: true })).toEqual(['pizza 1']);
+  expect(await pizzaTexts({ hasAttachment: false })).toHaveLength(3);
+});
+
+test('a file is found by its name, also after its caption is edited', async () => {
+  const { id } = await share(server.host, server.general.id, [RECIPE], 'Here');
+  await server.host.patch(`/messages/${id}`, { body: 'There' }).expect(200);
+
+  expect(await textsFound(server.host, { q: "nonna's .pdf" })).toEqual(['There']);
+});
+
+test('a poll is found by its question and its options', async () => {
+  const dinner = await server.host.send(server.general.id, '', { poll: DINNER });
+
+  expect((await search(server.host, { q: 'tacos? salad' })).messages).toEqual([dinner]);
+});
+
+test('results follow edits and deletes', async () => {
+  const [edited, deleted] = [await say('pizza at six'), await say('pizza at seven')];
+  await buryHistory(server);
+
+  await server.host.patch(`/messages/${edited.id}`, { body: 'tacos at six' }).expect(200);
+  await server.host.delete(`/messages/${deleted.id}`).expect(200);
+
+  expect(await pizzaTexts()).toEqual([]);
+  expect(await textsFound(server.host, { q: 'tacos' })).toEqual(['tacos at six']);
+});
+
+test('a system message is not found', async () => {
+  await server.join('maya');
+
+  expect(await textsFound(server.host, { q: 'joined' })).toEqual([]);
+});
+
+test('pages hold each match once, also where reading ends and the index takes over', async () => {
+  const texts = Array.from({ length: 2 * SEARCH_LIMITS.page }, (_, index) => `pizza ${index}`);
+  for (const text of texts) await say(text);
+  await buryHistory(server, NEWEST_TO_READ - 10);
+
+  const first = await search(server.host, { q: 'pizza' });
+  const second = await search(server.host, { q: 'pizza', before: first.messages.at(-1)?.id });
+
+  expect([...first.messages, ...second.messages].map(({ body }) => body)).toEqual(texts.reverse());
+  expect([first.hasMore, second.hasMore]).toEqual([true, false]);
+});
+
+test('the longest unbroken message is found by the longest query', async () => {
+  const text = String.fromCodePoint(...Array.from({ length: 4000 }, (_, index) => 0x4e00 + index));
+  await say(text);
+  await buryHistory(server);
+
+  expect(await textsFound(server.host, { q: text.slice(-200) })).toEqual([text]);
+});
+
+test.each([
+  ['q', 'no query', ''],
+  ['q', 'one character', 'q=a'],
+  ['q', '201 characters', `q=${'a'.repeat(201)}`],
+  ['q', 'a NUL', 'q=a%00b'],
+  ['q', 'two queries', 'q=pizza&q=tacos'],
+  ['senderId', 'a name for an id', 'q=pizza&senderId=maya'],
+  ['hasAttachment', 'neither true nor false', 'q=pizza&hasAttachment=maybe'],
+])('the refusal names %s for %s', async (field, _, query) => {
+  expect(await outcomeOf(server.host.get(`/search?${query}`))).toBe(`422 invalid ${field}`);
+});
