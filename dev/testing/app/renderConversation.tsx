@@ -4,6 +4,7 @@ import { Stack, STACK_OPTIONS } from '../../../src/core/navigation/stack';
 import { ServiceProviders } from '../../../src/core/providers/ServiceProviders';
 import { UiProviders } from '../../../src/core/providers/UiProviders';
 import { ConversationScreen } from '../../../src/features/messages';
+import { PollComposerScreen } from '../../../src/features/polls';
 import { OverlayHost } from '../../../src/shared/components';
 import { DeviceProvider } from '../../../src/shared/device/Device';
 import type { StackRoutes } from '../../../src/shared/navigation/routes';
@@ -36,6 +37,7 @@ export async function renderConversation(
                 component={ConversationScreen}
                 initialParams={params}
               />
+              <Stack.Screen name="PollComposer" component={PollComposerScreen} />
               <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
             </Stack.Navigator>
             <OverlayHost />
