@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Rect, Svg } from 'react-native-svg';
+import { CheckMark, Text } from '../../../shared/components';
+import { colors } from '../../../shared/theme/tokens';
+import type { Tally } from '../hooks/useTallies';
+import { VoterNames } from './VoterNames';
+
+const BAR = { height: 8, rx: 4 };
+
+interface OptionResultProps {
+  tally: Tally;
+  showsNames: boolean;
+}
+
+/** An option of a closed poll, with its share of the voters. */
+export function OptionResult({ tally, showsNames }: OptionResultProps): ReactElement {
+  const { t } = useTranslation();
+  const { option, percent, isChosen, names, spoken } = tally;
+  const share = t('polls.percent', { percent });
+  return (
+    <View accessible aria-label={`${spoken}: ${share}`} className="gap-1 pt-1">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row items-center gap-1.5">
+          <Text variant="small" className="shrink">
+            {option}
+          </Text>
+          {isChosen && <CheckMark checked size={16} />}
+        </View>
+        <Text variant="small">{share}</Text>
+      </View>
+      <Svg width="100%" height={BAR.height}>
+        <Rect {...BAR} width="100%" fill={colors.white} fillOpacity={0.1} />
+        <Rect {...BAR} width={`${percent}%`} fill={colors.action} />
+      </Svg>
+      {showsNames && <VoterNames names={names} />}
+    </View>
+  );
+}

@@ -1,0 +1,123 @@
+import type { Poll } from '@porchlight/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { refuse } from '../../../../dev/standIns/server/refuse';
+import { pressButton } from '../../../../dev/testing/app/forms';
+import { renderConversation } from '../../../../dev/testing/app/renderConversation';
+import type { Scene } from '../../../../dev/testing/app/TestPhone';
+import { aMessage, changed, general, maya, sam, theo } from '../../../../dev/testing/fixtures';
+import { aPoll } from '../../../../dev/testing/pollFixtures';
+
+const votes = [
+  { userId: sam.id, optionIndexes: [0] },
+  { userId: theo.id, optionIndexes: [1] },
+];
+
+async function showPoll(fields: Partial<Poll> = {}, scene: Scene = {}) {
+  const message = aMessage('', { kind: 'poll', poll: aPoll(fields) });
+  const { phone } = await renderConversation({ messages: [message], ...scene });
+  await screen.findByText('Pizza or tacos?');
+  return { phone, message };
+}
+
+async function tap(option: string, thenLabelled: string) {
+  fireEvent.press(screen.getByText(option));
+  await screen.findByLabelText(thenLabelled);
+}
+
+it('shows a changed vote at once while offline, and sends only the last', async () => {
+  const { phone, message } = await showPoll();
+  phone.server.answer('put', '/messages/:id/vote', () => message);
+  await phone.goOffline();
+
+  await tap('Pizza', 'Pizza, chosen by You');
+  await tap('Salad', 'Salad, chosen by You');
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Salad/);
+
+  await phone.goOnline();
+  await phone.untilSent();
+  expect(phone.server.bodiesSent('put', '/vote')).toEqual([{ optionIndexes: [2] }]);
+});
+
+it('adds and takes back choices one by one where several are allowed', async () => {
+  const { phone } = await showPoll({ multi: true, votes });
+
+  await tap('Salad', 'Salad, chosen by You');
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+
+  await tap('Pizza', 'Pizza');
+  expect(phone.entries.at(-1)).toMatchObject({ kind: 'vote', optionIndexes: [2] });
+});
+
+it('shows friends’ votes as they come, and their names on request', async () => {
+  const { phone, message } = await showPoll();
+  const forTacos = [maya, theo].map(({ id }) => ({ userId: id, optionIndexes: [1] }));
+
+  phone.server.announce(changed(message, { poll: aPoll({ votes: forTacos }) }), 'vote');
+  await pressButton('Who voted');
+
+  expect(screen.getByText('Maya, Theo')).toBeOnTheScreen();
+});
+
+it('says that a vote came too late, and takes it off', async () => {
+  const { phone } = await showPoll();
+  phone.server.answer('put', '/messages/:id/vote', () =>
+    refuse('poll_closed', 'The poll has closed.'),
+  );
+
+  fireEvent.press(screen.getByText('Pizza'));
+
+  await screen.findByText('Your vote wasn’t counted. The poll has closed.');
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+it('does not call a vote late that was counted before the poll closed', async () => {
+  const { phone } = await showPoll();
+  await phone.goOffline();
+  await tap('Pizza', 'Pizza, chosen by You');
+  phone.server.answer('put', '/messages/:id/vote', () =>
+    refuse('already_counted', 'The poll has closed.'),
+  );
+
+  await phone.goOnline();
+  await phone.untilSent();
+
+  expect(screen.queryByText(/wasn’t counted/)).toBeNull();
+});
+
+it('lets a host close it after asking, and then shows each share', async () => {
+  const { phone, message } = await showPoll({ votes });
+  phone.server.answer('post', '/messages/:id/close-poll', () =>
+    changed(message, { poll: aPoll({ votes, closed: true }) }),
+  );
+
+  await pressButton('Close poll');
+  await screen.findByText('Close this poll?');
+  await pressButton('Close poll');
+
+  await screen.findByText('Closed · 2 voters');
+  expect(screen.getByLabelText('Tacos, chosen by Theo: 50%')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+it('says why a poll could not be closed', async () => {
+  const { phone } = await showPoll();
+  await phone.goOffline();
+
+  await pressButton('Close poll');
+  await screen.findByText('Close this poll?');
+  await pressButton('Close poll');
+
+  expect(await screen.findByText(/^The poll wasn’t closed\. \w/)).toBeOnTheScreen();
+});
+
+it('offers no Close to a member who did not post it', async () => {
+  await showPoll({}, { signedInAs: theo });
+
+  expect(screen.queryByText('Close poll')).toBeNull();
+});
+
+it('takes no vote in an archived room', async () => {
+  await showPoll({}, { conversations: [{ ...general, archived: true }] });
+
+  expect(screen.getByRole('radio', { name: 'Pizza' })).toBeDisabled();
+});

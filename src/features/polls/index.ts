@@ -1,0 +1,2 @@
+export { PollCard } from './components/PollCard';
+export { PollComposerScreen } from './screens/PollComposerScreen/PollComposerScreen';

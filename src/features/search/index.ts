@@ -1,0 +1,1 @@
+export { ConversationSearchScreen, SearchScreen } from './screens/SearchScreen/SearchScreen';
