@@ -1,4 +1,3 @@
-import { enterInvite } from '../../../e2e/steps/joining';
 import type { Scene } from '../scene';
 
 export const scene: Scene = async ({ stage, capture }) => {
@@ -6,9 +5,4 @@ export const scene: Scene = async ({ stage, capture }) => {
   await phone.launch();
   await phone.button('Continue').waitFor();
   await capture(phone, 'welcome');
-
-  await enterInvite(phone, (await stage.server.invite()).link);
-  await phone.labelled('Username').fill('noor');
-  await phone.labelled('Display name').fill('Noor');
-  await capture(phone, 'create-account');
 };

@@ -8,6 +8,7 @@ export const scene: Scene = async ({ stage, group, capture }) => {
   await phone.text('Two hours, then a short walk').waitFor();
 
   await phone.setAirplaneMode(true);
+  await phone.text(/^Offline\./).waitFor();
   await send(phone, 'Trying the walk now. It is not short');
   await send(phone, 'The view is ridiculous');
   await phone.text('Pending').last().waitFor();
