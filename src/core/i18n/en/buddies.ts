@@ -15,7 +15,7 @@ export const buddies = {
   },
   status: {
     title: 'My status',
-    none: 'Say what you’re up to',
+    none: 'Set a status',
     mode: 'Availability',
     modes: {
       auto: 'Automatic',

@@ -39,9 +39,10 @@ export function KnockControls({ buddyId, children }: KnockControlsProps): ReactE
 
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-[45%] grow">{children}</View>
-        <View className="min-w-[45%] grow">
+      {/* Halves of a row, which stack when large text outgrows them. */}
+      <View className="-m-1.5 flex-row flex-wrap">
+        <View className="min-w-[49%] grow p-1.5">{children}</View>
+        <View className="min-w-[49%] grow p-1.5">
           <Button
             label={isOffline ? t('common.offline') : t('knocks.knock')}
             icon="hand-left"

@@ -6,11 +6,15 @@ import { Button } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useOpenDm } from '../../hooks/useOpenDm';
 
+/** Two names longer than this would make the button grow over the list. */
+const LONGEST_PAIR = 24;
+
 function labelFor(buddies: User[], t: TFunction): string {
   const [first, second] = buddies.map((buddy) => buddy.displayName);
   if (first === undefined) return t('dms.pickSomeone');
   if (second === undefined) return t('dms.messageOne', { first });
-  if (buddies.length === 2) return t('dms.messageTwo', { first, second });
+  const isShortPair = buddies.length === 2 && (first + second).length <= LONGEST_PAIR;
+  if (isShortPair) return t('dms.messageTwo', { first, second });
   return t('dms.messageMany', { total: buddies.length });
 }
 
