@@ -5,6 +5,7 @@ import { sequenceOf, ssrcOf } from '../packets/rtp';
 import { SCREEN_SSRC } from '../packets/streams';
 import { ScreenForwarder } from './ScreenForwarder';
 import { KEYFRAME_INTERVAL } from './Sharer';
+import { KEYFRAME_COOLDOWN, SLOW_RESEND_INTERVAL } from './Viewer';
 import { MAX_BITRATE } from './ViewerBitrate';
 
 let forwarder: ScreenForwarder;
@@ -82,6 +83,40 @@ test('a viewer whose decoder is stuck gets a keyframe asked for', () => {
   forwarder.tick(5000);
 
   expect(askedOfSharer('keyframe-request')).toHaveLength(1);
+});
+
+test('a viewer who keeps asking for keyframes gets one, and then waits', () => {
+  const viewer = watch();
+  sendFrames(1);
+
+  for (let now = 0; now < KEYFRAME_COOLDOWN; now += 200) {
+    viewer.receive(writeKeyframeRequest(SCREEN_SSRC), now);
+  }
+
+  expect(askedOfSharer('keyframe-request')).toHaveLength(1);
+});
+
+test('keyframes are further apart while a viewer is slow', () => {
+  const slow = watch();
+  sendFrames(1);
+  slow.receive(heavyLossReport(), 0);
+  watch();
+
+  forwarder.tick(0);
+  forwarder.tick(KEYFRAME_INTERVAL);
+
+  expect(askedOfSharer('keyframe-request')).toHaveLength(1);
+});
+
+test('a slow viewer is not sent a packet again while the last copy is on its way', () => {
+  const slow = watch();
+  sendFrames(1, 2);
+  slow.receive(heavyLossReport(), 0);
+
+  slow.receive(writeMissing(SCREEN_SSRC, [1]), 0);
+  slow.receive(writeMissing(SCREEN_SSRC, [1]), SLOW_RESEND_INTERVAL);
+
+  expect(slow.sent.map(sequenceOf)).toEqual([1, 2, 1]);
 });
 
 test("one viewer's loss is repaired from the cache, for that viewer alone", () => {

@@ -30,10 +30,12 @@ export class ScreenForwarder {
   }
 
   tick(now: number): void {
+    const { sharer } = this;
+    if (!sharer) return;
     const viewers = [...this.viewers.keys()];
-    if (viewers.some((viewer) => viewer.needsKeyframe)) this.sharer?.requestKeyframe(now);
-    const limits = viewers.map((viewer) => viewer.bitrate.limit);
-    this.sharer?.sendFeedback(Math.min(MAX_BITRATE, ...limits), now);
+    sharer.bitrateLimit = Math.min(MAX_BITRATE, ...viewers.map((viewer) => viewer.bitrate.limit));
+    if (viewers.some((viewer) => !viewer.hasStarted)) sharer.requestKeyframe(now);
+    sharer.sendFeedback(now);
   }
 
   private receiveFromSharer(sharer: Sharer, packet: Buffer, now: number): void {

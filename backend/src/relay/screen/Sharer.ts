@@ -5,13 +5,15 @@ import { setSsrc, ssrcOf } from '../packets/rtp';
 import { SCREEN_SSRC, VIDEO_TICKS } from '../packets/streams';
 import type { Peer } from '../peer';
 import { PacketCache } from './PacketCache';
+import { MAX_BITRATE } from './ViewerBitrate';
 
-/** A keyframe of a large screen takes most of a second's bitrate, so requests share one. */
+/** How long a keyframe of a large screen takes at the highest bitrate. */
 export const KEYFRAME_INTERVAL = 1000;
 
 /** The incoming side of a shared screen. It speaks to the sharer for all the viewers at once. */
 export class Sharer {
   readonly cache = new PacketCache();
+  bitrateLimit = MAX_BITRATE;
   private readonly reporter = new ReceptionReporter(VIDEO_TICKS);
   private readonly missing = new Set<number>();
   private ssrc: number | null = null;
@@ -31,10 +33,13 @@ export class Sharer {
     return this.cache.add(packet, now);
   }
 
-  requestKeyframe(now: number): void {
-    if (this.ssrc === null || now - this.keyframeRequestedAt < KEYFRAME_INTERVAL) return;
+  /** Declines while the last keyframe may still be on its way, as another would only bury it. */
+  requestKeyframe(now: number): boolean {
+    const interval = (KEYFRAME_INTERVAL * MAX_BITRATE) / this.bitrateLimit;
+    if (this.ssrc === null || now - this.keyframeRequestedAt < interval) return false;
     this.keyframeRequestedAt = now;
     this.peer.send(writeKeyframeRequest(this.ssrc));
+    return true;
   }
 
   /** Every viewer misses what the relay missed, so their requests wait for `sendFeedback`. */
@@ -42,13 +47,14 @@ export class Sharer {
     this.missing.add(sequence);
   }
 
-  sendFeedback(bitrateLimit: number, now: number): void {
+  sendFeedback(now: number): void {
     if (this.ssrc === null) return;
     const missing = [...this.missing].filter((sequence) => this.cache.lacks(sequence));
     this.missing.clear();
     if (missing.length > 0) this.peer.send(writeMissing(this.ssrc, missing));
 
     const report = this.reporter.takeReport(now);
-    if (report) this.peer.send(Buffer.concat([report, writeEstimate(this.ssrc, bitrateLimit)]));
+    if (!report) return;
+    this.peer.send(Buffer.concat([report, writeEstimate(this.ssrc, this.bitrateLimit)]));
   }
 }

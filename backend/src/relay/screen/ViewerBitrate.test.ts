@@ -42,6 +42,12 @@ test('an estimate that is still climbing is not believed', () => {
   expect(bitrate.limit).toBe(1_750_000);
 });
 
+test('a burst of reports counts as one', () => {
+  for (const now of [0, 20, 40]) bitrate.noteReport(LOSSY, now);
+
+  expect(bitrate.limit).toBe(1_750_000);
+});
+
 test('lasting loss lowers the limit to its floor and no further', () => {
   report(LOSSY, 30);
 

@@ -8,6 +8,8 @@ const LONG_LAG = 400;
 const FALL_REMEMBERED_FOR = 5000;
 const BACK_OFF = 0.7;
 const RECOVERY = 1.08;
+/** A viewer may report many times a second, long before a change has had its effect. */
+const STEP_INTERVAL = 500;
 
 /** What a viewer's receiver report shows of its link. */
 export interface LinkReport {
@@ -26,6 +28,7 @@ export class ViewerBitrate {
   limit = MAX_BITRATE;
   private estimate = 0;
   private estimateFellAt = -Infinity;
+  private changedAt = -Infinity;
 
   noteEstimate(bitrate: number, now: number): void {
     if (bitrate < this.estimate) this.estimateFellAt = now;
@@ -33,9 +36,12 @@ export class ViewerBitrate {
   }
 
   noteReport({ lossRate, lag }: LinkReport, now: number): void {
+    if (now - this.changedAt < STEP_INTERVAL) return;
     const isCongested = lossRate > HEAVY_LOSS || lag > LONG_LAG;
     const wanted = isCongested ? this.reducedLimit(now) : this.limit * RECOVERY;
-    this.limit = Math.round(Math.min(MAX_BITRATE, Math.max(MIN_BITRATE, wanted)));
+    const limit = Math.round(Math.min(MAX_BITRATE, Math.max(MIN_BITRATE, wanted)));
+    if (limit !== this.limit) this.changedAt = now;
+    this.limit = limit;
   }
 
   private reducedLimit(now: number): number {
