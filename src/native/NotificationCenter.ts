@@ -1,0 +1,140 @@
+import notifee, {
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  AndroidVisibility,
+  EventType,
+  type Event,
+  type NotificationAndroid,
+} from '@notifee/react-native';
+import type { Cancel } from '@porchlight/contract';
+import { Platform } from 'react-native';
+import { TaskQueue } from '../shared/utils/TaskQueue';
+
+export const SERVICE_NOTIFICATION_ID = 'service';
+
+/** Who may keep Android's one service running. The first that holds it words its notification. */
+const SERVICE_HOLDERS = ['call', 'connection'] as const;
+type ServiceHolder = (typeof SERVICE_HOLDERS)[number];
+
+const SERVICE_TYPES = {
+  microphone: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
+  mediaPlayback: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK,
+  specialUse: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE,
+};
+
+const LOUDNESS = {
+  alerting: { importance: AndroidImportance.HIGH, sound: 'default' },
+  /** Makes no sound, yet shows on the lock screen, which leaves out anything less important. */
+  visible: { importance: AndroidImportance.DEFAULT, vibration: false },
+  quiet: { importance: AndroidImportance.LOW, vibration: false },
+};
+
+export interface Notice {
+  /** Android lists it by this name in the app's notification settings. */
+  channel: { id: string; name: string; loudness: keyof typeof LOUDNESS };
+  title: string;
+  body: string;
+  /** Buttons that act without opening the app. */
+  actions?: { id: string; title: string }[];
+  data?: Record<string, string>;
+}
+
+export interface ServiceNotice extends Notice {
+  types: (keyof typeof SERVICE_TYPES)[];
+}
+
+export interface NoticePress {
+  notificationId: string | undefined;
+  /** Null for the notification itself. */
+  actionId: string | null;
+  data: Record<string, unknown>;
+}
+
+type PressListener = (press: NoticePress) => void | Promise<void>;
+
+/** On Android, notifee reads every text as HTML. */
+function asPlainText(text: string): string {
+  if (Platform.OS !== 'android') return text;
+  return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** The phone's notifications, and Android's foreground service. No other file knows notifee. */
+export class NotificationCenter {
+  private readonly listeners = new Set<PressListener>();
+  private readonly holds = new Map<ServiceHolder, ServiceNotice>();
+  /** notifee builds a notification on another thread, so a stop could overtake its start. */
+  private readonly serviceChanges = new TaskQueue();
+
+  /** Call it as the bundle loads: Android may start the app, with no screen, only to run these. */
+  register(): void {
+    // The service lasts while this task does. A running task also keeps JavaScript's timers going
+    // in the background, which lets a locked phone reconnect.
+    notifee.registerForegroundService(() => new Promise(() => undefined));
+    notifee.onBackgroundEvent((event) => this.receive(event));
+    notifee.onForegroundEvent((event) => void this.receive(event));
+  }
+
+  /** In the background, Android keeps the app awake until the listener's promise settles. */
+  onPress(listener: PressListener): Cancel {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  /** Replaces any notification with this id. */
+  async show(id: string, notice: Notice, android: NotificationAndroid = {}): Promise<void> {
+    const { loudness, ...channel } = notice.channel;
+    await notifee.createChannel({ ...channel, ...LOUDNESS[loudness], badge: false });
+    await notifee.displayNotification({
+      id,
+      title: asPlainText(notice.title),
+      body: asPlainText(notice.body),
+      data: notice.data ?? {},
+      android: {
+        channelId: channel.id,
+        smallIcon: 'ic_notification',
+        pressAction: { id: 'default' },
+        actions: (notice.actions ?? []).map((action) => ({
+          title: asPlainText(action.title),
+          pressAction: { id: action.id },
+        })),
+        ...android,
+      },
+    });
+  }
+
+  /** Android only. Starts the service or updates it. Start it, or add a type, in the foreground. */
+  holdService(holder: ServiceHolder, notice: ServiceNotice): Promise<void> {
+    this.holds.set(holder, notice);
+    return this.serviceChanges.run(() => this.updateService());
+  }
+
+  /** The service stops once nobody holds it. */
+  async releaseService(holder: ServiceHolder): Promise<void> {
+    if (this.holds.delete(holder)) await this.serviceChanges.run(() => this.updateService());
+  }
+
+  private updateService(): Promise<void> {
+    const notices = SERVICE_HOLDERS.flatMap((holder) => this.holds.get(holder) ?? []);
+    const [foremost] = notices;
+    if (!foremost) return notifee.stopForegroundService();
+    const types = notices.flatMap((notice) => notice.types);
+    return this.show(SERVICE_NOTIFICATION_ID, foremost, {
+      asForegroundService: true,
+      foregroundServiceTypes: types.map((type) => SERVICE_TYPES[type]),
+      ongoing: true,
+      autoCancel: false,
+      onlyAlertOnce: true,
+      visibility: AndroidVisibility.PUBLIC,
+    });
+  }
+
+  private async receive({ type, detail }: Event): Promise<void> {
+    if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
+    const press = {
+      notificationId: detail.notification?.id,
+      actionId: type === EventType.ACTION_PRESS ? (detail.pressAction?.id ?? null) : null,
+      data: detail.notification?.data ?? {},
+    };
+    for (const listener of [...this.listeners]) await listener(press);
+  }
+}
