@@ -1,0 +1,26 @@
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import NativeVideo, { ViewType, type VideoRef } from 'react-native-video';
+import type { VideoProps } from '../../shared/device/pictures';
+
+export function Video({ ref, source, isPaused, ...listener }: VideoProps): ReactElement {
+  const video = useRef<VideoRef>(null);
+  useImperativeHandle(ref, () => ({ seek: (seconds) => video.current?.seek(seconds) }), []);
+  return (
+    <NativeVideo
+      ref={video}
+      source={{ uri: source.url, headers: source.headers }}
+      paused={isPaused}
+      resizeMode="contain"
+      // It plays only when the member asks, so it is heard on a phone set to silent too.
+      ignoreSilentSwitch="ignore"
+      // Android's default surface does not follow a swipe or a zoom.
+      viewType={ViewType.TEXTURE}
+      onLoad={() => listener.onLoad()}
+      onProgress={({ currentTime }) => listener.onProgress(currentTime)}
+      onEnd={() => listener.onEnd()}
+      onError={() => listener.onError()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { MEDIA_LIMITS } from '@porchlight/contract';
+import { keepLocalCopy, pick, type DocumentPickerResponse } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse,
+  type MediaType,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import type { PickedFile, Pickers } from '../../shared/device/pickers';
+import { keepFile } from './keepFile';
+import { unlessCancelled } from './unlessCancelled';
+
+const UNKNOWN_MIME = 'application/octet-stream';
+
+function optionsFor(mediaType: MediaType): OptionsCommon {
+  return {
+    mediaType,
+    maxWidth: MEDIA_LIMITS.photoEdge,
+    maxHeight: MEDIA_LIMITS.photoEdge,
+    // On Android a quality under 1 re-encodes every picture, and freezes GIFs.
+    quality: Platform.OS === 'ios' ? 0.8 : 1,
+    // JPEG and H.264 in place of HEIC and HEVC, which not every friend's phone can show.
+    assetRepresentationMode: 'compatible',
+  };
+}
+
+function keepAsset({ uri = '', fileName, type, duration, ...size }: Asset): Promise<PickedFile> {
+  // The MIME type can be wrong, but only a video has a duration.
+  const kind = duration === undefined ? 'photo' : 'video';
+  return keepFile(uri, {
+    type: kind,
+    fileName: fileName ?? kind,
+    mime: type ?? UNKNOWN_MIME,
+    width: size.width ?? null,
+    height: size.height ?? null,
+    durationSec: duration ?? null,
+  });
+}
+
+function keepAssets(response: ImagePickerResponse): Promise<PickedFile[]> {
+  const { assets = [], errorCode, errorMessage } = response;
+  if (errorCode) throw new Error(errorMessage ?? errorCode);
+  return Promise.all(assets.map(keepAsset));
+}
+
+async function keepDocument(picked: DocumentPickerResponse): Promise<PickedFile> {
+  const fileName = picked.name ?? 'file';
+  // Before copying, which for a huge file is slow and could fill the phone.
+  if ((picked.size ?? 0) > MEDIA_LIMITS.fileBytes) return { fileName, refusal: 'tooLarge' };
+
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: picked.uri, fileName }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') return { fileName, refusal: 'unreadable' };
+  const mime = picked.type ?? UNKNOWN_MIME;
+  // The server shows a video as one however it was picked, so it needs its poster.
+  const type = mime.startsWith('video/') ? 'video' : 'file';
+  return keepFile(copy.localUri, { type, fileName, mime });
+}
+
+export const pickers: Pickers = {
+  fromLibrary: ({ limit, photosOnly }) => {
+    const options = optionsFor(photosOnly ? 'photo' : 'mixed');
+    return launchImageLibrary({ ...options, selectionLimit: limit }).then(keepAssets);
+  },
+  fromCamera: (type) => launchCamera(optionsFor(type)).then(keepAssets),
+  fromFiles: async () => {
+    const documents = await unlessCancelled(pick({ allowMultiSelection: true }));
+    return Promise.all((documents ?? []).map(keepDocument));
+  },
+};
