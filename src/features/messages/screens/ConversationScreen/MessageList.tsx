@@ -18,6 +18,16 @@ import { PagingNote } from './PagingNote';
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 /** The next page is asked for this many screens before it is needed. */
 const SCREENS_AHEAD = 1.5;
+/**
+ * The note about older messages floats over the first row. If it had room of its own, a new page's
+ * rows would fill that room unmeasured, and FlashList would hold one of those in place instead.
+ */
+const OVER_THE_TOP = {
+  position: 'absolute',
+  width: '100%',
+  zIndex: 1,
+  pointerEvents: 'box-none',
+} as const;
 
 interface MessageListProps {
   rows: Row[];
@@ -66,6 +76,7 @@ export function MessageList({ rows, timeline, jumps, isReadOnly }: MessageListPr
         onEndReached={newer.load}
         onEndReachedThreshold={SCREENS_AHEAD}
         ListHeaderComponent={<PagingNote {...(timeline.data ? older : firstPage)} />}
+        ListHeaderComponentStyle={OVER_THE_TOP}
         ListFooterComponent={hasNewer ? <PagingNote {...newer} /> : <View className="h-2.5" />}
       />
       {(hasNewer || isFarFromEnd || jumps.isFinding) && (

@@ -9,8 +9,12 @@ import type { Paging } from '../../hooks/usePaging';
 /** One end of the list. It keeps its height in every state, so the messages beside it stay put. */
 export function PagingNote(paging: Paging): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center justify-center gap-3 px-5">
-      {paging.hasMore && <Progress {...paging} />}
+    <View pointerEvents="box-none" className="min-h-14 items-center px-5">
+      {paging.hasMore && (
+        <View className="flex-row items-center gap-3 rounded-card bg-field px-3 py-1.5">
+          <Progress {...paging} />
+        </View>
+      )}
     </View>
   );
 }
@@ -24,7 +28,7 @@ function Progress({ direction, hasFailed, load }: Paging): ReactElement {
   }
   return (
     <>
-      <Text variant="small" tone="hint" className="shrink text-center">
+      <Text variant="caption" tone="secondary" className="shrink text-center">
         {t(`messages.paging.${isOffline ? 'offline' : 'failed'}.${direction}`)}
       </Text>
       {!isOffline && (
