@@ -17,6 +17,7 @@ export * from './links';
 export * from './members';
 export * from './mentions';
 export * from './messages';
+export * from './notifications';
 export * from './polls';
 export * from './presence';
 export * from './search';
