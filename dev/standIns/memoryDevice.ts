@@ -1,12 +1,15 @@
 import type { Device } from '../../src/shared/device/Device';
 import { AppProcess } from './appProcess';
 import { createManualClock, type ManualClock } from './manualClock';
+import { createMemoryMediaParts, type MemoryMediaParts } from './media';
 import { MemoryDateTimePicker } from './memoryDateTimePicker';
+import { MemoryPermissions } from './MemoryPermissions';
 import { createMemoryStorage, createPlainSecureStore } from './memoryStorage';
 
 /** A phone in memory, with handles for what its owner and its system would do. */
-export interface MemoryDevice extends Device {
+export interface MemoryDevice extends Omit<Device, keyof MemoryMediaParts>, MemoryMediaParts {
   clock: ManualClock;
+  permissions: MemoryPermissions;
   /** What the app copied, oldest first. */
   copiedTexts: string[];
   /** What the app opened in the browser, oldest first. */
@@ -36,11 +39,23 @@ interface Hardware {
   allowsPlainHttp: boolean;
   disk: Map<string, string>;
   keychain: Map<string, string>;
+  files: Map<string, Buffer>;
+  permissions: MemoryPermissions;
 }
 
 export function createMemoryDevice(options: MemoryDeviceOptions = {}): MemoryDevice {
   const { clock = createManualClock(), allowsPlainHttp = true, initialLink } = options;
-  return launch({ clock, allowsPlainHttp, disk: new Map(), keychain: new Map() }, initialLink);
+  return launch(
+    {
+      clock,
+      allowsPlainHttp,
+      disk: new Map(),
+      keychain: new Map(),
+      files: new Map(),
+      permissions: new MemoryPermissions(),
+    },
+    initialLink,
+  );
 }
 
 function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
@@ -74,6 +89,8 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
       write: (text) => copiedTexts.push(text),
     },
     haptics: { light: () => (hapticCount += 1) },
+    permissions: hardware.permissions,
+    ...createMemoryMediaParts(hardware.files, process),
     DateTimePicker: MemoryDateTimePicker,
 
     copiedTexts,

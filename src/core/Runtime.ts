@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { Auth } from '../features/auth';
 import type { Device } from '../shared/device/Device';
+import { FOLDERS } from '../shared/device/files';
 import type { Client } from '../shared/services';
 import { createServices, startServices, stopServices, type Services } from './services';
 
@@ -53,6 +54,9 @@ export class Runtime {
   }
 
   private async wipe(): Promise<void> {
-    await this.device.storage.clear();
+    const { files, imageCache, storage } = this.device;
+    await storage.clear();
+    for (const folder of FOLDERS) await files.remove(folder);
+    await imageCache.clear();
   }
 }

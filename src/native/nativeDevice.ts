@@ -6,6 +6,8 @@ import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
+import { createMediaParts } from './media';
+import { permissions } from './permissions';
 import { secureStore } from './secureStore';
 import { createStorage } from './storage';
 
@@ -20,6 +22,8 @@ export function createNativeDevice(): Device {
     links,
     clipboard,
     haptics,
+    permissions,
+    ...createMediaParts(),
     DateTimePicker,
   };
 }

@@ -3,6 +3,8 @@ import type { Device } from '../../../src/shared/device/Device';
 import { createPlainSecureStore } from '../../standIns/memoryStorage';
 import { DateTimePicker } from './DateTimePicker';
 import { createLinks } from './links';
+import { createMediaParts } from './media';
+import { permissions } from './permissions';
 import { clipboard, connectivity, haptics, lifecycle } from './system';
 import { createTabStorage } from './tabStorage';
 
@@ -18,6 +20,8 @@ export function createBrowserDevice(): Device {
     links: createLinks(),
     clipboard,
     haptics,
+    permissions,
+    ...createMediaParts(),
     DateTimePicker,
   };
 }

@@ -5,6 +5,7 @@ export { RoomTile } from './avatars/RoomTile';
 
 export { Icon, type IconName } from './basics/Icon';
 export { Logo } from './basics/Logo';
+export { Picture, type PictureAddress } from './basics/Picture';
 export { Span, Text, type TextProps, type Tone } from './basics/Text';
 export { Touchable, type TouchableProps } from './basics/Touchable';
 

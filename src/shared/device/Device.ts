@@ -1,11 +1,13 @@
 import type { Clock } from '@porchlight/contract';
 import { createServiceContext } from '../utils/createServiceContext';
 import type { DateTimePicker } from './dateTimePicker';
+import type { MediaParts } from './media';
+import type { Permissions } from './permissions';
 import type { SecureStore, Storage } from './storage';
 import type { Clipboard, Connectivity, Haptics, Lifecycle, Links } from './system';
 
 /** Everything that only a phone does. An entry point builds one and hands it to the app. */
-export interface Device {
+export interface Device extends MediaParts {
   clock: Clock;
   /** False in release builds, which speak HTTPS only. */
   allowsPlainHttp: boolean;
@@ -16,6 +18,7 @@ export interface Device {
   links: Links;
   clipboard: Clipboard;
   haptics: Haptics;
+  permissions: Permissions;
   DateTimePicker: DateTimePicker;
 }
 

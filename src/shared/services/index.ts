@@ -12,3 +12,4 @@ export { describeError } from './describeError';
 export { sendRequest } from './http';
 export { serverQuery, useServer } from './serverQuery';
 export type { SessionEnd } from './Tokens';
+export { downloadFile, remoteOf, uploadFile } from './transfers';

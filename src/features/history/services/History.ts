@@ -30,6 +30,7 @@ function keyOf({ conversationId, aroundId }: Place): QueryKey {
 /** The messages that the phone holds. Every new or changed one comes in through `receive`. */
 export class History {
   private readonly arrivals = new Listeners<Message[]>();
+  private readonly resets = new Listeners<void>();
   /** Also of messages that no timeline holds, so that a late copy cannot put back an old quote. */
   private readonly versions = new Map<string, number>();
   private readonly queries: QueryClient;
@@ -61,6 +62,11 @@ export class History {
   /** For whatever else holds copies of messages, such as search results. */
   onReceive(listener: (messages: Message[]) => void): Cancel {
     return this.arrivals.add(listener);
+  }
+
+  /** After a reset, such copies may have missed changes. */
+  onReset(listener: () => void): Cancel {
+    return this.resets.add(listener);
   }
 
   query(place: Place): Query<Timeline> {
@@ -110,6 +116,7 @@ export class History {
   reset(): void {
     this.versions.clear();
     for (const queryKey of [NEWEST_KEY, AROUND_KEY]) void this.queries.resetQueries({ queryKey });
+    this.resets.emit();
   }
 
   private trim(conversationId: string): void {
