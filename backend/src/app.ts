@@ -12,6 +12,7 @@ import { knocksRouter } from './modules/knocks/knocks.router';
 import { mediaRouter } from './modules/media/media.router';
 import { membersRouter } from './modules/members/members.router';
 import { messagesRouter } from './modules/messages/messages.router';
+import { notificationsRouter } from './modules/notifications/notifications.router';
 import { pollsRouter } from './modules/polls/polls.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { reactionsRouter } from './modules/reactions/reactions.router';
@@ -60,6 +61,7 @@ export function createApp(services: Services): Express {
   app.use(membersRouter(services));
   app.use(presenceRouter(services));
   app.use(knocksRouter(services));
+  app.use(notificationsRouter(services));
   app.use(invitesRouter(services));
   app.use(sessionsRouter(services));
   app.use(voiceRouter(services));

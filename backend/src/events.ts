@@ -12,7 +12,7 @@ export interface EventMap {
   messageChanged: { type: MessageFrameType; message: Message };
   /** The closer is null when the poll's time ran out. */
   pollClosed: { message: Message; closerId: string | null };
-  conversationRead: { userId: string; conversationId: string };
+  conversationRead: { userId: string; conversationId: string; lastReadAt: string };
   conversationChanged: ConversationRecord;
   /** No row refers to these stored files any more. */
   filesReleased: { storageKeys: string[] };

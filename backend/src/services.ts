@@ -16,6 +16,8 @@ import { MemberDirectory } from './modules/members/MemberDirectory';
 import { HistoryService } from './modules/messages/history.service';
 import { MessagesService } from './modules/messages/messages.service';
 import { SendingService } from './modules/messages/sending.service';
+import { NotificationsService } from './modules/notifications/notifications.service';
+import { Pusher } from './modules/notifications/Pusher';
 import { PollsService } from './modules/polls/polls.service';
 import { PollTimer } from './modules/polls/PollTimer';
 import { PresenceService } from './modules/presence/presence.service';
@@ -56,6 +58,7 @@ export interface Services extends Core, FileServices {
   invites: InvitesService;
   knocks: KnocksService;
   messages: MessagesService;
+  notifications: NotificationsService;
   polls: PollsService;
   presence: PresenceService;
   reactions: ReactionsService;
@@ -92,6 +95,8 @@ export async function createServices(foundation: Foundation): Promise<Services> 
   const dms = new DmsService({ ...core, conversations });
   const messages = new MessagesService(core);
   const voice = new VoiceService({ ...core, dms });
+  const notifications = new NotificationsService(core);
+  new Pusher({ ...core, notifications }).listen();
   new PollTimer(core).listen();
   return {
     ...core,
@@ -103,6 +108,7 @@ export async function createServices(foundation: Foundation): Promise<Services> 
     invites,
     knocks: new KnocksService(core),
     messages,
+    notifications,
     polls: new PollsService({ ...core, messages }),
     presence: new PresenceService({ ...core, voice }),
     reactions: new ReactionsService({ ...core, messages }),

@@ -4,6 +4,7 @@ import { knockReplyFrameSchema, type KnockFrame } from './knocks';
 import { SECOND } from './limits';
 import type { User } from './members';
 import type { Message } from './messages';
+import { notificationPhoneFrameSchemas, type NotificationServerFrame } from './notifications';
 import type { PresenceFrame } from './presence';
 import { voicePhoneFrameSchemas, type VoiceServerFrame } from './voice';
 
@@ -45,12 +46,14 @@ export type ServerFrame =
   | { type: 'conversation'; conversation: Conversation }
   | PresenceFrame
   | KnockFrame
+  | NotificationServerFrame
   | VoiceServerFrame;
 
 export const phoneFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), accessToken: z.string() }),
   z.object({ type: z.literal('heartbeat') }),
   knockReplyFrameSchema,
+  ...notificationPhoneFrameSchemas,
   ...voicePhoneFrameSchemas,
 ]);
 export type PhoneFrame = z.infer<typeof phoneFrameSchema>;

@@ -91,6 +91,10 @@ export class ConversationDirectory {
     return (userId) => record !== undefined && canSee(userId, record);
   }
 
+  isRoom(conversationId: string): boolean {
+    return this.records.get(conversationId)?.kind === 'room';
+  }
+
   rooms(): ConversationRecord[] {
     return [...this.records.values()].filter((record) => record.kind === 'room');
   }

@@ -46,7 +46,8 @@ export class ConversationsService {
 
     const conversation = await this.get(viewer, conversationId);
     hub.sendToMember(userId, { type: 'conversation', conversation });
-    await events.emit('conversationRead', { userId, conversationId });
+    const { lastReadAt } = conversation;
+    await events.emit('conversationRead', { userId, conversationId, lastReadAt });
   }
 
   /** Once the write commits, tells everyone who sees the conversation that it is new or changed. */
