@@ -49,3 +49,26 @@ export const signInSchema = z.object({
 export type SignInRequest = z.infer<typeof signInSchema>;
 
 export const refreshSchema = z.object({ refreshToken: z.string('Send the refresh token.') });
+
+export const changePasswordSchema = z.object({
+  currentPassword: typedPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+export type ChangePasswordRequest = z.infer<typeof changePasswordSchema>;
+
+export const deleteAccountSchema = z.object({ password: typedPasswordSchema });
+
+/** In hexadecimal digits, so that no messenger takes the end of a link for punctuation. */
+export const RESET_CODE_LENGTH = 40;
+
+export const RESET_GONE_MESSAGE =
+  'This reset link no longer works — ask the friend who runs the server for a new one.';
+
+/** Whose password a reset link sets. */
+export interface ResetCheck {
+  username: string;
+}
+
+export const resetCodeSchema = storableTextSchema.toLowerCase();
+
+export const resetPasswordSchema = z.object({ password: newPasswordSchema });

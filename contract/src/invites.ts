@@ -21,6 +21,11 @@ export interface Invite {
   revoked: boolean;
 }
 
+/** Newest first. */
+export interface InviteList {
+  invites: Invite[];
+}
+
 export const createInviteSchema = z.object({
   expiresInDays: wholeNumberSchema(LIMITS.inviteDays),
   maxUses: wholeNumberSchema(LIMITS.inviteUses),

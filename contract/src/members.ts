@@ -30,3 +30,7 @@ export const usernameSchema = z
   .max(max, `Use ${min} to ${max} characters.`);
 
 export const displayNameSchema = lineSchema('a display name', LIMITS.displayName);
+
+export const updateProfileSchema = z.object({ displayName: displayNameSchema });
+
+export const changeRoleSchema = z.object({ role: roleSchema });

@@ -12,3 +12,12 @@ export const users = pgTable('users', {
   createdAt: time().notNull(),
   removed: boolean().notNull().default(false),
 });
+
+/** A member has at most one, so a new link ends the one before. */
+export const resetLinks = pgTable('reset_links', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  codeHash: text().notNull().unique('reset_links_code_hash'),
+  expiresAt: time().notNull(),
+});

@@ -6,11 +6,17 @@ import {
   type SignedIn,
   type SignInRequest,
 } from '@porchlight/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { inTransaction } from '../../db/database';
 import { users } from '../../db/schema/users';
 import { Refusal } from '../../errors';
 import type { Needs } from '../../services';
+import type { UserRow } from '../members/MemberDirectory';
 import { hashPassword, isPasswordRight } from '../sessions/secrets';
+
+function wrongCredentials(): Refusal {
+  return new Refusal('wrong_credentials', 'That username or password is not right.');
+}
 
 export class AccountsService {
   constructor(
@@ -50,20 +56,26 @@ export class AccountsService {
   }
 
   async signIn(request: SignInRequest): Promise<SignedIn> {
-    const { memberDirectory, server, sessions } = this.needs;
-    const userId = await this.identify(request);
-    const user = userId === null ? undefined : memberDirectory.find(userId);
-    if (!user) throw new Refusal('wrong_credentials', 'That username or password is not right.');
-    if (user.removed) throw new Refusal('removed', REMOVED_MESSAGE);
-    return { server, user, session: await sessions.start(user.id) };
+    const { database, memberDirectory, server, sessions } = this.needs;
+    const { id, passwordHash } = await this.identify(request);
+    return inTransaction(database, async (transaction) => {
+      // The password may have changed while it was checked. A change after this waits for the lock,
+      // and then ends this session with the others.
+      const isUnchanged = and(eq(users.id, id), eq(users.passwordHash, passwordHash));
+      const [row] = await transaction.select().from(users).where(isUnchanged).for('share');
+      const user = memberDirectory.find(id);
+      if (!row || !user) throw wrongCredentials();
+      if (row.removed) throw new Refusal('removed', REMOVED_MESSAGE);
+      return { server, user, session: await sessions.start(id, transaction) };
+    });
   }
 
-  private async identify({ username, password }: SignInRequest): Promise<string | null> {
+  private async identify({ username, password }: SignInRequest): Promise<UserRow> {
     const { database } = this.needs;
     const [row] = await database.select().from(users).where(eq(users.username, username));
-    if (row) return (await isPasswordRight(password, row.passwordHash)) ? row.id : null;
+    if (row && (await isPasswordRight(password, row.passwordHash))) return row;
     // An unknown name takes as long as a wrong password, so a stranger cannot tell who is here.
-    await hashPassword(password);
-    return null;
+    if (!row) await hashPassword(password);
+    throw wrongCredentials();
   }
 }

@@ -38,9 +38,19 @@ export function openInvitesRouter(
 }
 
 export function invitesRouter({ invites }: Needs<'invites'>): Router {
-  return Router().post('/invites', async (request, response) => {
-    requireHost(request.viewer);
-    const wanted = parse(createInviteSchema, request.body);
-    response.status(201).json(await invites.create(request.viewer.userId, wanted));
-  });
+  return Router()
+    .get('/invites', async (request, response) => {
+      requireHost(request.viewer);
+      response.json({ invites: await invites.list() });
+    })
+    .post('/invites', async (request, response) => {
+      requireHost(request.viewer);
+      const wanted = parse(createInviteSchema, request.body);
+      response.status(201).json(await invites.create(request.viewer, wanted));
+    })
+    .delete('/invites/:code', async (request, response) => {
+      requireHost(request.viewer);
+      await invites.revoke(parse(inviteCodeSchema, request.params.code));
+      response.sendStatus(204);
+    });
 }

@@ -47,6 +47,11 @@ export class MemberDirectory {
     return member;
   }
 
+  /** Once the write commits, drops a member whose row it has deleted. */
+  forget(write: Write, userId: string): void {
+    write.afterCommit(() => this.members.delete(userId));
+  }
+
   private toUser(row: UserRow): User {
     const { id, username, displayName, avatarKey, role, createdAt, removed } = row;
     const avatarUrl = avatarKey && `${this.needs.server.baseUrl}/avatars/${avatarKey}`;

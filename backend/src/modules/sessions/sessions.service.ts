@@ -1,9 +1,10 @@
 import { REMOVED_MESSAGE, toTime, type Role, type Session } from '@porchlight/contract';
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { inTransaction, onlyRow, type Queries } from '../../db/database';
 import { sessions, tokenPairs } from '../../db/schema/sessions';
 import { Refusal } from '../../errors';
 import type { Needs } from '../../services';
+import type { Write } from '../../writer/Write';
 import { hashToken } from './secrets';
 import { findPair, issuePair, retireEarlierPairs, type TokenPair } from './tokenPairs';
 
@@ -28,7 +29,7 @@ export class SessionsService {
     private readonly needs: Needs<'clock' | 'database' | 'events' | 'memberDirectory' | 'server'>,
   ) {}
 
-  async start(userId: string, queries: Queries = this.needs.database): Promise<Session> {
+  async start(userId: string, queries: Queries): Promise<Session> {
     const now = this.needs.clock.now();
     const session = { userId, createdAt: toTime(now) };
     const { id } = onlyRow(await queries.insert(sessions).values(session).returning());
@@ -39,7 +40,7 @@ export class SessionsService {
   async authenticate(accessToken: string): Promise<Viewer> {
     const accessHash = hashToken(accessToken);
     const pair = this.pairsInUse.get(accessHash) ?? (await this.takeIntoUse(accessHash));
-    const viewer = this.viewerOf(pair);
+    const viewer = this.requireCurrent(pair);
     if (this.hasExpired(pair)) throw new Refusal('unauthorized', 'Your access token has expired.');
     return viewer;
   }
@@ -49,7 +50,7 @@ export class SessionsService {
     return inTransaction(database, async (transaction) => {
       const pair = await findPair(transaction, eq(tokenPairs.refreshHash, hashToken(refreshToken)));
       if (!pair) throw sessionEnded();
-      const { userId, sessionId } = this.viewerOf(pair);
+      const { userId, sessionId } = this.requireCurrent(pair);
 
       await retireEarlierPairs(transaction, pair, clock.now());
       const next = { sessionId, generation: pair.generation + 1 };
@@ -57,16 +58,34 @@ export class SessionsService {
     });
   }
 
-  signOut({ sessionId }: Viewer): Promise<void> {
-    return this.end(eq(sessions.id, sessionId));
+  async signOut({ userId, sessionId }: Viewer): Promise<void> {
+    await this.needs.database.delete(sessions).where(eq(sessions.id, sessionId));
+    await this.noteEnded(userId, sessionId);
   }
 
-  private async end(which: SQL): Promise<void> {
-    const ended = await this.needs.database.delete(sessions).where(which).returning();
-    for (const { id, userId } of ended) {
-      this.endedSessionIds.add(id);
-      await this.needs.events.emit('sessionEnded', { userId, sessionId: id });
+  /** Once the write commits, signs the member out of every session, or all but one. */
+  async endAll(write: Write, userId: string, { except }: { except?: string } = {}): Promise<void> {
+    const isOther = except === undefined ? undefined : ne(sessions.id, except);
+    const which = and(eq(sessions.userId, userId), isOther);
+    for (const { id } of await write.transaction.delete(sessions).where(which).returning()) {
+      write.afterCommit(() => void this.noteEnded(userId, id));
     }
+  }
+
+  /**
+   * The session's member as they are at this moment, or a refusal. A removed member's tokens are
+   * kept, only so that their phone can be told what happened.
+   */
+  requireCurrent({ userId, sessionId }: Omit<Viewer, 'role'>): Viewer {
+    const member = this.needs.memberDirectory.find(userId);
+    if (member?.removed) throw new Refusal('removed', REMOVED_MESSAGE);
+    if (!member || this.endedSessionIds.has(sessionId)) throw sessionEnded();
+    return { userId, sessionId, role: member.role };
+  }
+
+  private noteEnded(userId: string, sessionId: string): Promise<void> {
+    this.endedSessionIds.add(sessionId);
+    return this.needs.events.emit('sessionEnded', { userId, sessionId });
   }
 
   private async takeIntoUse(accessHash: string): Promise<TokenPair> {
@@ -84,13 +103,5 @@ export class SessionsService {
 
   private hasExpired(pair: TokenPair): boolean {
     return Date.parse(pair.accessExpiresAt) <= this.needs.clock.now();
-  }
-
-  /** A removed member's tokens are kept, only so that their phone can be told what happened. */
-  private viewerOf({ userId, sessionId }: TokenPair): Viewer {
-    const member = this.needs.memberDirectory.find(userId);
-    if (member?.removed) throw new Refusal('removed', REMOVED_MESSAGE);
-    if (!member || this.endedSessionIds.has(sessionId)) throw sessionEnded();
-    return { userId, sessionId, role: member.role };
   }
 }
