@@ -3,7 +3,7 @@ import helmet from 'helmet';
 import { authenticate } from './middlewares/authenticate';
 import { handleErrors, refuseUnknownRoute } from './middlewares/handleErrors';
 import { limitFailures, limitWrites } from './middlewares/rateLimits';
-import { openAccountsRouter } from './modules/accounts/accounts.router';
+import { accountsRouter, openAccountsRouter } from './modules/accounts/accounts.router';
 import { attachmentsRouter } from './modules/attachments/attachments.router';
 import { avatarsRouter } from './modules/avatars/avatars.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
@@ -13,6 +13,7 @@ import { mediaRouter } from './modules/media/media.router';
 import { membersRouter } from './modules/members/members.router';
 import { messagesRouter } from './modules/messages/messages.router';
 import { notificationsRouter } from './modules/notifications/notifications.router';
+import { openPasswordsRouter } from './modules/passwords/passwords.router';
 import { pollsRouter } from './modules/polls/polls.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { reactionsRouter } from './modules/reactions/reactions.router';
@@ -47,6 +48,7 @@ export function createApp(services: Services): Express {
   app.use(openInvitesRouter(services, failureLimit));
   app.use(openAccountsRouter(services, failureLimit));
   app.use(openSessionsRouter(services, failureLimit));
+  app.use(openPasswordsRouter(services, failureLimit));
 
   // Every route below needs a member's token.
   app.use(authenticate(sessions), limitWrites(clock, config.writesPerMinute));
@@ -58,6 +60,7 @@ export function createApp(services: Services): Express {
   app.use(attachmentsRouter(services));
   app.use(mediaRouter(services));
   app.use(avatarsRouter(services));
+  app.use(accountsRouter(services));
   app.use(membersRouter(services));
   app.use(presenceRouter(services));
   app.use(knocksRouter(services));

@@ -1,17 +1,16 @@
 import { join } from 'node:path';
-import { formatInviteCode, systemClock } from '@porchlight/contract';
+import { formatInviteCode, systemClock, type Invite } from '@porchlight/contract';
 import { readConfig } from './config/config';
-import { createConsoleLogger, logFailure } from './config/logger';
-import { HostError } from './errors';
+import { createConsoleLogger } from './config/logger';
+import { exitWith } from './exitWith';
 import { RelayProcess } from './relay/RelayProcess';
 import { startServer } from './server';
 
 const logger = createConsoleLogger();
 
-function exitWith(error: unknown): never {
-  if (error instanceof HostError) console.error(error.message);
-  else logFailure(logger, 'The server', error);
-  process.exit(1);
+function printHostInvite({ link, code }: Invite, publicUrl: string): void {
+  console.log(`\nOpen this invite on your phone to become the host:\n\n  ${link}\n`);
+  console.log(`Or type the code ${formatInviteCode(code)} and the address ${publicUrl}\n`);
 }
 
 async function main(): Promise<void> {
@@ -24,17 +23,14 @@ async function main(): Promise<void> {
     logger,
     relay,
     onFatal: exitWith,
+    onHostNeeded: (invite) => printHostInvite(invite, config.publicUrl),
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => void server.stop().catch(exitWith));
   }
 
   logger.info(`${config.serverName} is listening on ${config.bindAddress}:${config.port}.`);
-  if (server.firstHostInvite) {
-    const { link, code } = server.firstHostInvite;
-    console.log(`\nOpen this invite on your phone to become the host:\n\n  ${link}\n`);
-    console.log(`Or type the code ${formatInviteCode(code)} and the address ${config.publicUrl}\n`);
-  }
+  if (server.firstHostInvite) printHostInvite(server.firstHostInvite, config.publicUrl);
 }
 
 main().catch(exitWith);

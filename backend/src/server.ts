@@ -9,6 +9,8 @@ import { createServices, type Foundation } from './services';
 export interface ServerOptions extends Omit<Foundation, 'database'> {
   /** The server cannot go on, and its caller should stop it. */
   onFatal: (error: HostError) => void;
+  /** The last member has deleted their account, and this invite makes the next host. */
+  onHostNeeded?: (invite: Invite) => void;
 }
 
 export interface RunningServer {
@@ -18,7 +20,11 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-export async function startServer({ onFatal, ...given }: ServerOptions): Promise<RunningServer> {
+export async function startServer({
+  onFatal,
+  onHostNeeded,
+  ...given
+}: ServerOptions): Promise<RunningServer> {
   const { clock, logger } = given;
   const { databaseUrl } = given.config;
   const undoSteps: (() => Promise<void>)[] = [];
@@ -40,6 +46,10 @@ export async function startServer({ onFatal, ...given }: ServerOptions): Promise
     undoSteps.push(() => services.events.emit('stopping', undefined));
     await services.events.emit('starting', undefined);
 
+    services.events.on('memberLeft', async () => {
+      const invite = await services.invites.forFirstHost();
+      if (invite) onHostNeeded?.(invite);
+    });
     const firstHostInvite = await services.invites.forFirstHost();
     undoSteps.push(await listen(services));
     return { firstHostInvite, stop };

@@ -13,11 +13,13 @@ import { RoomsService } from './modules/conversations/rooms.service';
 import { InvitesService } from './modules/invites/invites.service';
 import { KnocksService } from './modules/knocks/knocks.service';
 import { MemberDirectory } from './modules/members/MemberDirectory';
+import { MembersService } from './modules/members/members.service';
 import { HistoryService } from './modules/messages/history.service';
 import { MessagesService } from './modules/messages/messages.service';
 import { SendingService } from './modules/messages/sending.service';
 import { NotificationsService } from './modules/notifications/notifications.service';
 import { Pusher } from './modules/notifications/Pusher';
+import { PasswordsService } from './modules/passwords/passwords.service';
 import { PollsService } from './modules/polls/polls.service';
 import { PollTimer } from './modules/polls/PollTimer';
 import { PresenceService } from './modules/presence/presence.service';
@@ -57,8 +59,10 @@ export interface Services extends Core, FileServices {
   history: HistoryService;
   invites: InvitesService;
   knocks: KnocksService;
+  members: MembersService;
   messages: MessagesService;
   notifications: NotificationsService;
+  passwords: PasswordsService;
   polls: PollsService;
   presence: PresenceService;
   reactions: ReactionsService;
@@ -107,8 +111,10 @@ export async function createServices(foundation: Foundation): Promise<Services> 
     history: new HistoryService(core),
     invites,
     knocks: new KnocksService(core),
+    members: new MembersService({ ...core, conversations, invites, sessions }),
     messages,
     notifications,
+    passwords: new PasswordsService({ ...core, sessions }),
     polls: new PollsService({ ...core, messages }),
     presence: new PresenceService({ ...core, voice }),
     reactions: new ReactionsService({ ...core, messages }),

@@ -10,8 +10,8 @@ export interface Conversation {
   name: string | null;
   /** A DM's members, the viewer too. Empty for a room, which is open to everyone. */
   memberIds: string[];
-  /** A DM that someone has left. Those who remain get another when they start one. */
-  hasLostMember: boolean;
+  /** Who has left a DM. Those who remain get another when they start one. */
+  formerMemberIds: string[];
   archived: boolean;
   lastMessageAt: string;
   lastReadAt: string;

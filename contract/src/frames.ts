@@ -16,6 +16,7 @@ export const CLOSE_CODES = {
   /** The token was refused or the session ended: refresh, then connect again. */
   unauthorized: 4001,
   removed: 4003,
+  accountDeleted: 4004,
   /** The server is stopping or has lost its database: connect again later. */
   unavailable: 4013,
 } as const;

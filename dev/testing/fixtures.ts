@@ -25,7 +25,7 @@ export function aRoom(name: string, fields: Partial<Conversation> = {}): Convers
     kind: 'room',
     name,
     memberIds: [],
-    hasLostMember: false,
+    formerMemberIds: [],
     archived: false,
     lastMessageAt: toTime(EARLIER),
     lastReadAt: toTime(EARLIER),

@@ -29,6 +29,16 @@ export function isDatabaseUnreachable(error: unknown): boolean {
   );
 }
 
+const missingAccountSchema = z.object({
+  code: z.literal('23503'),
+  constraint: z.string().regex(/_(users|sessions)_id_fk$/),
+});
+
+/** A row could not be stored, because its user or session went while the request was under way. */
+export function isAccountGone(error: unknown): boolean {
+  return missingAccountSchema.safeParse(withoutQuery(error)).success;
+}
+
 /** The file system's code, then PostgreSQL's. */
 export function isDiskFull(error: unknown): boolean {
   const code = errorCodeOf(error);

@@ -2,7 +2,7 @@ import { ERROR_STATUS, type RefusalBody } from '@porchlight/contract';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { z } from 'zod';
 import { logFailure, type Logger } from '../config/logger';
-import { isDatabaseUnreachable, isDiskFull } from '../db/errors';
+import { isAccountGone, isDatabaseUnreachable, isDiskFull } from '../db/errors';
 import { Refusal } from '../errors';
 
 /** How Express and its body parser report a request that they cannot take. */
@@ -15,6 +15,7 @@ function toRefusal(error: unknown): Refusal {
   if (status === 413) return new Refusal('too_large', 'That is too large for this server.');
   if (status) return new Refusal('unreadable', 'The request has a broken address or broken JSON.');
 
+  if (isAccountGone(error)) return new Refusal('unauthorized', 'Your session has just ended.');
   if (isDiskFull(error)) return new Refusal('disk_full', "The server's disk is full.");
   if (isDatabaseUnreachable(error)) {
     return new Refusal('unavailable', 'The server cannot reach its database. Try again shortly.');

@@ -16,6 +16,13 @@ interface Rule extends Partial<Options> {
   message: string;
 }
 
+const WRONG_PASSWORDS: Rule = {
+  windowMs: 15 * MINUTE,
+  limit: 10,
+  message: 'Too many wrong passwords. Wait up to 15 minutes and try again.',
+  skipSuccessfulRequests: true,
+};
+
 function limit(clock: Clock, rule: Rule): RequestHandler {
   const store = new HitCounter(clock, rule.windowMs);
   return rateLimit({
@@ -57,12 +64,18 @@ export function limitFailures(clock: Clock): RequestHandler {
 /** Counts by username and address together, so that a stranger cannot lock a member out. */
 export function limitWrongSignIns(clock: Clock): RequestHandler {
   return limit(clock, {
-    windowMs: 15 * MINUTE,
-    limit: 10,
-    message: 'Too many wrong passwords. Wait up to 15 minutes and try again.',
+    ...WRONG_PASSWORDS,
     keyGenerator: (request) => `${addressOf(request)} ${usernameOf(request)}`,
-    skipSuccessfulRequests: true,
     requestWasSuccessful: (_request, { statusCode }) => statusCode !== 401,
+  });
+}
+
+/** Counts by session, so that whoever holds a lost phone cannot lock the member out. */
+export function limitWrongPasswords(clock: Clock): RequestHandler {
+  return limit(clock, {
+    ...WRONG_PASSWORDS,
+    keyGenerator: (request) => request.viewer.sessionId,
+    requestWasSuccessful: (_request, { statusCode }) => statusCode !== 403,
   });
 }
 

@@ -128,6 +128,7 @@ export class Socket {
   private onClosed(code: number | undefined, accessToken: string): void {
     this.retryLater();
     if (code === CLOSE_CODES.removed) this.tokens.reportRemoved();
+    if (code === CLOSE_CODES.accountDeleted) this.tokens.reportDeleted();
     if (code !== CLOSE_CODES.unauthorized) return;
     this.tokens.renew(accessToken).then(
       () => this.onRenewed(),

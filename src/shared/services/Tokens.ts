@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { isRefusal } from './ApiError';
 import { sendRequest } from './http';
 
-export type SessionEnd = 'expired' | 'removed';
+export type SessionEnd = 'expired' | 'removed' | 'deleted';
 
 export interface SessionKeeper {
   save: (session: Session) => Promise<void>;
@@ -38,6 +38,10 @@ export class Tokens {
 
   reportRemoved(): void {
     this.keeper.end('removed');
+  }
+
+  reportDeleted(): void {
+    this.keeper.end('deleted');
   }
 
   private async refresh(): Promise<void> {

@@ -49,13 +49,13 @@ export async function loadViews(
     // Both times start at the conversation's own, so that a new one is not bold.
     const lastMessageAt = lastMessage?.createdAt ?? createdAt;
     const lastReadAt = marker?.lastReadAt ?? createdAt;
-    const hasLostMember = memberIds.length < (foundersKey?.split(',').length ?? 0);
+    const founderIds = foundersKey?.split(',') ?? [];
     return {
       id,
       kind,
       name,
       memberIds,
-      hasLostMember,
+      formerMemberIds: founderIds.filter((founderId) => !memberIds.includes(founderId)),
       archived,
       lastMessageAt,
       lastReadAt,

@@ -53,9 +53,9 @@ test('a DM that has lost a member says so, and those who remain get another', as
   await server.restart();
 
   expect(await server.host.conversations()).toContainEqual(
-    expect.objectContaining({ kind: 'dm', hasLostMember: true }),
+    expect.objectContaining({ kind: 'dm', formerMemberIds: [theo.id] }),
   );
-  expect(await server.host.openDm(maya)).toMatchObject({ hasLostMember: false });
+  expect(await server.host.openDm(maya)).toMatchObject({ formerMemberIds: [] });
 });
 
 test('two friends who start a DM at once get the same one', async () => {

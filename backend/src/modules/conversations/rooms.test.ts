@@ -20,7 +20,7 @@ test('a new room is empty and not bold', async () => {
     kind: 'room',
     name: 'Games',
     memberIds: [],
-    hasLostMember: false,
+    formerMemberIds: [],
     archived: false,
     lastMessageAt: toTime(server.clock.now()),
     lastReadAt: toTime(server.clock.now()),

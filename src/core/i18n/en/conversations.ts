@@ -1,5 +1,6 @@
 export const conversations = {
-  onlyYou: 'Only you',
+  removedMember: '{{name}} (removed)',
+  deletedAccount: 'Deleted account',
   summary: {
     deleted: 'Message deleted',
     poll: 'Poll: {{question}}',

@@ -11,7 +11,7 @@ export function ConversationAvatar({ conversation }: { conversation: Conversatio
   const buddiesOf = useBuddiesOf();
   if (conversation.name !== null) return <RoomTile name={conversation.name} />;
 
-  const [first = userId, second] = buddiesOf(conversation);
+  const [first = userId, second] = [...buddiesOf(conversation), ...conversation.formerMemberIds];
   if (!second) return <MemberAvatar userId={first} size={48} />;
   return (
     <AvatarPair>

@@ -2,7 +2,7 @@ import type { Conversation } from '@porchlight/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../shared/services';
-import { useNameOf } from '../../members';
+import { useMembers, useNameOf } from '../../members';
 import { conversationsQuery } from '../services/conversationsCache';
 
 /** The server's copies, in no particular order. */
@@ -26,15 +26,22 @@ export function useBuddiesOf(): (conversation: Conversation) => string[] {
       .sort((first, second) => nameOf(first).localeCompare(nameOf(second)));
 }
 
-/** A room goes by its name, and a DM by the other people in it. */
+/** A room goes by its name, and a DM by the other people in it, then those who have left it. */
 export function useTitleOf(): (conversation: Conversation) => string {
   const { t } = useTranslation();
   const nameOf = useNameOf();
   const buddiesOf = useBuddiesOf();
+  const { data: members } = useMembers();
+
+  function formerNameOf(userId: string): string {
+    const name = members?.find(({ id }) => id === userId)?.displayName;
+    return name ? t('conversations.removedMember', { name }) : t('conversations.deletedAccount');
+  }
+
   return (conversation) => {
     if (conversation.name !== null) return conversation.name;
     const names = buddiesOf(conversation).map(nameOf);
-    return names.length > 0 ? names.join(', ') : t('conversations.onlyYou');
+    return [...names, ...conversation.formerMemberIds.map(formerNameOf)].join(', ');
   };
 }
 

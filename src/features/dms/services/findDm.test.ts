@@ -10,6 +10,6 @@ test('it finds the DM of exactly these people, in any order', () => {
 });
 
 test('a larger DM that shrank to these people is not theirs', () => {
-  const shrunken = aDm([sam, maya], { hasLostMember: true });
+  const shrunken = aDm([sam, maya], { formerMemberIds: [theo.id] });
   expect(findDm([shrunken], [sam.id, maya.id])).toBeUndefined();
 });
