@@ -1,0 +1,90 @@
+import type { Cancel } from '@porchlight/contract';
+import CallKeep, { AudioSessionMode } from 'react-native-callkeep';
+import { RTCAudioSession } from 'react-native-webrtc';
+import { v4 as createId } from 'uuid';
+import { displayName } from '../../../app.json';
+import type { CallCommand, CallNotice, OngoingCall } from '../../shared/device/calls';
+import { Listeners } from '../../shared/utils/Listeners';
+
+const SETTINGS = {
+  ios: {
+    appName: displayName,
+    imageName: 'CallKitLogo',
+    handleType: 'generic',
+    supportsVideo: false,
+    // Recents are copied to iCloud, and a room's name is the group's own business.
+    includesCallsInRecents: false,
+    audioSession: { mode: AudioSessionMode.voiceChat },
+  },
+  // The types ask for it, but the library is linked on iOS alone.
+  android: {
+    alertTitle: '',
+    alertDescription: '',
+    cancelButton: '',
+    okButton: '',
+    additionalPermissions: [],
+  },
+};
+
+const NO_TELEPHONE_FEATURES = {
+  supportsHolding: false,
+  supportsDTMF: false,
+  supportsGrouping: false,
+  supportsUngrouping: false,
+};
+
+/** The ongoing call on iOS. Nothing waits for CallKit, so a call that it refuses still goes on. */
+export class CallKit implements OngoingCall {
+  private readonly commands = new Listeners<CallCommand>();
+  private call: { id: string; title: string; isMuted: boolean } | null = null;
+
+  constructor() {
+    void CallKeep.setup(SETTINGS);
+    CallKeep.addEventListener('didActivateAudioSession', () => {
+      RTCAudioSession.audioSessionDidActivate();
+      this.describeCall();
+    });
+    CallKeep.addEventListener('didDeactivateAudioSession', () =>
+      RTCAudioSession.audioSessionDidDeactivate(),
+    );
+    CallKeep.addEventListener('didPerformSetMutedCallAction', ({ callUUID, muted }) => {
+      // CallKit also reports the changes that the app itself asked for.
+      if (callUUID !== this.call?.id || muted === this.call.isMuted) return;
+      this.call.isMuted = muted;
+      this.commands.emit(muted ? 'mute' : 'unmute');
+    });
+    CallKeep.addEventListener('endCall', ({ callUUID }) => {
+      if (callUUID !== this.call?.id) return;
+      this.call = null;
+      this.commands.emit('leave');
+    });
+  }
+
+  show({ title, isMuted }: CallNotice): void {
+    if (!this.call) {
+      this.call = { id: createId(), title, isMuted };
+      CallKeep.startCall(this.call.id, title, title, 'generic');
+    } else if (isMuted !== this.call.isMuted) {
+      this.call.isMuted = isMuted;
+      CallKeep.setMutedCall(this.call.id, isMuted);
+    }
+  }
+
+  hide(): void {
+    if (this.call) CallKeep.endCall(this.call.id);
+    this.call = null;
+  }
+
+  onCommand(listener: (command: CallCommand) => void): Cancel {
+    return this.commands.add(listener);
+  }
+
+  /** CallKit takes news of a call only once it has accepted that call. */
+  private describeCall(): void {
+    if (!this.call) return;
+    const { id, title, isMuted } = this.call;
+    CallKeep.reportConnectedOutgoingCallWithUUID(id);
+    CallKeep.updateDisplay(id, title, title, NO_TELEPHONE_FEATURES);
+    if (isMuted) CallKeep.setMutedCall(id, true);
+  }
+}
