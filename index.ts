@@ -7,9 +7,13 @@ import { name } from './app.json';
 import { App } from './src/core/App';
 import { Runtime } from './src/core/Runtime';
 import { createNativeDevice } from './src/native/nativeDevice';
+import { NotificationCenter } from './src/native/NotificationCenter';
+
+const notificationCenter = new NotificationCenter();
+notificationCenter.register();
 
 // Outside React, because calls and Stay connected outlive Android's activity.
-const runtime = new Runtime(createNativeDevice());
+const runtime = new Runtime(createNativeDevice(notificationCenter));
 
 function Root(): ReactElement {
   return createElement(App, { runtime });

@@ -1,5 +1,6 @@
 import type { Device } from '../../src/shared/device/Device';
 import { AppProcess } from './appProcess';
+import { FakeCallClient } from './FakeCallClient';
 import { createManualClock, type ManualClock } from './manualClock';
 import { createMemoryMediaParts, type MemoryMediaParts } from './media';
 import { MemoryDateTimePicker } from './memoryDateTimePicker';
@@ -10,6 +11,7 @@ import { createMemoryStorage, createPlainSecureStore } from './memoryStorage';
 export interface MemoryDevice extends Omit<Device, keyof MemoryMediaParts>, MemoryMediaParts {
   clock: ManualClock;
   permissions: MemoryPermissions;
+  calls: FakeCallClient;
   /** What the app copied, oldest first. */
   copiedTexts: string[];
   /** What the app opened in the browser, oldest first. */
@@ -90,6 +92,7 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
     },
     haptics: { light: () => (hapticCount += 1) },
     permissions: hardware.permissions,
+    calls: new FakeCallClient(),
     ...createMemoryMediaParts(hardware.files, process),
     DateTimePicker: MemoryDateTimePicker,
 

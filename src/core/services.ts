@@ -3,7 +3,9 @@ import { Drafts } from '../features/composer';
 import { History, Sync } from '../features/history';
 import { Knocks } from '../features/knocks';
 import { Outbox } from '../features/outbox';
+import { Voice } from '../features/voice';
 import type { Client, Service } from '../shared/services';
+import { i18n } from './i18n';
 
 /** Everything that runs for a signed-in member. Signing out drops it whole. */
 export interface Services {
@@ -15,6 +17,7 @@ export interface Services {
   heartbeat: Heartbeat;
   presences: Presences;
   knocks: Knocks;
+  voice: Voice;
 }
 
 export function createServices(client: Client): Services {
@@ -25,7 +28,8 @@ export function createServices(client: Client): Services {
   const heartbeat = new Heartbeat(client);
   const presences = new Presences(client);
   const knocks = new Knocks(client);
-  return { client, history, sync, outbox, drafts, heartbeat, presences, knocks };
+  const voice = new Voice(client, i18n.t);
+  return { client, history, sync, outbox, drafts, heartbeat, presences, knocks, voice };
 }
 
 /** The cache is read before anything uses it, and the socket opens once everyone is listening. */
@@ -38,6 +42,7 @@ function inStartOrder(services: Services): Service[] {
     services.heartbeat,
     services.presences,
     services.knocks,
+    services.voice,
     services.client.socket,
   ];
 }

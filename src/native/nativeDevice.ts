@@ -1,5 +1,6 @@
 import { systemClock } from '@porchlight/contract';
 import type { Device } from '../shared/device/Device';
+import { createCallClient } from './calls/callClient';
 import { clipboard } from './clipboard';
 import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
@@ -7,11 +8,12 @@ import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { createMediaParts } from './media';
+import type { NotificationCenter } from './NotificationCenter';
 import { permissions } from './permissions';
 import { secureStore } from './secureStore';
 import { createStorage } from './storage';
 
-export function createNativeDevice(): Device {
+export function createNativeDevice(notificationCenter: NotificationCenter): Device {
   return {
     clock: systemClock,
     allowsPlainHttp: __DEV__,
@@ -23,6 +25,7 @@ export function createNativeDevice(): Device {
     clipboard,
     haptics,
     permissions,
+    calls: createCallClient(notificationCenter),
     ...createMediaParts(),
     DateTimePicker,
   };

@@ -1,6 +1,7 @@
 import { systemClock } from '@porchlight/contract';
 import type { Device } from '../../../src/shared/device/Device';
 import { createPlainSecureStore } from '../../standIns/memoryStorage';
+import { callClient } from './callClient';
 import { DateTimePicker } from './DateTimePicker';
 import { createLinks } from './links';
 import { createMediaParts } from './media';
@@ -21,6 +22,7 @@ export function createBrowserDevice(): Device {
     clipboard,
     haptics,
     permissions,
+    calls: callClient,
     ...createMediaParts(),
     DateTimePicker,
   };

@@ -8,6 +8,7 @@ import { ConversationScreen } from '../../features/messages';
 import { useDroppedWriteToasts } from '../../features/outbox';
 import { PollComposerScreen } from '../../features/polls';
 import { ConversationSearchScreen } from '../../features/search';
+import { ScreenViewerScreen, useCallFailureToasts, VoiceRoomScreen } from '../../features/voice';
 import { OverlayHost } from '../../shared/components';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { navigationTheme } from '../../shared/theme/navigationTheme';
@@ -21,6 +22,7 @@ function ConversationRoute(props: ScreenProps<'Conversation'>): ReactElement {
 
 export function SignedInStack(): ReactElement {
   useDroppedWriteToasts();
+  useCallFailureToasts();
   useSignedInLinks();
   return (
     <NavigationContainer theme={navigationTheme}>
@@ -38,6 +40,16 @@ export function SignedInStack(): ReactElement {
           name="PollComposer"
           component={PollComposerScreen}
           options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen
+          name="VoiceRoom"
+          component={VoiceRoomScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen
+          name="ScreenViewer"
+          component={ScreenViewerScreen}
+          options={{ animation: 'fade', orientation: 'default', gestureEnabled: false }}
         />
       </Stack.Navigator>
       <OverlayHost banner={<KnockBanner />} />

@@ -9,6 +9,7 @@ import { BuddiesScreen } from '../../features/buddies';
 import { HomeScreen } from '../../features/home';
 import { SearchScreen } from '../../features/search';
 import { SettingsScreen } from '../../features/settings';
+import { MiniBar } from '../../features/voice';
 import { TabBar, tabIcon, type IconName } from '../../shared/components';
 import type { TabRoutes } from '../../shared/navigation/routes';
 
@@ -19,7 +20,7 @@ function tab(title: string, openIcon: IconName, idleIcon: IconName): BottomTabNa
 }
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
+  return <TabBar {...props} accessory={<MiniBar />} />;
 }
 
 export function Tabs(): ReactElement {

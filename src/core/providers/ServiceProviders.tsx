@@ -5,6 +5,7 @@ import { DraftsProvider } from '../../features/composer';
 import { HistoryProvider } from '../../features/history';
 import { KnocksProvider } from '../../features/knocks';
 import { OutboxProvider } from '../../features/outbox';
+import { VoiceProvider } from '../../features/voice';
 import { ClientProvider } from '../../shared/services';
 import type { Services } from '../services';
 
@@ -21,7 +22,9 @@ export function ServiceProviders({ services, children }: ServiceProvidersProps):
           <OutboxProvider value={services.outbox}>
             <DraftsProvider value={services.drafts}>
               <PresencesProvider value={services.presences}>
-                <KnocksProvider value={services.knocks}>{children}</KnocksProvider>
+                <KnocksProvider value={services.knocks}>
+                  <VoiceProvider value={services.voice}>{children}</VoiceProvider>
+                </KnocksProvider>
               </PresencesProvider>
             </DraftsProvider>
           </OutboxProvider>

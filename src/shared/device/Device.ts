@@ -1,5 +1,6 @@
 import type { Clock } from '@porchlight/contract';
 import { createServiceContext } from '../utils/createServiceContext';
+import type { CallClient } from './calls';
 import type { DateTimePicker } from './dateTimePicker';
 import type { MediaParts } from './media';
 import type { Permissions } from './permissions';
@@ -19,6 +20,7 @@ export interface Device extends MediaParts {
   clipboard: Clipboard;
   haptics: Haptics;
   permissions: Permissions;
+  calls: CallClient;
   DateTimePicker: DateTimePicker;
 }
 

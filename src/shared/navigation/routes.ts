@@ -27,6 +27,8 @@ export type StackRoutes = {
   /** With `messageId`, it opens at that message and highlights it. Null goes to the newest. */
   Conversation: { conversationId: string; messageId?: string | null };
   ConversationSearch: { conversationId: string };
+  VoiceRoom: { conversationId: string };
+  ScreenViewer: { conversationId: string; sharerId: string };
   /** With `unsentId`, it starts from that poll in the outbox, and replaces it. */
   PollComposer: { conversationId: string; unsentId?: string };
 };

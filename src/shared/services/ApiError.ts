@@ -14,6 +14,11 @@ export class ApiError extends Error {
   ) {
     super(refusal?.message ?? (status ? `Unexpected answer with status ${status}` : 'No answer'));
   }
+
+  /** For `contract/`, which knows no `ApiError` and tells a refusal by its code. */
+  get code(): string | undefined {
+    return this.refusal?.code;
+  }
 }
 
 /** The server's refusal, if that is what this error is. */

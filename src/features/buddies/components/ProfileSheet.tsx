@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '../../../shared/components';
 import { KnockControls } from '../../knocks';
 import { MemberAvatar, useMember, useMemberName } from '../../members';
+import { JoinVoiceButton } from '../../voice';
 import { usePresence } from '../hooks/usePresence';
 import { statusLine } from '../services/groups';
 import { MessageButton } from './MessageButton';
@@ -34,7 +35,7 @@ export function ProfileSheet({ userId }: { userId: string }): ReactElement {
 
 function Details({ buddy }: { buddy: User }): ReactElement {
   const { t } = useTranslation();
-  const { group, status } = usePresence(buddy.id);
+  const { group, status, callConversationId } = usePresence(buddy.id);
   const line = statusLine(status);
   const handle = `@${buddy.username}`;
   return (
@@ -49,6 +50,7 @@ function Details({ buddy }: { buddy: User }): ReactElement {
           </Text>
         ) : null}
       </View>
+      {callConversationId ? <JoinVoiceButton conversationId={callConversationId} /> : null}
       <KnockControls buddyId={buddy.id}>
         <MessageButton buddyId={buddy.id} />
       </KnockControls>

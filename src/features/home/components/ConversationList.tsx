@@ -9,12 +9,14 @@ import { ConversationRow } from './ConversationRow';
 interface ConversationListProps {
   conversations: Conversation[];
   empty: ReactElement;
+  header?: ReactElement;
   footer?: ReactElement;
 }
 
 export function ConversationList({
   conversations,
   empty,
+  header,
   footer,
 }: ConversationListProps): ReactElement {
   const now = useNow();
@@ -26,6 +28,7 @@ export function ConversationList({
       ref={list}
       data={conversations}
       renderItem={({ item }) => <ConversationRow conversation={item} now={now} />}
+      ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}

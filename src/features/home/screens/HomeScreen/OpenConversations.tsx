@@ -10,6 +10,7 @@ import {
 import { describeError } from '../../../../shared/services';
 import { useConversations } from '../../../conversations';
 import { useMembers } from '../../../members';
+import { LiveCallCards } from '../../../voice';
 import { ConversationList } from '../../components/ConversationList';
 import { useConversationLists } from '../../hooks/useConversationLists';
 import { ArchivedRow } from './ArchivedRow';
@@ -37,6 +38,7 @@ export function OpenConversations(): ReactElement {
   return (
     <ConversationList
       conversations={open}
+      header={<LiveCallCards />}
       empty={
         <EmptyState
           icon="chatbubbles-outline"

@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { useIsOffline } from '../../../../shared/services';
 import { Composer } from '../../../composer';
 import { useConversation, useConversationTitle } from '../../../conversations';
+import { VoiceBar } from '../../../voice';
 import { useJumps } from '../../hooks/useJumps';
 import { useReadMarker } from '../../hooks/useReadMarker';
 import { Messages } from './Messages';
@@ -35,6 +36,7 @@ export function ConversationScreen({
         }
       />
       {isOffline && <OfflinePill message={t('messages.offline')} className="mx-4 mb-2" />}
+      {conversation && <VoiceBar conversation={conversation} />}
       <View className="flex-1">
         <Messages conversation={conversation} jumps={jumps} />
       </View>
