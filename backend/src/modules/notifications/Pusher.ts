@@ -38,8 +38,13 @@ export class Pusher {
       this.markSeen(userId, conversationId, Date.parse(lastReadAt)),
     );
     events.on('knockAnswered', ({ id, toId }) => this.markSeen(toId, id));
-    events.on('messageChanged', ({ message }) => {
-      if (message.deleted) this.discard(({ messageId }) => messageId === message.id);
+    events.on('messageChanged', ({ type, message }) => {
+      const { id, conversationId, createdAt, deleted, senderId } = message;
+      if (deleted) this.discard(({ messageId }) => messageId === id);
+      // Sending moves the sender's read marker too.
+      if (type === 'message.created' && senderId) {
+        this.markSeen(senderId, conversationId, Date.parse(createdAt));
+      }
     });
     events.on('memberCallChanged', ({ userId, conversationId }) => {
       const leftId = this.callPlaces.get(userId);
