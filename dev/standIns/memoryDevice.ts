@@ -4,6 +4,11 @@ import { FakeCallClient } from './FakeCallClient';
 import { createManualClock, type ManualClock } from './manualClock';
 import { createMemoryMediaParts, type MemoryMediaParts } from './media';
 import { MemoryDateTimePicker } from './memoryDateTimePicker';
+import {
+  createMemoryNotifications,
+  type MemoryNotifications,
+  type NotificationSystem,
+} from './memoryNotifications';
 import { MemoryPermissions } from './MemoryPermissions';
 import { createMemoryStorage, createPlainSecureStore } from './memoryStorage';
 
@@ -11,6 +16,9 @@ import { createMemoryStorage, createPlainSecureStore } from './memoryStorage';
 export interface MemoryDevice extends Omit<Device, keyof MemoryMediaParts>, MemoryMediaParts {
   clock: ManualClock;
   permissions: MemoryPermissions;
+  pushGateway: MemoryNotifications['pushGateway'];
+  notifier: MemoryNotifications['notifier'];
+  stayConnected: MemoryNotifications['stayConnected'];
   calls: FakeCallClient;
   /** What the app copied, oldest first. */
   copiedTexts: string[];
@@ -33,6 +41,7 @@ export interface MemoryDeviceOptions {
   allowsPlainHttp?: boolean;
   /** The link that starts the app. */
   initialLink?: string;
+  notificationSystem?: NotificationSystem;
 }
 
 /** What a restart keeps. */
@@ -41,6 +50,7 @@ interface Hardware {
   allowsPlainHttp: boolean;
   disk: Map<string, string>;
   keychain: Map<string, string>;
+  notificationSystem?: NotificationSystem;
   files: Map<string, Buffer>;
   permissions: MemoryPermissions;
 }
@@ -55,6 +65,7 @@ export function createMemoryDevice(options: MemoryDeviceOptions = {}): MemoryDev
       keychain: new Map(),
       files: new Map(),
       permissions: new MemoryPermissions(),
+      notificationSystem: options.notificationSystem,
     },
     initialLink,
   );
@@ -65,6 +76,7 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
   const network = process.signal<boolean>();
   const foreground = process.signal<boolean>();
   const link = process.signal<string>();
+  const notifications = createMemoryNotifications(hardware.notificationSystem);
   const copiedTexts: string[] = [];
   const openedUrls: string[] = [];
   let hapticCount = 0;
@@ -92,6 +104,7 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
     },
     haptics: { light: () => (hapticCount += 1) },
     permissions: hardware.permissions,
+    ...notifications,
     calls: new FakeCallClient(),
     ...createMemoryMediaParts(hardware.files, process),
     DateTimePicker: MemoryDateTimePicker,
@@ -105,7 +118,9 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
     openLink: link.emit,
     restart: (next = {}) => {
       process.kill();
-      return launch(hardware, next.initialLink);
+      const { permission } = notifications.notifier;
+      const notificationSystem = { ...hardware.notificationSystem, permission };
+      return launch({ ...hardware, notificationSystem }, next.initialLink);
     },
   };
 }

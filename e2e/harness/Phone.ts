@@ -29,6 +29,8 @@ export class Phone {
       permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
       ...options,
     });
+    // Its notifications need no setting up, so no offer of that covers Home.
+    await context.addInitScript('window.notificationSystem ??= {}');
     const radio = await Radio.attach(context, previewUrl);
     return new Phone(await context.newPage(), radio, `${previewUrl}/phone.html`);
   }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { Auth } from '../features/auth';
 import type { Device } from '../shared/device/Device';
 import { FOLDERS } from '../shared/device/files';
+import type { NotificationPress } from '../shared/device/notifications';
 import type { Client } from '../shared/services';
 import { createServices, startServices, stopServices, type Services } from './services';
 
@@ -28,6 +29,7 @@ export class Runtime {
       wipe: () => this.wipe(),
     });
     this.started = this.start();
+    device.notifier.onPress((press) => this.handlePress(press));
   }
 
   async start(): Promise<void> {
@@ -40,6 +42,12 @@ export class Runtime {
     const { services } = this.store.getState();
     this.store.setState({ services: null });
     if (services) await stopServices(services);
+  }
+
+  /** The press may be what started the app. */
+  private async handlePress(press: NotificationPress): Promise<void> {
+    await this.started;
+    await this.store.getState().services?.notifications.handlePress(press);
   }
 
   private async open(client: Client): Promise<void> {

@@ -2,9 +2,11 @@ import { Heartbeat, Presences } from '../features/buddies';
 import { Drafts } from '../features/composer';
 import { History, Sync } from '../features/history';
 import { Knocks } from '../features/knocks';
+import { Notifications } from '../features/notifications';
 import { Outbox } from '../features/outbox';
 import { Voice } from '../features/voice';
 import type { Client, Service } from '../shared/services';
+import { i18n } from './i18n';
 import { i18n } from './i18n';
 
 /** Everything that runs for a signed-in member. Signing out drops it whole. */
@@ -17,6 +19,7 @@ export interface Services {
   heartbeat: Heartbeat;
   presences: Presences;
   knocks: Knocks;
+  notifications: Notifications;
   voice: Voice;
 }
 
@@ -28,8 +31,20 @@ export function createServices(client: Client): Services {
   const heartbeat = new Heartbeat(client);
   const presences = new Presences(client);
   const knocks = new Knocks(client);
+  const notifications = new Notifications(client, knocks, i18n.t);
   const voice = new Voice(client, i18n.t);
-  return { client, history, sync, outbox, drafts, heartbeat, presences, knocks, voice };
+  return {
+    client,
+    history,
+    sync,
+    outbox,
+    drafts,
+    heartbeat,
+    presences,
+    knocks,
+    notifications,
+    voice,
+  };
 }
 
 /** The cache is read before anything uses it, and the socket opens once everyone is listening. */
@@ -42,6 +57,7 @@ function inStartOrder(services: Services): Service[] {
     services.heartbeat,
     services.presences,
     services.knocks,
+    services.notifications,
     services.voice,
     services.client.socket,
   ];

@@ -1,5 +1,6 @@
 import { systemClock } from '@porchlight/contract';
 import type { Device } from '../shared/device/Device';
+import { SocketPushGateway } from '../shared/services/SocketPushGateway';
 import { createCallClient } from './calls/callClient';
 import { clipboard } from './clipboard';
 import { createConnectivity } from './connectivity';
@@ -9,11 +10,15 @@ import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { createMediaParts } from './media';
 import type { NotificationCenter } from './NotificationCenter';
+import { NotificationCenter } from './NotificationCenter';
+import { createNotifier, createStayConnected } from './notifier';
 import { permissions } from './permissions';
 import { secureStore } from './secureStore';
 import { createStorage } from './storage';
 
 export function createNativeDevice(notificationCenter: NotificationCenter): Device {
+  const notificationCenter = new NotificationCenter();
+  notificationCenter.register();
   return {
     clock: systemClock,
     allowsPlainHttp: __DEV__,
@@ -25,6 +30,9 @@ export function createNativeDevice(notificationCenter: NotificationCenter): Devi
     clipboard,
     haptics,
     permissions,
+    createPushGateway: (client) => new SocketPushGateway(client),
+    notifier: createNotifier(notificationCenter),
+    stayConnected: createStayConnected(notificationCenter),
     calls: createCallClient(notificationCenter),
     ...createMediaParts(),
     DateTimePicker,

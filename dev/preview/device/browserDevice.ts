@@ -5,6 +5,7 @@ import { callClient } from './callClient';
 import { DateTimePicker } from './DateTimePicker';
 import { createLinks } from './links';
 import { createMediaParts } from './media';
+import { createBrowserNotifications } from './notifications';
 import { permissions } from './permissions';
 import { clipboard, connectivity, haptics, lifecycle } from './system';
 import { createTabStorage } from './tabStorage';
@@ -22,6 +23,7 @@ export function createBrowserDevice(): Device {
     clipboard,
     haptics,
     permissions,
+    ...createBrowserNotifications(),
     calls: callClient,
     ...createMediaParts(),
     DateTimePicker,

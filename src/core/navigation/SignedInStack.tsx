@@ -5,6 +5,11 @@ import { NewDmScreen } from '../../features/dms';
 import { ArchivedScreen } from '../../features/home';
 import { KnockBanner } from '../../features/knocks';
 import { ConversationScreen } from '../../features/messages';
+import {
+  NotificationsHost,
+  NotificationsScreen,
+  useReportOnScreen,
+} from '../../features/notifications';
 import { useDroppedWriteToasts } from '../../features/outbox';
 import { PollComposerScreen } from '../../features/polls';
 import { ConversationSearchScreen } from '../../features/search';
@@ -17,7 +22,9 @@ import { Tabs } from './Tabs';
 
 /** Going from one conversation to another reuses the route, so the key gives it a fresh screen. */
 function ConversationRoute(props: ScreenProps<'Conversation'>): ReactElement {
-  return <ConversationScreen key={props.route.params.conversationId} {...props} />;
+  const { conversationId } = props.route.params;
+  useReportOnScreen(conversationId);
+  return <ConversationScreen key={conversationId} {...props} />;
 }
 
 export function SignedInStack(): ReactElement {
@@ -51,7 +58,9 @@ export function SignedInStack(): ReactElement {
           component={ScreenViewerScreen}
           options={{ animation: 'fade', orientation: 'default', gestureEnabled: false }}
         />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
       </Stack.Navigator>
+      <NotificationsHost />
       <OverlayHost banner={<KnockBanner />} />
     </NavigationContainer>
   );

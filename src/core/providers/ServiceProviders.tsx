@@ -4,6 +4,7 @@ import { PresencesProvider } from '../../features/buddies';
 import { DraftsProvider } from '../../features/composer';
 import { HistoryProvider } from '../../features/history';
 import { KnocksProvider } from '../../features/knocks';
+import { NotificationsProvider } from '../../features/notifications';
 import { OutboxProvider } from '../../features/outbox';
 import { VoiceProvider } from '../../features/voice';
 import { ClientProvider } from '../../shared/services';
@@ -23,7 +24,11 @@ export function ServiceProviders({ services, children }: ServiceProvidersProps):
             <DraftsProvider value={services.drafts}>
               <PresencesProvider value={services.presences}>
                 <KnocksProvider value={services.knocks}>
-                  <VoiceProvider value={services.voice}>{children}</VoiceProvider>
+                  <VoiceProvider value={services.voice}>
+                    <NotificationsProvider value={services.notifications}>
+                      {children}
+                    </NotificationsProvider>
+                  </VoiceProvider>
                 </KnocksProvider>
               </PresencesProvider>
             </DraftsProvider>

@@ -1,8 +1,10 @@
 import type { Clock } from '@porchlight/contract';
+import type { Client } from '../services/client';
 import { createServiceContext } from '../utils/createServiceContext';
 import type { CallClient } from './calls';
 import type { DateTimePicker } from './dateTimePicker';
 import type { MediaParts } from './media';
+import type { Notifier, PushGateway, StayConnected } from './notifications';
 import type { Permissions } from './permissions';
 import type { SecureStore, Storage } from './storage';
 import type { Clipboard, Connectivity, Haptics, Lifecycle, Links } from './system';
@@ -20,6 +22,10 @@ export interface Device extends MediaParts {
   clipboard: Clipboard;
   haptics: Haptics;
   permissions: Permissions;
+  createPushGateway: (client: Client) => PushGateway;
+  notifier: Notifier;
+  /** Null on a phone that cannot. */
+  stayConnected: StayConnected | null;
   calls: CallClient;
   DateTimePicker: DateTimePicker;
 }

@@ -24,6 +24,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Archived: undefined;
   NewDm: undefined;
+  Notifications: undefined;
   /** With `messageId`, it opens at that message and highlights it. Null goes to the newest. */
   Conversation: { conversationId: string; messageId?: string | null };
   ConversationSearch: { conversationId: string };
