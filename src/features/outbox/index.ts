@@ -1,6 +1,11 @@
 export { useDroppedWriteToasts } from './hooks/useDroppedWriteToasts';
 export { useOutboxEntries, useShownConversation, useShownMessages } from './hooks/useShown';
 export { describeFailure } from './services/describeFailure';
-export type { Entry, Failure, Target, Write } from './services/entries';
+export { filesOf, type Entry, type Failure, type Target, type Write } from './services/entries';
 export { Outbox, OutboxProvider, useOutbox } from './services/Outbox';
-export { showMessage, type ShownMessage } from './services/overlay';
+export {
+  showLocalFile,
+  showMessage,
+  type ShownAttachment,
+  type ShownMessage,
+} from './services/overlay';

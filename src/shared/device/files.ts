@@ -53,3 +53,8 @@ export interface Files {
   /** The same. The file is at `path` only if the status is 200, and then it is whole. */
   download: (from: Remote, path: string) => Promise<Answer>;
 }
+
+/** It reports no failure: whatever is left is swept up when the app next starts. */
+export function removeLocalFiles(files: Files, unwanted: LocalFile[]): void {
+  void Promise.allSettled(unwanted.flatMap(pathsOf).map((path) => files.remove(path)));
+}

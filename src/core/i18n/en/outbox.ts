@@ -6,6 +6,7 @@ export const outbox = {
     react: 'Your reaction wasn’t sent after 24 hours.',
     vote: 'Your vote wasn’t sent after 24 hours.',
   },
+  fileGone: 'Not sent. The file is no longer on this phone.',
   refused: {
     send: 'Not sent. {{reason}}',
     edit: 'Edit not saved. {{reason}}',

@@ -1,24 +1,29 @@
 import { DAY, type Cancel } from '@porchlight/contract';
 import { ApiError, type Client } from '../../../shared/services';
 import { retryDelay } from '../../../shared/utils/retryDelay';
-import type { History } from '../../history';
-import { deliver, isMoot, lastingFailureOf } from './deliver';
+import { lastingFailureOf } from './deliver';
 import type { Entry, Failure } from './entries';
-import { markAttempted, nextOf, remove } from './queue';
 import type { SavedEntries } from './SavedEntries';
 
 const GIVE_UP_AFTER = DAY;
 
-interface Needs {
+export interface LaneNeeds {
   client: Client;
-  history: History;
   entries: SavedEntries;
   giveUp: (entry: Entry, failure: Failure) => Promise<void>;
 }
 
-/** Sends one conversation's writes, in order. Each has its own, so one that is stuck stops none. */
+interface Work {
+  next: (entries: Entry[]) => Entry | undefined;
+  /** Takes the entry one step on. It is read afresh for each, as it may have been edited. */
+  advance: (entry: Entry) => Promise<void>;
+  /** A step may leave work for another lane. */
+  afterStep: () => void;
+}
+
+/** Works through one conversation's entries in order, so that one that is stuck stops no other. */
 export class Lane {
-  private isSending = false;
+  private isWorking = false;
   private isStopped = false;
   /** The connection came back while a request was out, so that request's failure says nothing. */
   private wasHurried = false;
@@ -26,13 +31,13 @@ export class Lane {
   private cancelWait: Cancel | null = null;
 
   constructor(
-    private readonly conversationId: string,
-    private readonly needs: Needs,
+    private readonly needs: LaneNeeds,
+    private readonly work: Work,
   ) {}
 
-  /** Starts sending, unless it is at it already or is waiting to try again. */
+  /** Starts working, unless it is at it already or is waiting to try again. */
   resume(): void {
-    if (!this.isSending && !this.cancelWait) void this.sendAll();
+    if (!this.isWorking && !this.cancelWait) void this.workThrough();
   }
 
   /** Tries at once, and starts the waits over from the shortest. */
@@ -49,36 +54,32 @@ export class Lane {
   }
 
   private get next(): Entry | undefined {
-    if (this.isStopped || this.cancelWait) return undefined;
-    return nextOf(this.needs.entries.all, this.conversationId);
+    return this.isStopped || this.cancelWait ? undefined : this.work.next(this.needs.entries.all);
   }
 
-  private async sendAll(): Promise<void> {
-    this.isSending = true;
+  private async workThrough(): Promise<void> {
+    this.isWorking = true;
     for (let entry = this.next; entry; entry = this.next) {
       this.wasHurried = false;
-      await this.advance(entry).catch((error: unknown) => this.waitAfter(error));
+      await this.step(entry).catch((error: unknown) => this.waitAfter(error));
+      this.work.afterStep();
     }
-    this.isSending = false;
+    this.isWorking = false;
   }
 
-  /** Takes the entry one step on. It is read afresh for each, as it may have been edited. */
-  private async advance(entry: Entry): Promise<void> {
-    const { client, entries, giveUp, history } = this.needs;
+  private async step(entry: Entry): Promise<void> {
+    const { client, giveUp } = this.needs;
     if (client.device.clock.now() - entry.queuedAt >= GIVE_UP_AFTER) {
       return giveUp(entry, { cause: 'expired' });
     }
-    if (!entry.isAttempted) return entries.change((all) => markAttempted(all, entry.number));
-
     try {
-      await deliver(client, history, entry);
+      await this.work.advance(entry);
+      this.failures = 0;
     } catch (error) {
       const failure = lastingFailureOf(error);
       if (!failure) throw error;
-      if (!isMoot(entry, error)) return giveUp(entry, failure);
+      await giveUp(entry, failure);
     }
-    await entries.change((all) => remove(all, entry.number));
-    this.failures = 0;
   }
 
   private waitAfter(error: unknown): void {

@@ -6,7 +6,8 @@ import type { Failure, Send, Write } from './entries';
 
 async function send(client: Client, write: Send): Promise<Message> {
   const { conversationId, messageId: id, body, replyTo, poll } = write;
-  const message: SendMessageRequest = { id, body, poll, replyToId: replyTo?.id };
+  const attachmentIds = write.files?.map((file) => file.id);
+  const message: SendMessageRequest = { id, body, poll, attachmentIds, replyToId: replyTo?.id };
   try {
     return await client.api.post(`/conversations/${conversationId}/messages`, message);
   } catch (error) {

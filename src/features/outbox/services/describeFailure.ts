@@ -7,6 +7,7 @@ export function describeFailure(
   t: TFunction,
 ): string {
   if (failure.cause === 'expired') return t(`outbox.expired.${kind}`);
+  if (failure.cause === 'fileGone') return t('outbox.fileGone');
   const reason = failure.cause === 'refused' ? failure.reason : t('errors.tooLarge');
   return t(`outbox.refused.${kind}`, { reason });
 }

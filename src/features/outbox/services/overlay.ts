@@ -1,18 +1,36 @@
-import { toTime, type Conversation, type Message, type Reaction } from '@porchlight/contract';
+import {
+  toTime,
+  type Attachment,
+  type Conversation,
+  type Message,
+  type MessageKind,
+  type Reaction,
+} from '@porchlight/contract';
+import type { LocalFile } from '../../../shared/device/files';
 import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 import { withReadMarker } from '../../conversations';
 import type { Timeline } from '../../history';
-import type { Entry, Send } from './entries';
+import { filesOf, type Entry, type Send } from './entries';
 
 // Screens show the server's copy with the outbox laid over it. Nothing here is written to the
 // cache, so a write that fails needs no undoing.
 
+export interface ShownAttachment extends Attachment {
+  /** Set while the file is only on this phone, and has no keys. */
+  local?: LocalFile;
+}
+
 /** A message that the outbox has no part in is the cache's own object, with neither field. */
 export interface ShownMessage extends Message {
+  attachments: ShownAttachment[];
   /** Set while the server does not have this message. */
   localState?: 'pending' | 'failed';
   /** The send, edit or delete that failed, for `outbox.retry` and `outbox.discard`. */
   failedEntry?: Entry;
+}
+
+export function showLocalFile(file: LocalFile): ShownAttachment {
+  return { ...file, messageId: null, storageKey: '', thumbnailKey: null, local: file };
 }
 
 function withReaction(
@@ -91,12 +109,18 @@ export function showMessage(message: ShownMessage, entries: Entry[], userId: str
 /** By entry, so that a pending message is the same object from one render to the next. */
 const unsentMessages = new WeakMap<Entry, ShownMessage>();
 
+function kindOf(send: Send): MessageKind {
+  const files = filesOf(send);
+  if (files.length === 0) return send.poll ? 'poll' : 'text';
+  return files.every(({ type }) => type === 'voice') ? 'voice' : 'attachment';
+}
+
 function toUnsentMessage(send: Entry & Send, userId: string): ShownMessage {
   const message = unsentMessages.get(send) ?? {
     id: send.messageId,
     conversationId: send.conversationId,
     senderId: userId,
-    kind: send.poll ? 'poll' : 'text',
+    kind: kindOf(send),
     body: send.body,
     createdAt: toTime(send.queuedAt),
     editedAt: null,
@@ -106,7 +130,7 @@ function toUnsentMessage(send: Entry & Send, userId: string): ShownMessage {
     replyToId: send.replyTo?.id ?? null,
     replyTo: send.replyTo,
     reactions: [],
-    attachments: [],
+    attachments: filesOf(send).map(showLocalFile),
     poll: send.poll && { ...send.poll, closed: false, votes: [] },
     ...(send.failure ? { localState: 'failed', failedEntry: send } : { localState: 'pending' }),
   };

@@ -1,11 +1,15 @@
 import type { Message } from '@porchlight/contract';
 import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
-import type { Entry, Failure, Write } from './entries';
+import { filesOf, filesToUpload, type Entry, type Failure, type Write } from './entries';
 
 // The outbox's rules, as pure functions from one list of entries to the next.
 
 function sendOf(entries: Entry[], messageId: string): Entry | undefined {
   return entries.find((entry) => entry.kind === 'send' && entry.messageId === messageId);
+}
+
+function needsUpload(entry: Entry): boolean {
+  return !entry.failure && filesToUpload(entry).length > 0;
 }
 
 /** Writes set a state, so only the last one about the same thing has to go out. */
@@ -41,7 +45,8 @@ function withDelete(entries: Entry[], added: Entry): Entry[] {
   const { messageId } = added;
   const send = sendOf(entries, messageId);
   // A send that is under way must land first, or it could arrive after its own delete.
-  const isUnderWay = (entry: Entry): boolean => entry === send && send.isAttempted && !send.failure;
+  const isUnderWay = (entry: Entry): boolean =>
+    entry === send && send.isAttempted && !send.failure && !needsUpload(send);
   const kept = entries.filter((entry) => !isWriteTo(messageId, entry) || isUnderWay(entry));
   if (!send) return [...kept, added];
   return withoutQuotesOf(send.isAttempted ? [...kept, added] : kept, messageId);
@@ -58,13 +63,24 @@ export function add(entries: Entry[], added: Entry): Entry[] {
   return [...entries.filter((entry) => !replaces(added, entry)), added];
 }
 
-/** The conversation's next write. Changes to a message that failed to send wait for its Retry. */
+export function nextUploadOf(entries: Entry[], conversationId: string): Entry | undefined {
+  return entries.find((entry) => entry.conversationId === conversationId && needsUpload(entry));
+}
+
+/**
+ * The conversation's next write. Text passes a send that is still uploading, and later files do
+ * not. Changes to a message wait for its upload, or for its Retry if it failed.
+ */
 export function nextOf(entries: Entry[], conversationId: string): Entry | undefined {
+  const uploading = nextUploadOf(entries, conversationId)?.number ?? Infinity;
+  const isHeldUp = (send: Entry | undefined): boolean =>
+    send !== undefined &&
+    (send.failure !== null || (send.number >= uploading && filesOf(send).length > 0));
   return entries.find(
     (entry) =>
       entry.conversationId === conversationId &&
       !entry.failure &&
-      !sendOf(entries, entry.messageId)?.failure,
+      !isHeldUp(sendOf(entries, entry.messageId)),
   );
 }
 
@@ -72,6 +88,10 @@ export function markAttempted(entries: Entry[], number: number): Entry[] {
   return entries.map((entry) =>
     entry.number === number && !entry.isAttempted ? { ...entry, isAttempted: true } : entry,
   );
+}
+
+export function setUploaded(entries: Entry[], number: number, uploadedIds: string[]): Entry[] {
+  return entries.map((entry) => (entry.number === number ? { ...entry, uploadedIds } : entry));
 }
 
 export function remove(entries: Entry[], number: number): Entry[] {
