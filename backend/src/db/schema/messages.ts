@@ -28,13 +28,14 @@ export const messages = pgTable(
   (table) => [
     index('messages_in_order').on(table.conversationId, table.seq).where(isNotNull(table.senderId)),
     index('messages_by_version').on(table.version),
-    index('messages_by_sender').on(table.senderId, table.seq),
+    // Columns after `seq` let a search with several filters skip rows without fetching them.
+    index('messages_by_sender').on(table.senderId, table.seq, table.conversationId),
     // The rest are for search. The first migration defines `search_pieces`.
     index('messages_with_text')
       .on(table.seq)
       .where(sql`${table.searchText} <> ''`),
     index('messages_with_files')
-      .on(table.seq)
+      .on(table.seq, table.conversationId, table.senderId)
       .where(sql`${table.kind} in ('attachment', 'voice')`),
     index('messages_by_pieces').using('gin', sql`search_pieces(${table.searchText})`),
   ],

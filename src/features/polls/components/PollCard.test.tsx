@@ -1,8 +1,8 @@
 import type { Poll } from '@porchlight/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refuse } from '../../../../dev/standIns/server/refuse';
 import { pressButton } from '../../../../dev/testing/app/forms';
-import { renderConversation } from '../../../../dev/testing/app/renderConversation';
+import { renderApp } from '../../../../dev/testing/app/renderApp';
 import type { Scene } from '../../../../dev/testing/app/TestPhone';
 import { aMessage, changed, general, maya, sam, theo } from '../../../../dev/testing/fixtures';
 import { aPoll } from '../../../../dev/testing/pollFixtures';
@@ -12,15 +12,22 @@ const votes = [
   { userId: theo.id, optionIndexes: [1] },
 ];
 
+async function press(text: string) {
+  const target = await screen.findByText(text);
+  await act(() => Promise.resolve(void fireEvent.press(target)));
+}
+
 async function showPoll(fields: Partial<Poll> = {}, scene: Scene = {}) {
   const message = aMessage('', { kind: 'poll', poll: aPoll(fields) });
-  const { phone } = await renderConversation({ messages: [message], ...scene });
+  const phone = await renderApp({ messages: [message], ...scene });
+  await phone.untilLoaded();
+  await press('General');
   await screen.findByText('Pizza or tacos?');
   return { phone, message };
 }
 
 async function tap(option: string, thenLabelled: string) {
-  fireEvent.press(screen.getByText(option));
+  await press(option);
   await screen.findByLabelText(thenLabelled);
 }
 
@@ -64,7 +71,7 @@ it('says that a vote came too late, and takes it off', async () => {
     refuse('poll_closed', 'The poll has closed.'),
   );
 
-  fireEvent.press(screen.getByText('Pizza'));
+  await press('Pizza');
 
   await screen.findByText('Your vote wasn’t counted. The poll has closed.');
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
@@ -117,7 +124,9 @@ it('offers no Close to a member who did not post it', async () => {
 });
 
 it('takes no vote in an archived room', async () => {
-  await showPoll({}, { conversations: [{ ...general, archived: true }] });
+  const { phone } = await showPoll();
 
-  expect(screen.getByRole('radio', { name: 'Pizza' })).toBeDisabled();
+  phone.server.socket.play({ type: 'conversation', conversation: { ...general, archived: true } });
+
+  await waitFor(() => expect(screen.getByRole('radio', { name: 'Pizza' })).toBeDisabled());
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip, usePickOption, type PickerOption } from '../../../../shared/components';
-import { ConversationAvatar, useConversations, useTitleOf } from '../../../conversations';
+import { Chip, Icon, usePickOption, type PickerOption } from '../../../../shared/components';
+import { useConversations, useTitleOf } from '../../../conversations';
 import { MemberAvatar, useMembers } from '../../../members';
 import type { Filters } from '../../services/results';
 
@@ -13,6 +13,8 @@ interface FilterChipsProps {
 }
 
 type Option = PickerOption<string>;
+
+const PICTURE_SIZE = 28;
 
 function byLabel(first: Option, second: Option): number {
   return first.label.localeCompare(second.label);
@@ -28,7 +30,13 @@ function useConversationOptions(): Option[] {
       .map((conversation) => ({
         value: conversation.id,
         label: titleOf(conversation),
-        leading: <ConversationAvatar conversation={conversation} />,
+        leading: (
+          <Icon
+            name={kind === 'room' ? 'chatbubbles-outline' : 'person-outline'}
+            size={PICTURE_SIZE}
+            tone="action"
+          />
+        ),
       }))
       .sort(byLabel),
   );
@@ -40,7 +48,7 @@ function useSenderOptions(): Option[] {
       value: id,
       label: displayName,
       subtitle: `@${username}`,
-      leading: <MemberAvatar userId={id} size={40} />,
+      leading: <MemberAvatar userId={id} size={PICTURE_SIZE} />,
     }))
     .sort(byLabel);
 }
@@ -107,9 +115,10 @@ function ChoiceChip({
   const choice = options.find((option) => option.value === value)?.label ?? anyLabel;
 
   async function pick(): Promise<void> {
+    const leading = <Icon name="apps-outline" size={PICTURE_SIZE} tone="action" />;
     const picked = await pickOption<string | null>({
       title,
-      options: [{ value: null, label: anyLabel }, ...options],
+      options: [{ value: null, label: anyLabel, leading }, ...options],
       selected: value ?? null,
     });
     if (picked !== undefined) onChange(picked ?? undefined);
