@@ -7,7 +7,6 @@ import { Outbox } from '../features/outbox';
 import { Voice } from '../features/voice';
 import type { Client, Service } from '../shared/services';
 import { i18n } from './i18n';
-import { i18n } from './i18n';
 
 /** Everything that runs for a signed-in member. Signing out drops it whole. */
 export interface Services {
