@@ -24,6 +24,8 @@ export interface MemoryDevice extends Omit<Device, keyof MemoryMediaParts>, Memo
   copiedTexts: string[];
   /** What the app opened in the browser, oldest first. */
   openedUrls: string[];
+  /** The messages with links that the app offered to other apps, oldest first. */
+  sharedMessages: string[];
   hapticCount: () => number;
   goToBackground: () => void;
   comeToForeground: () => void;
@@ -79,6 +81,7 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
   const notifications = createMemoryNotifications(hardware.notificationSystem);
   const copiedTexts: string[] = [];
   const openedUrls: string[] = [];
+  const sharedMessages: string[] = [];
   let hapticCount = 0;
   let isForeground = true;
   foreground.listen((value) => (isForeground = value));
@@ -97,6 +100,10 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
         openedUrls.push(url);
         return Promise.resolve();
       },
+      share: (message) => {
+        sharedMessages.push(message);
+        return Promise.resolve();
+      },
     },
     clipboard: {
       read: () => Promise.resolve(copiedTexts.at(-1) ?? ''),
@@ -111,6 +118,7 @@ function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
 
     copiedTexts,
     openedUrls,
+    sharedMessages,
     hapticCount: () => hapticCount,
     goToBackground: () => foreground.emit(false),
     comeToForeground: () => foreground.emit(true),

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { Links } from '../shared/device/system';
 
 export const links: Links = {
@@ -9,5 +9,8 @@ export const links: Links = {
   },
   openInBrowser: async (url) => {
     await Linking.openURL(url);
+  },
+  share: async (message) => {
+    await Share.share({ message });
   },
 };

@@ -17,6 +17,8 @@ export function createLinks(): Links {
       window.open(url, '_blank', 'noopener,noreferrer');
       return Promise.resolve();
     },
+    // A desktop browser may have no share sheet, so the clipboard stands for the other app.
+    share: (message) => navigator.clipboard.writeText(message),
   };
 }
 

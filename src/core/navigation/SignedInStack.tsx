@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSignedInLinks } from '../../features/auth';
+import { HostAdminScreen } from '../../features/admin';
+import { NewPasswordScreen } from '../../features/auth';
 import { NewDmScreen } from '../../features/dms';
 import { ArchivedScreen } from '../../features/home';
 import { KnockBanner } from '../../features/knocks';
@@ -13,6 +14,11 @@ import {
 import { useDroppedWriteToasts } from '../../features/outbox';
 import { PollComposerScreen } from '../../features/polls';
 import { ConversationSearchScreen } from '../../features/search';
+import {
+  ChangePasswordScreen,
+  DeleteAccountScreen,
+  EditProfileScreen,
+} from '../../features/settings';
 import { ScreenViewerScreen, useCallFailureToasts, VoiceRoomScreen } from '../../features/voice';
 import { OverlayHost } from '../../shared/components';
 import type { ScreenProps } from '../../shared/navigation/routes';
@@ -30,7 +36,6 @@ function ConversationRoute(props: ScreenProps<'Conversation'>): ReactElement {
 export function SignedInStack(): ReactElement {
   useDroppedWriteToasts();
   useCallFailureToasts();
-  useSignedInLinks();
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -59,6 +64,11 @@ export function SignedInStack(): ReactElement {
           options={{ animation: 'fade', orientation: 'default', gestureEnabled: false }}
         />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="HostAdmin" component={HostAdminScreen} />
       </Stack.Navigator>
       <NotificationsHost />
       <OverlayHost banner={<KnockBanner />} />

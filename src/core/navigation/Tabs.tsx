@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSignedInLinks } from '../../features/auth';
 import { BuddiesScreen } from '../../features/buddies';
 import { HomeScreen } from '../../features/home';
 import { SearchScreen } from '../../features/search';
@@ -25,6 +26,8 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
+  // The tabs stay under every other screen, so they take any link that is opened.
+  useSignedInLinks();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen

@@ -16,6 +16,8 @@ export interface Links {
   initial: () => Promise<string | null>;
   onOpen: (listener: (url: string) => void) => Cancel;
   openInBrowser: (url: string) => Promise<void>;
+  /** Offers a message with a link in it to other apps. Backing out is no error. */
+  share: (message: string) => Promise<void>;
 }
 
 export interface Clipboard {

@@ -21,6 +21,8 @@ export type StackRoutes = {
   Welcome: undefined;
   CreateAccount: { server: Server; inviteCode: string };
   SignIn: undefined;
+  NewPassword: { server: Server; code: string; username: string };
+  Removed: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Archived: undefined;
   NewDm: undefined;
@@ -32,6 +34,10 @@ export type StackRoutes = {
   ScreenViewer: { conversationId: string; sharerId: string };
   /** With `unsentId`, it starts from that poll in the outbox, and replaces it. */
   PollComposer: { conversationId: string; unsentId?: string };
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  HostAdmin: { segment: 'invites' | 'rooms' | 'members' };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,32 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NewPoll } from '@porchlight/contract';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
-import { useConfirm, useToast } from '../../../../shared/components';
+import { useToast } from '../../../../shared/components';
+import { useAskBeforeLeaving } from '../../../../shared/hooks/useAskBeforeLeaving';
 import { useAppNavigation, type StackRoutes } from '../../../../shared/navigation/routes';
 import { describeError, useClient } from '../../../../shared/services';
 import { useOutbox, useOutboxEntries } from '../../../outbox';
 import { pollFormSchema, toPollForm, type PollForm } from '../../services/pollForm';
 
 export type PollFormHandle = UseFormReturn<PollForm, unknown, NewPoll>;
-
-function useAskBeforeLeaving(hasWorkToLose: boolean): void {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  usePreventRemove(hasWorkToLose, ({ data }) => {
-    void confirm({
-      title: t('polls.composer.discard.title'),
-      body: t('polls.composer.discard.body'),
-      confirmLabel: t('polls.composer.discard.confirm'),
-      cancelLabel: t('polls.composer.discard.cancel'),
-      danger: true,
-    }).then((isSure) => isSure && navigation.dispatch(data.action));
-  });
-}
 
 export function usePollForm({ conversationId, unsentId }: StackRoutes['PollComposer']): {
   form: PollFormHandle;
@@ -48,7 +33,12 @@ export function usePollForm({ conversationId, unsentId }: StackRoutes['PollCompo
     defaultValues: toPollForm(unsent?.poll ?? undefined),
   });
 
-  useAskBeforeLeaving(form.formState.isDirty && !isPosted);
+  useAskBeforeLeaving(form.formState.isDirty && !isPosted, {
+    title: t('polls.composer.discard.title'),
+    body: t('polls.composer.discard.body'),
+    confirmLabel: t('polls.composer.discard.confirm'),
+    cancelLabel: t('polls.composer.discard.cancel'),
+  });
   useEffect(() => {
     if (isPosted) navigation.popTo('Conversation', { conversationId, messageId: null });
   }, [conversationId, isPosted, navigation]);
