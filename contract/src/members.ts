@@ -34,3 +34,9 @@ export const displayNameSchema = lineSchema('a display name', LIMITS.displayName
 export const updateProfileSchema = z.object({ displayName: displayNameSchema });
 
 export const changeRoleSchema = z.object({ role: roleSchema });
+
+/** The last host cannot leave while others remain. */
+export function wouldLeaveNoHost(members: User[], leaverId: string): boolean {
+  const remaining = members.filter(({ id, removed }) => id !== leaverId && !removed);
+  return remaining.length > 0 && remaining.every(({ role }) => role !== 'host');
+}

@@ -1,6 +1,11 @@
+export { NewPasswordField } from './components/fields';
+export { SubmitFooter } from './components/SubmitFooter';
 export { useAuthState } from './hooks/useAuthState';
 export { useSignedInLinks } from './hooks/useSignedInLinks';
+export { useSubmission, type Submission } from './hooks/useSubmission';
 export { CreateAccountScreen } from './screens/CreateAccountScreen/CreateAccountScreen';
+export { NewPasswordScreen } from './screens/NewPasswordScreen/NewPasswordScreen';
+export { RemovedScreen } from './screens/RemovedScreen/RemovedScreen';
 export { SignInScreen } from './screens/SignInScreen/SignInScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen/WelcomeScreen';
 export { Auth, AuthProvider, useAuth, type AuthState } from './services/Auth';

@@ -1,4 +1,4 @@
-import { CLOSE_CODES, type Role, type User } from '@porchlight/contract';
+import { CLOSE_CODES, wouldLeaveNoHost, type Role, type User } from '@porchlight/contract';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../db/database';
 import { dmMembers } from '../../db/schema/conversations';
@@ -10,6 +10,10 @@ import type { Write } from '../../writer/Write';
 import { eraseAccount } from '../accounts/eraseAccount';
 import type { Viewer } from '../sessions/sessions.service';
 import type { UserRow } from './MemberDirectory';
+
+function lastHost(): Refusal {
+  return new Refusal('last_host', 'You are the only host. Make someone else a host first.');
+}
 
 /**
  * Changes to who is here. Each write looks the viewer up again, because the write before it may
@@ -61,10 +65,7 @@ export class MembersService {
     const { userId } = viewer;
     const storageKeys = await writer.transact(async (write) => {
       sessions.requireCurrent(viewer);
-      const othersRemain = memberDirectory
-        .all()
-        .some(({ id, removed }) => id !== userId && !removed);
-      if (othersRemain) this.requireOtherHost(userId);
+      if (wouldLeaveNoHost(memberDirectory.all(), userId)) throw lastHost();
 
       this.disconnect(write, userId, CLOSE_CODES.accountDeleted);
       memberDirectory.forget(write, userId);
@@ -87,7 +88,7 @@ export class MembersService {
 
   private requireOtherHost(userId: string): void {
     if (this.needs.memberDirectory.hosts().some(({ id }) => id !== userId)) return;
-    throw new Refusal('last_host', 'You are the only host. Make someone else a host first.');
+    throw lastHost();
   }
 
   private async update(write: Write, userId: string, change: Partial<UserRow>): Promise<User> {

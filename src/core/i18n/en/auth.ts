@@ -6,7 +6,15 @@ export const auth = {
   username: 'Username',
   displayName: 'Display name',
   password: 'Password',
-  removed: REMOVED_MESSAGE,
+  newPassword: 'New password',
+  passwordHint: 'At least {{min}} characters.',
+  passwordChanged: 'Your password was changed.',
+  offline: 'Offline. This needs the server.',
+  removed: {
+    title: REMOVED_MESSAGE,
+    body: 'This phone’s copy of the group has been erased. If that was a mistake, ask a host for a new invite.',
+    leave: 'Back to the start',
+  },
   welcome: {
     tagline: 'A quiet place for your friends.\nCome in when the light is on.',
     invite: 'Invite link or code',
@@ -19,7 +27,6 @@ export const auth = {
   createAccount: {
     title: 'Join {{name}}',
     intro: 'No email, no phone number. Your account lives on {{address}}.',
-    passwordHint: 'At least {{min}} characters.',
     submit: 'Create account',
   },
   signIn: {
@@ -28,6 +35,19 @@ export const auth = {
     expired:
       'Your session on {{name}} has ended. Sign in again as @{{username}}, and anything unsent will go out.',
     submit: 'Sign in',
+  },
+  forgotten: {
+    title: 'Forgot your password?',
+    ask: 'There’s no email here, so ask the friend who runs the server for a reset link. They make it with:',
+    command: 'npm run host -- reset-link {{username}}',
+    next: 'Open the link on this phone within 24 hours, or paste it here.',
+    paste: 'Paste reset link',
+    noLink: 'There’s no reset link to paste. Copy the whole link first.',
+  },
+  reset: {
+    title: 'Choose a new password',
+    intro: 'For @{{username}} on {{address}}. Your other phones will be signed out.',
+    submit: 'Save and sign in',
   },
   switchAccount: {
     title: 'Use another account?',
@@ -38,7 +58,7 @@ export const auth = {
     nothingToPaste: 'There’s nothing to paste. Copy your friend’s invite first.',
     noInvite: 'Paste the invite that your friend sent.',
     notAnInvite: 'There’s no invite in that. Look for a link, or a code of 12 letters and digits.',
-    brokenLink: 'That invite link isn’t complete. Copy the whole link and try again.',
+    brokenLink: 'That link isn’t complete. Copy the whole link and try again.',
     lookAlike: 'Check the code: it never has a 0, O, 1, I or L.',
     inviteGone: INVITE_GONE_MESSAGE,
     noAddress: 'Enter the server’s address.',

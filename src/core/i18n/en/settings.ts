@@ -1,8 +1,19 @@
 export const settings = {
   title: 'Settings',
-  handle: {
-    member: '@{{username}}',
-    host: '@{{username}} · Host',
+  profile: {
+    title: 'Edit profile',
+    nameHint: 'Everyone here sees this name. You stay @{{username}}.',
+    choosePhoto: 'Choose photo',
+    removePhoto: 'Remove photo',
+    tooLarge: 'That photo is too large. Choose a smaller one.',
+    unreadable: 'That photo couldn’t be read. Choose another.',
+    discard: { title: 'Discard your new name?', confirm: 'Discard', cancel: 'Keep editing' },
+  },
+  password: {
+    title: 'Change password',
+    intro: 'This phone stays signed in. Your other phones will be signed out.',
+    current: 'Current password',
+    currentHint: 'Forgot it? Ask the friend who runs the server for a reset link.',
   },
   server: {
     title: 'Server',
@@ -17,5 +28,21 @@ export const settings = {
     unsent_other: '{{count}} messages haven’t been sent yet. If you sign out now, they are lost.',
     unsaved: 'Your latest changes haven’t reached the server. If you sign out now, they are lost.',
     anyway: 'Sign out anyway',
+  },
+  deletion: {
+    title: 'Delete my account',
+    intro: 'This can’t be undone. These go from {{name}}, and from your friends’ phones:',
+    account: 'Your account and profile',
+    messages: 'Every message and poll you posted',
+    files: 'Your photos, videos, files and voice messages',
+    answers: 'Your reactions and votes',
+    dms: 'Your place in every DM',
+    passwordHint: 'To be sure that it’s you.',
+    lastHost: 'You’re the only host. Make someone else a host before you go.',
+    chooseHost: 'Choose a host',
+    confirmTitle: 'Delete your account?',
+    confirmBody: 'Nobody can bring it back, not even a host.',
+    confirm: 'Delete for good',
+    done: 'Your account was deleted.',
   },
 } as const;

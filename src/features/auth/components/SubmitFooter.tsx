@@ -1,24 +1,35 @@
 import type { ReactElement } from 'react';
-import { Button, InlineNotice } from '../../../shared/components';
+import { useTranslation } from 'react-i18next';
+import { Button, InlineNotice, OfflinePill } from '../../../shared/components';
+import type { Submission } from '../hooks/useSubmission';
 
-interface SubmitFooterProps {
+interface SubmitFooterProps extends Submission {
   label: string;
-  /** A failure that belongs to no field. Beside the button, it is in view with the keyboard open. */
-  error?: string;
-  isSubmitting: boolean;
-  onSubmit: () => void;
+  danger?: boolean;
+  isOffline?: boolean;
 }
 
+/** Beside the button, a failure is in view with the keyboard open. */
 export function SubmitFooter({
   label,
+  danger,
+  isOffline,
   error,
   isSubmitting,
   onSubmit,
 }: SubmitFooterProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
-      {error ? <InlineNotice kind="error" message={error} /> : null}
-      <Button label={label} loading={isSubmitting} onPress={onSubmit} />
+      {isOffline && <OfflinePill message={t('auth.offline')} />}
+      {error && !isOffline ? <InlineNotice kind="error" message={error} /> : null}
+      <Button
+        label={label}
+        variant={danger ? 'danger' : 'action'}
+        disabled={isOffline}
+        loading={isSubmitting}
+        onPress={onSubmit}
+      />
     </>
   );
 }

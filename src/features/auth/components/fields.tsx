@@ -47,3 +47,19 @@ export function UsernameField<Values extends FieldValues, Parsed>(
     />
   );
 }
+
+/** The last field of its form. */
+export function NewPasswordField<Values extends FieldValues, Parsed>(
+  props: ComponentProps<typeof PasswordField<Values, Parsed>>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PasswordField
+      hint={t('auth.passwordHint', { min: LIMITS.password.min })}
+      autoComplete="new-password"
+      passwordRules={`minlength: ${LIMITS.password.min};`}
+      returnKeyType="go"
+      {...props}
+    />
+  );
+}

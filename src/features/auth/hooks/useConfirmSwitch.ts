@@ -1,16 +1,16 @@
 import type { Server } from '@porchlight/contract';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../shared/components';
-import { useAuthState } from './useAuthState';
+import { useAuth } from '../services/Auth';
 
-/** After a forced sign-out the outbox still waits, so it asks before another account erases that. */
+/** Asks before another account erases this phone's copy, where an outbox may be waiting. */
 export function useConfirmSwitch(): (server: Server, username: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const state = useAuthState();
+  const auth = useAuth();
   const confirm = useConfirm();
   return async (server, username) => {
-    if (state.status !== 'expired') return true;
-    const owner = state.account;
+    const { owner } = auth;
+    if (!owner) return true;
     if (owner.server.id === server.id && owner.username === username) return true;
     return confirm({
       title: t('auth.switchAccount.title'),

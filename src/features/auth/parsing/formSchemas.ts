@@ -2,16 +2,12 @@ import { createAccountSchema, signInSchema } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { readInvite } from './invites';
-import { readAddress } from './links';
+import { readAddress, type ServerLink } from './links';
 import { visibleText } from './pastedText';
+import { readResetLink } from './resetLinks';
 
 export interface WelcomeValues {
   invite: string;
-  address: string;
-}
-
-export interface InviteToCheck {
-  code: string;
   address: string;
 }
 
@@ -33,17 +29,22 @@ function addressProblem(text: string, t: TFunction): string {
   return t(visibleText(text) === '' ? 'auth.problems.noAddress' : 'auth.problems.notAnAddress');
 }
 
-export function welcomeFormSchema(t: TFunction): z.ZodType<InviteToCheck, WelcomeValues> {
-  return z.object({ invite: z.string(), address: z.string() }).transform((values, context) => {
-    const invite = readInvite(values.invite);
-    if (invite.found === 'link') return invite;
-    if (invite.found === 'nothing') {
-      return refuse(context, t(`auth.problems.${invite.problem}`), ['invite']);
-    }
-    const address = readAddress(values.address);
-    if (!address) return refuse(context, addressProblem(values.address, t), ['address']);
-    return { code: invite.code, address };
-  });
+export function welcomeFormSchema(t: TFunction): z.ZodType<ServerLink, WelcomeValues> {
+  return z
+    .object({ invite: z.string(), address: z.string() })
+    .transform((values, context): ServerLink => {
+      const reset = readResetLink(values.invite);
+      if (reset) return reset;
+      const invite = readInvite(values.invite);
+      if (invite.found === 'link')
+        return { kind: 'join', code: invite.code, address: invite.address };
+      if (invite.found === 'nothing') {
+        return refuse(context, t(`auth.problems.${invite.problem}`), ['invite']);
+      }
+      const address = readAddress(values.address);
+      if (!address) return refuse(context, addressProblem(values.address, t), ['address']);
+      return { kind: 'join', code: invite.code, address };
+    });
 }
 
 export const accountFormSchema = createAccountSchema

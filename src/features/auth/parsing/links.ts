@@ -3,7 +3,7 @@ import { normalizeAddress, parseUrl } from './addresses';
 import { wordsOf } from './pastedText';
 
 /** Each comes as `<address>/<kind>/<code>`, and as the contract's `appLink`. */
-const LINK_KINDS = ['join'] as const;
+const LINK_KINDS = ['join', 'reset'] as const;
 
 const WEB_LINK = new RegExp(`^([^?#]+)/(${LINK_KINDS.join('|')})/([\\w-]*)`, 'i');
 

@@ -34,12 +34,18 @@ export class Auth {
   readonly links: OpenedLinks;
   private readonly steps = new TaskQueue();
   private client: Client | null = null;
+  private account: Account | null = null;
 
   constructor(
     private readonly device: Device,
     private readonly hooks: AuthHooks,
   ) {
     this.links = new OpenedLinks(device.links);
+  }
+
+  /** Whose copy is on this phone, signed in or not. */
+  get owner(): Account | null {
+    return this.account;
   }
 
   /** Picks up where the app left off, without the network. */
@@ -54,6 +60,7 @@ export class Auth {
         return this.show({ status: (await storage.read(REMOVED_KEY)) ? 'removed' : 'signedOut' });
       }
       const account = JSON.parse(savedAccount) as Account;
+      this.account = account;
       const savedSession = await secureStore.read();
       if (savedSession === null) return this.show({ status: 'expired', account });
       return this.open(account, JSON.parse(savedSession) as Session);
@@ -62,14 +69,15 @@ export class Auth {
 
   signIn({ server, session, user }: SignedIn): Promise<void> {
     return this.steps.run(async () => {
-      const before = this.store.getState();
-      const owner = before.status === 'expired' ? before.account : null;
+      const { owner } = this;
+      this.endSessionOnServer();
       // An outbox waits for its own member, and must never go out under another's name.
       await this.close({ wipe: owner?.userId !== user.id || owner.server.id !== server.id });
 
       const account = { server, userId: user.id, username: user.username };
       await this.device.secureStore.write(JSON.stringify(session));
       await this.device.storage.write(ACCOUNT_KEY, JSON.stringify(account));
+      this.account = account;
       await this.open(account, session);
     });
   }
@@ -77,10 +85,19 @@ export class Auth {
   /** By choice. It works offline too, where the server cannot be told. */
   signOut(): Promise<void> {
     return this.steps.run(async () => {
-      this.client?.api.delete('/sessions/current').catch(() => undefined);
+      this.endSessionOnServer();
       this.show({ status: 'signedOut' });
       await this.close({ wipe: true });
     });
+  }
+
+  /** The member has read why they are signed out. If this fails, they read it once more. */
+  acknowledgeRemoval(): void {
+    this.steps.run(() => this.device.storage.remove(REMOVED_KEY)).catch(() => undefined);
+  }
+
+  private endSessionOnServer(): void {
+    this.client?.api.delete('/sessions/current').catch(() => undefined);
   }
 
   private async open(account: Account, session: Session): Promise<void> {
@@ -99,14 +116,16 @@ export class Auth {
   }
 
   private async onSessionEnded(reason: SessionEnd, account: Account): Promise<void> {
-    this.show(reason === 'expired' ? { status: 'expired', account } : { status: 'removed' });
-    await this.close({ wipe: reason === 'removed' });
+    if (reason === 'expired') this.show({ status: 'expired', account });
+    else this.show({ status: reason === 'removed' ? 'removed' : 'signedOut' });
+    await this.close({ wipe: reason !== 'expired' });
     // The app may be in the background, and be ended before the member has read why.
     if (reason === 'removed') await this.device.storage.write(REMOVED_KEY, 'true');
   }
 
   private async close({ wipe }: { wipe: boolean }): Promise<void> {
     this.client = null;
+    if (wipe) this.account = null;
     this.links.retireLaunchLink();
     try {
       await this.hooks.close();

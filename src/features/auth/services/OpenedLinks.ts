@@ -14,9 +14,13 @@ export class OpenedLinks {
   listen(): Cancel {
     void this.links.initial().then((link) => {
       this.launchLink = link;
-      if (link !== null && link !== this.retiredLink) this.store.setState({ waiting: link });
+      if (link !== null && link !== this.retiredLink) this.open(link);
     });
-    return this.links.onOpen((link) => this.store.setState({ waiting: link }));
+    return this.links.onOpen((link) => this.open(link));
+  }
+
+  open(link: string): void {
+    this.store.setState({ waiting: link });
   }
 
   take(): string | null {

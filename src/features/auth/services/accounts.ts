@@ -12,7 +12,7 @@ export function isInviteGone(error: unknown): boolean {
   return isRefusal(error, 'invite_gone') || (isRefusal(error, 'invalid') && isAboutInvite);
 }
 
-async function enter(server: Server, path: string, body: object): Promise<SignedIn> {
+export async function enter(server: Server, path: string, body: object): Promise<SignedIn> {
   const answer = await sendRequest<SignedIn>(server.baseUrl, { method: 'POST', path, body });
   return { ...answer, server };
 }
@@ -22,6 +22,17 @@ export function createSession(
   { username, password }: SignInRequest,
 ): Promise<SignedIn> {
   return enter(server, '/sessions', { username, password });
+}
+
+/** Signs in after a refusal that a lost answer could explain. Otherwise the refusal stands. */
+export function signInOrRefuse(
+  server: Server,
+  credentials: SignInRequest,
+  refusal: unknown,
+): Promise<SignedIn> {
+  return createSession(server, credentials).catch((error: unknown) => {
+    throw isRefusal(error, 'wrong_credentials', 'too_often', 'removed') ? refusal : error;
+  });
 }
 
 /**
@@ -36,8 +47,6 @@ export async function createAccount(
     return await enter(server, '/accounts', request);
   } catch (refusal) {
     if (!isRefusal(refusal, 'taken', 'invite_gone')) throw refusal;
-    return createSession(server, request).catch((error: unknown) => {
-      throw isRefusal(error, 'wrong_credentials', 'too_often', 'removed') ? refusal : error;
-    });
+    return signInOrRefuse(server, request, refusal);
   }
 }

@@ -1,55 +1,39 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { displayAddress, LIMITS } from '@porchlight/contract';
+import { displayAddress } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField, FormScreen, PasswordField, ScreenHeader } from '../../../../shared/components';
+import { FormField, FormScreen, ScreenHeader } from '../../../../shared/components';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
-import { refusalOf } from '../../../../shared/services';
-import { UsernameField } from '../../components/fields';
+import { NewPasswordField, UsernameField } from '../../components/fields';
 import { FormIntro } from '../../components/FormIntro';
 import { SubmitFooter } from '../../components/SubmitFooter';
 import { useConfirmSwitch } from '../../hooks/useConfirmSwitch';
+import { useSubmission } from '../../hooks/useSubmission';
 import { accountFormSchema } from '../../parsing/formSchemas';
 import { createAccount } from '../../services/accounts';
 import { useAuth } from '../../services/Auth';
-import { describeAuthError } from '../../services/describeAuthError';
 
 export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>): ReactElement {
   const { server, inviteCode } = route.params;
   const { t } = useTranslation();
   const auth = useAuth();
   const confirmSwitch = useConfirmSwitch();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(accountFormSchema),
     defaultValues: { username: '', displayName: '', password: '' },
   });
+  const { control, setFocus } = form;
 
-  const join = handleSubmit(async (values) => {
+  const submission = useSubmission(form, async (values) => {
     if (!(await confirmSwitch(server, values.username))) return;
-    try {
-      await auth.signIn(await createAccount(server, { ...values, inviteCode }));
-    } catch (error) {
-      const field = accountFormSchema.keyof().safeParse(refusalOf(error)?.field).data;
-      setError(field ?? 'root', { message: describeAuthError(error, t) }, { shouldFocus: true });
-    }
+    await auth.signIn(await createAccount(server, { ...values, inviteCode }));
   });
-
-  function submit(): void {
-    if (!formState.isSubmitting) void join();
-  }
 
   return (
     <FormScreen
       header={<ScreenHeader />}
-      footer={
-        <SubmitFooter
-          label={t('auth.createAccount.submit')}
-          error={formState.errors.root?.message}
-          isSubmitting={formState.isSubmitting}
-          onSubmit={submit}
-        />
-      }
+      footer={<SubmitFooter label={t('auth.createAccount.submit')} {...submission} />}
     >
       <FormIntro
         title={t('auth.createAccount.title', { name: server.name })}
@@ -72,15 +56,11 @@ export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>): Re
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={control}
         name="password"
         label={t('auth.password')}
-        hint={t('auth.createAccount.passwordHint', { min: LIMITS.password.min })}
-        autoComplete="new-password"
-        passwordRules={`minlength: ${LIMITS.password.min};`}
-        returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.onSubmit}
       />
     </FormScreen>
   );

@@ -3,7 +3,13 @@ import { displayAddress } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, PasswordField, ScreenHeader } from '../../../../shared/components';
+import {
+  Button,
+  FormScreen,
+  PasswordField,
+  ScreenHeader,
+  useSheets,
+} from '../../../../shared/components';
 import { useDevice } from '../../../../shared/device/Device';
 import { isRefusal } from '../../../../shared/services';
 import { AddressField, UsernameField } from '../../components/fields';
@@ -13,10 +19,12 @@ import { useAuthState } from '../../hooks/useAuthState';
 import { useConfirmSwitch } from '../../hooks/useConfirmSwitch';
 import { signInFormSchema } from '../../parsing/formSchemas';
 import { readInvite } from '../../parsing/invites';
+import { readResetLink } from '../../parsing/resetLinks';
 import { createSession } from '../../services/accounts';
 import { useAuth } from '../../services/Auth';
 import { describeAuthError } from '../../services/describeAuthError';
 import { ConnectionError, findServer } from '../../services/findServer';
+import { ForgottenPasswordSheet } from './ForgottenPasswordSheet';
 
 function fieldAtFault(error: unknown): 'address' | 'password' | 'root' {
   if (error instanceof ConnectionError) return 'address';
@@ -27,10 +35,11 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { allowsPlainHttp } = useDevice();
   const auth = useAuth();
+  const sheets = useSheets();
   const confirmSwitch = useConfirmSwitch();
   const state = useAuthState();
   const expired = state.status === 'expired' ? state.account : null;
-  const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, setFocus, setValue } = useForm({
     resolver: zodResolver(signInFormSchema(t)),
     defaultValues: {
       address: displayAddress(expired?.server.baseUrl ?? ''),
@@ -57,10 +66,11 @@ export function SignInScreen(): ReactElement {
     if (!formState.isSubmitting) void signIn();
   }
 
-  /** The field must show where the password will go, which a pasted message would hide. */
-  function reduceInviteToAddress(text: string): void {
+  function takePastedLink(text: string): void {
+    if (readResetLink(text)) return auth.links.open(text);
     const invite = readInvite(text);
     if (invite.found !== 'link') return;
+    // The field must show where the password will go, which a pasted message would hide.
     setValue('address', displayAddress(invite.address), { shouldValidate: true });
   }
 
@@ -86,7 +96,7 @@ export function SignInScreen(): ReactElement {
         name="address"
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={reduceInviteToAddress}
+        onChangeText={takePastedLink}
         onSubmitEditing={() => setFocus('username')}
       />
       <UsernameField
@@ -100,6 +110,13 @@ export function SignInScreen(): ReactElement {
         label={t('auth.password')}
         returnKeyType="go"
         onSubmitEditing={submit}
+      />
+      <Button
+        label={t('auth.forgotten.title')}
+        variant="plain"
+        size="medium"
+        className="-ml-4 -mt-3 self-start"
+        onPress={() => sheets.open(<ForgottenPasswordSheet typedName={getValues('username')} />)}
       />
     </FormScreen>
   );

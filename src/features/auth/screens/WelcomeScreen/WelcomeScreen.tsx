@@ -1,23 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FormField,
-  FormScreen,
-  InlineNotice,
-  Text,
-  Touchable,
-} from '../../../../shared/components';
+import { Button, FormField, FormScreen, Text, Touchable } from '../../../../shared/components';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { AddressField } from '../../components/fields';
-import { useAuthState } from '../../hooks/useAuthState';
 import { Hero } from './Hero';
 import { Sky } from './Sky';
 import { useInviteForm } from './useInviteForm';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
-  const wasRemoved = useAuthState().status === 'removed';
   const { form, needsAddress, suggestAddressFrom, paste, submit } = useInviteForm();
 
   const buttons = (
@@ -38,8 +29,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
   return (
     <FormScreen background={<Sky />} footer={buttons}>
-      <Hero givesWay={needsAddress || wasRemoved} />
-      {wasRemoved && <InlineNotice message={t('auth.removed')} />}
+      <Hero givesWay={needsAddress} />
       <FormField
         control={form.control}
         name="invite"

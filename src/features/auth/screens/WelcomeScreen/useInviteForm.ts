@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../../shared/device/Device';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useOpenedLink } from '../../hooks/useOpenedLink';
-import {
-  welcomeFormSchema,
-  type InviteToCheck,
-  type WelcomeValues,
-} from '../../parsing/formSchemas';
+import { welcomeFormSchema, type WelcomeValues } from '../../parsing/formSchemas';
 import { readInvite } from '../../parsing/invites';
+import type { ServerLink } from '../../parsing/links';
 import { checkInvite } from '../../services/accounts';
 import { describeAuthError } from '../../services/describeAuthError';
 import { ConnectionError, findServer } from '../../services/findServer';
+import { checkResetLink } from '../../services/resets';
 
 interface InviteForm {
-  form: UseFormReturn<WelcomeValues, unknown, InviteToCheck>;
+  form: UseFormReturn<WelcomeValues, unknown, ServerLink>;
   /** A bare code names no server. */
   needsAddress: boolean;
   suggestAddressFrom: (text: string) => void;
@@ -27,26 +25,31 @@ function isBareCode(text: string): boolean {
   return readInvite(text).found === 'code';
 }
 
-/** Takes an invite that is typed, pasted or opened as a link, and leads to Create Account. */
+/** Takes an invite or a reset link that is typed, pasted or opened, and leads to its screen. */
 export function useInviteForm(): InviteForm {
   const { t } = useTranslation();
   const { allowsPlainHttp, clipboard } = useDevice();
   const navigation = useAppNavigation();
-  const form = useForm<WelcomeValues, unknown, InviteToCheck>({
+  const form = useForm<WelcomeValues, unknown, ServerLink>({
     resolver: zodResolver(welcomeFormSchema(t)),
     defaultValues: { invite: '', address: '' },
   });
   const needsAddress = isBareCode(useWatch({ control: form.control, name: 'invite' }));
 
-  async function check({ code, address }: InviteToCheck): Promise<void> {
+  async function check(link: ServerLink): Promise<void> {
     const text = form.getValues('invite');
     // A slow server may answer after the member has moved on to another invite or screen.
     const isStillWanted = (): boolean =>
       form.getValues('invite') === text && navigation.isFocused();
     try {
-      const server = await findServer(address, allowsPlainHttp);
-      await checkInvite(server, code);
-      if (isStillWanted()) navigation.navigate('CreateAccount', { server, inviteCode: code });
+      if (link.kind === 'reset') {
+        const reset = await checkResetLink(link, allowsPlainHttp);
+        if (isStillWanted()) navigation.navigate('NewPassword', reset);
+        return;
+      }
+      const server = await findServer(link.address, allowsPlainHttp);
+      await checkInvite(server, link.code);
+      if (isStillWanted()) navigation.navigate('CreateAccount', { server, inviteCode: link.code });
     } catch (error) {
       const field = error instanceof ConnectionError && isBareCode(text) ? 'address' : 'invite';
       if (isStillWanted()) form.setError(field, { message: describeAuthError(error, t) });

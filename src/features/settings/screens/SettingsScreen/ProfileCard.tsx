@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Skeleton, SkeletonGroup, Text } from '../../../../shared/components';
+import { Button, Card, Skeleton, SkeletonGroup, Text } from '../../../../shared/components';
+import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { MemberAvatar, useMe } from '../../../members';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const me = useMe();
   if (!me) return <LoadingCard />;
   return (
@@ -16,9 +18,16 @@ export function ProfileCard(): ReactElement {
           {me.displayName}
         </Text>
         <Text variant="small" tone="hint">
-          {t(`settings.handle.${me.role}`, { username: me.username })}
+          {t(`admin.handle.${me.role}`, { username: me.username })}
         </Text>
       </View>
+      <Button
+        label={t('common.edit')}
+        aria-label={t('settings.profile.title')}
+        variant="quiet"
+        size="small"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
     </Card>
   );
 }

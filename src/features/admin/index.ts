@@ -1,0 +1,1 @@
+export { HostAdminScreen } from './screens/HostAdminScreen/HostAdminScreen';
