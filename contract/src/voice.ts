@@ -50,7 +50,8 @@ export interface CallToken {
  * What a connection is for. A member has at most one of each.
  * - `voice` sends a microphone, if there is one, and receives four tracks of current speakers.
  * - `share` sends a screen.
- * - `watch` receives the shared screen. It needs the same session's `voice` in that call.
+ * - `watch` receives the shared screen. Keep one only while the session has a `sharerId` and this
+ *   client's `voice` is connected, and make a new one when either comes back.
  */
 export const callRoleSchema = z.enum(['voice', 'share', 'watch']);
 export type CallRole = z.infer<typeof callRoleSchema>;

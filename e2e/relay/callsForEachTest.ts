@@ -1,5 +1,10 @@
 import type { Browser, Page } from 'playwright-core';
-import { addCaller, openCallPage, type CallerHandle } from '../../dev/testing/calls/callers';
+import {
+  addCaller,
+  joinVoice,
+  openCallPage,
+  type CallerHandle,
+} from '../../dev/testing/calls/callers';
 import type { Route } from '../../dev/testing/calls/page/route';
 import { startTestServer, type TestMember, type TestServer } from '../../dev/testing/server';
 import { launchBrowser } from '../harness/browser';
@@ -20,8 +25,7 @@ export class Calls {
   /** A new member, once they are in the call. They sing this tone, or with null only listen. */
   async join(username: string, tone: number | null, route?: Route): Promise<CallerHandle> {
     const caller = await this.callerOf(await this.server.join(username), route);
-    await caller.evaluate((self, frequency) => self.join(frequency), tone);
-    await this.page.waitForFunction((self) => self.states.voice?.status === 'connected', caller);
+    await joinVoice(this.page, caller, tone);
     return caller;
   }
 

@@ -115,6 +115,16 @@ test('archiving the room stops the share, and says so', async () => {
   await expectNotice('no longer open');
 });
 
+test('a sharer who is removed is signed out, and told why', async () => {
+  const maya = await calls.server.join('maya');
+  await signInToShare(page, 'maya');
+  await shareIn(page, 'General');
+
+  await calls.server.host.delete(`/members/${maya.id}`);
+
+  await expectNotice('You were removed from this server.');
+});
+
 test('a browser that may not capture the screen gets advice', async () => {
   await signInToShare(page, 'sam_k');
   await page.evaluate(() => {

@@ -31,6 +31,16 @@ export function addCaller(
   return page.evaluateHandle((given) => window.callTools.createCaller(given), options);
 }
 
+/** Resolves once the caller is connected. They sing this tone, or with null only listen. */
+export async function joinVoice(
+  page: Page,
+  caller: CallerHandle,
+  tone: number | null,
+): Promise<void> {
+  await caller.evaluate((self, frequency) => self.join(frequency), tone);
+  await page.waitForFunction((self) => self.states.voice?.status === 'connected', caller);
+}
+
 /** From its next load, this page's screen picker gives the known picture: 1080p of small text. */
 export async function pickKnownScreen(page: Page): Promise<void> {
   await addCallTools(page);

@@ -1,7 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { toTime, type VoiceSession } from '@porchlight/contract';
 import type { Needs } from '../../services';
+import type { ConversationDirectory } from '../conversations/ConversationDirectory';
 import type { Seat, Seats } from './Seats';
+
+interface AnnouncerNeeds extends Needs<'clock' | 'events' | 'hub'> {
+  conversationDirectory: Pick<ConversationDirectory, 'audienceOf'>;
+}
 
 /** The session as it is with these seats. Those who were already there keep their order. */
 function describe(before: VoiceSession, seats: Seat[]): VoiceSession {
@@ -23,7 +28,7 @@ export class Announcer {
   private readonly conversationIdsByMember = new Map<string, string | null>();
 
   constructor(
-    private readonly needs: Needs<'clock' | 'conversationDirectory' | 'events' | 'hub'>,
+    private readonly needs: AnnouncerNeeds,
     private readonly seats: Seats,
   ) {}
 

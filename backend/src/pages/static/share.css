@@ -16,6 +16,13 @@
   outline-offset: 2px;
 }
 
+/* Smaller than on the other pages, so that each step's button shows on a laptop without scrolling. */
+.logo {
+  width: 110px;
+  margin-bottom: -20px;
+  padding: 22px;
+}
+
 .step {
   display: grid;
   gap: 16px;
@@ -125,6 +132,7 @@ figure.card {
 video {
   display: block;
   width: 100%;
+  max-height: 45dvh;
   aspect-ratio: 16 / 9;
   background: black;
 }
