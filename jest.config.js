@@ -4,6 +4,7 @@ process.env.TZ = 'America/New_York';
 // Jest loads CommonJS only, and these ship ES modules, JSX or Flow.
 const packagesToCompile = [
   '@?react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@shopify/flash-list',
   'emoji-regex',

@@ -10,15 +10,12 @@ import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { createMediaParts } from './media';
 import type { NotificationCenter } from './NotificationCenter';
-import { NotificationCenter } from './NotificationCenter';
 import { createNotifier, createStayConnected } from './notifier';
 import { permissions } from './permissions';
 import { secureStore } from './secureStore';
 import { createStorage } from './storage';
 
 export function createNativeDevice(notificationCenter: NotificationCenter): Device {
-  const notificationCenter = new NotificationCenter();
-  notificationCenter.register();
   return {
     clock: systemClock,
     allowsPlainHttp: __DEV__,
