@@ -1,1 +1,33 @@
-export const media = {} as const;
+export const media = {
+  spoken: {
+    photo: 'Photo, {{name}}',
+    video: 'Video, {{name}}',
+    file: 'File, {{name}}, {{size}}',
+    voice: 'Voice message, {{length}}',
+  },
+  size: { bytes: '{{size}} B', kilobytes: '{{size}} KB', megabytes: '{{size}} MB' },
+  play: { voice: 'Play voice message', video: 'Play video' },
+  pause: 'Pause',
+  position: 'Position',
+  positionOf: '{{position}} of {{length}}',
+  inCall: {
+    voice: 'Voice messages can’t play while you’re in voice. Leave the call to listen.',
+    video: 'Videos can’t play while you’re in voice. Leave the call to watch.',
+  },
+  unplayable: 'This phone couldn’t play that. You can still save or share it.',
+  videoFailed: 'This video didn’t play. You can still save or share it.',
+  videoOffline: 'This video will play when you’re back online.',
+  uploading: 'Uploading {{percent}}%',
+  cancelUpload: 'Cancel upload',
+  save_one: 'Save',
+  save_other: 'Save all {{count}}',
+  saving: 'Saving…',
+  savedToPhotos: 'Saved to your photos',
+  saved: 'Saved',
+  denied: {
+    microphone: 'Porchlight needs the microphone to record. Allow it in Settings.',
+    camera: 'Porchlight needs the camera to take photos and videos. Allow it in Settings.',
+    addToPhotos: 'Porchlight may not add to your photos. Allow it in Settings.',
+  },
+  openSettings: 'Open Settings',
+} as const;

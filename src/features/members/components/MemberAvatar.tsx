@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Avatar } from '../../../shared/components';
-import { useMemberName } from '../hooks/useMembers';
+import { Avatar, Picture } from '../../../shared/components';
+import { useMember, useMemberName } from '../hooks/useMembers';
 
 interface MemberAvatarProps {
   userId: string;
@@ -8,5 +8,11 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ userId, size }: MemberAvatarProps): ReactElement {
-  return <Avatar userId={userId} name={useMemberName(userId)} size={size} />;
+  // Only the key is used, so that the token goes to no address but the one the member signed in at.
+  const photoKey = useMember(userId)?.avatarUrl?.split('/').at(-1);
+  return (
+    <Avatar userId={userId} name={useMemberName(userId)} size={size}>
+      {photoKey ? <Picture key={photoKey} address={{ route: `/avatars/${photoKey}` }} /> : null}
+    </Avatar>
+  );
 }

@@ -23,7 +23,7 @@ export function Picture({ address, fit = 'cover', fallback }: PictureProps): Rea
   const { number, accessToken, hasFailed, fail } = useLoadAttempt();
   const source = 'route' in address ? remoteOf(client, address.route, accessToken) : address;
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center">
+    <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
       <CachedImage key={number} source={source} fit={fit} onError={fail} />
       {hasFailed && fallback}
     </View>

@@ -1,0 +1,31 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+const LOWEST_BAR = 4;
+
+interface WaveformProps {
+  /** Each from 0 to 100. */
+  bars: number[];
+  /** The share of the bars that is lit. */
+  played?: number;
+  height?: number;
+}
+
+/** Spreads its bars over the width that it is given. */
+export function Waveform({ bars, played = 1, height = 24 }: WaveformProps): ReactElement {
+  return (
+    <View className="flex-row items-center justify-between gap-px" style={{ height }}>
+      {bars.map((bar, index) => (
+        <View
+          key={index}
+          className={clsx(
+            'w-[3px] shrink rounded-full',
+            index < played * bars.length ? 'bg-action' : 'bg-idle',
+          )}
+          style={{ height: Math.max(LOWEST_BAR, (height * bar) / 100) }}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+export { MessageAttachments } from './components/MessageAttachments';
+export { PermissionNotice } from './components/PermissionNotice';
+export { Thumbnail } from './components/Thumbnail';
+export { VoiceClip } from './components/VoiceClip';
+export { Waveform } from './components/Waveform';
+export { useSilenceOnLeaving } from './hooks/useClip';
+export { useExport } from './hooks/useExport';
+export { MediaScreen } from './screens/MediaScreen/MediaScreen';
+export { MediaViewerScreen } from './screens/MediaViewerScreen/MediaViewerScreen';
+export { Media, MediaProvider, useMedia } from './services/Media';
+export { loudnessOf, resample } from './services/waveform';

@@ -1,0 +1,68 @@
+import type { MediaItem } from '@porchlight/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useToast } from '../../../../shared/components';
+import { useAppNavigation } from '../../../../shared/navigation/routes';
+import { useMedia } from '../../services/Media';
+import { Pages } from './Pages';
+import { useVideo } from './useVideo';
+import { ViewerFooter } from './ViewerFooter';
+import { ViewerHeader } from './ViewerHeader';
+
+const NEAR_END = 5;
+
+interface ViewerProps {
+  items: MediaItem[];
+  firstId: string;
+  onNearEnd?: () => void;
+}
+
+export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement {
+  const { clips } = useMedia();
+  // By id, because arrivals and deletes move an item's place.
+  const [shownId, setShownId] = useState(firstId);
+  const [hasControls, setHasControls] = useState(true);
+  const shown = items.find(({ id }) => id === shownId);
+  const video = useVideo(shown);
+  useCloseWhen(shown === undefined);
+
+  function show(item: MediaItem): void {
+    setShownId(item.id);
+    video.reset();
+    void clips.silence();
+    if (item.type !== 'photo') setHasControls(true);
+    if (items.slice(-NEAR_END).includes(item)) onNearEnd?.();
+  }
+
+  return (
+    <View className="flex-1 bg-black">
+      {shown && (
+        <>
+          {hasControls && <ViewerHeader item={shown} />}
+          <Pages
+            items={items}
+            shown={shown}
+            video={video.view}
+            onShow={show}
+            onTap={() => setHasControls((had) => !had)}
+          />
+          {hasControls && <ViewerFooter item={shown} video={video} />}
+        </>
+      )}
+    </View>
+  );
+}
+
+function useCloseWhen(isDeleted: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const shouldClose = useIsFocused() && isDeleted;
+  useEffect(() => {
+    if (!shouldClose) return;
+    toast.show(t('gallery.viewer.deleted'));
+    navigation.goBack();
+  }, [shouldClose, navigation, t, toast]);
+}
