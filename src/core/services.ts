@@ -1,7 +1,8 @@
 import { Heartbeat, Presences } from '../features/buddies';
-import { Drafts } from '../features/composer';
+import { Drafts, LeftoverFiles } from '../features/composer';
 import { History, Sync } from '../features/history';
 import { Knocks } from '../features/knocks';
+import { Media } from '../features/media';
 import { Notifications } from '../features/notifications';
 import { Outbox } from '../features/outbox';
 import { Voice } from '../features/voice';
@@ -15,6 +16,8 @@ export interface Services {
   sync: Sync;
   outbox: Outbox;
   drafts: Drafts;
+  leftoverFiles: LeftoverFiles;
+  media: Media;
   heartbeat: Heartbeat;
   presences: Presences;
   knocks: Knocks;
@@ -27,6 +30,8 @@ export function createServices(client: Client): Services {
   const sync = new Sync(client, history);
   const outbox = new Outbox(client, history);
   const drafts = new Drafts(client, history);
+  const leftoverFiles = new LeftoverFiles(client.device.files, outbox, drafts);
+  const media = new Media(client, history);
   const heartbeat = new Heartbeat(client);
   const presences = new Presences(client);
   const knocks = new Knocks(client);
@@ -38,6 +43,8 @@ export function createServices(client: Client): Services {
     sync,
     outbox,
     drafts,
+    leftoverFiles,
+    media,
     heartbeat,
     presences,
     knocks,
@@ -53,6 +60,8 @@ function inStartOrder(services: Services): Service[] {
     services.sync,
     services.outbox,
     services.drafts,
+    services.leftoverFiles,
+    services.media,
     services.heartbeat,
     services.presences,
     services.knocks,

@@ -2,6 +2,7 @@ import type { Episode } from '../episode';
 import { dmEpisodes } from './dms';
 import { gameNightEpisodes } from './gameNight';
 import { generalEpisodes } from './general';
+import { mediaEpisodes } from './media';
 import { movingDayEpisodes } from './movingDay';
 import { pollEpisodes } from './polls';
 import { readingEpisodes } from './reading';
@@ -14,6 +15,7 @@ export const episodes: Episode[] = [
   ...dmEpisodes,
   ...gameNightEpisodes,
   ...generalEpisodes,
+  ...mediaEpisodes,
   ...movingDayEpisodes,
   ...pollEpisodes,
   ...readingEpisodes,

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Stack, STACK_OPTIONS } from '../../../src/core/navigation/stack';
 import { ServiceProviders } from '../../../src/core/providers/ServiceProviders';
 import { UiProviders } from '../../../src/core/providers/UiProviders';
+import { MediaViewerScreen } from '../../../src/features/media';
 import { ConversationScreen } from '../../../src/features/messages';
 import { PollComposerScreen } from '../../../src/features/polls';
 import { OverlayHost } from '../../../src/shared/components';
@@ -37,6 +38,7 @@ export async function renderConversation(
                 component={ConversationScreen}
                 initialParams={params}
               />
+              <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
               <Stack.Screen name="PollComposer" component={PollComposerScreen} />
               <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
             </Stack.Navigator>

@@ -5,6 +5,7 @@ import { NewPasswordScreen } from '../../features/auth';
 import { NewDmScreen } from '../../features/dms';
 import { ArchivedScreen } from '../../features/home';
 import { KnockBanner } from '../../features/knocks';
+import { MediaViewerScreen } from '../../features/media';
 import { ConversationScreen } from '../../features/messages';
 import {
   NotificationsHost,
@@ -47,6 +48,11 @@ export function SignedInStack(): ReactElement {
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="Conversation" component={ConversationRoute} />
+        <Stack.Screen
+          name="MediaViewer"
+          component={MediaViewerScreen}
+          options={{ animation: 'fade', orientation: 'default', gestureEnabled: false }}
+        />
         <Stack.Screen name="ConversationSearch" component={ConversationSearchScreen} />
         <Stack.Screen
           name="PollComposer"

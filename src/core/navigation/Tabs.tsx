@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignedInLinks } from '../../features/auth';
 import { BuddiesScreen } from '../../features/buddies';
 import { HomeScreen } from '../../features/home';
+import { MediaScreen } from '../../features/media';
 import { SearchScreen } from '../../features/search';
 import { SettingsScreen } from '../../features/settings';
 import { MiniBar } from '../../features/voice';
@@ -39,6 +40,11 @@ export function Tabs(): ReactElement {
         name="Buddies"
         component={BuddiesScreen}
         options={tab(t('buddies.title'), 'people', 'people-outline')}
+      />
+      <Tab.Screen
+        name="Media"
+        component={MediaScreen}
+        options={tab(t('gallery.title'), 'images', 'images-outline')}
       />
       <Tab.Screen
         name="Search"

@@ -4,6 +4,7 @@ import { PresencesProvider } from '../../features/buddies';
 import { DraftsProvider } from '../../features/composer';
 import { HistoryProvider } from '../../features/history';
 import { KnocksProvider } from '../../features/knocks';
+import { MediaProvider } from '../../features/media';
 import { NotificationsProvider } from '../../features/notifications';
 import { OutboxProvider } from '../../features/outbox';
 import { VoiceProvider } from '../../features/voice';
@@ -26,7 +27,7 @@ export function ServiceProviders({ services, children }: ServiceProvidersProps):
                 <KnocksProvider value={services.knocks}>
                   <VoiceProvider value={services.voice}>
                     <NotificationsProvider value={services.notifications}>
-                      {children}
+                      <MediaProvider value={services.media}>{children}</MediaProvider>
                     </NotificationsProvider>
                   </VoiceProvider>
                 </KnocksProvider>

@@ -1,4 +1,5 @@
 export { ConversationAvatar } from './components/ConversationAvatar';
+export { useConversationOptions } from './hooks/useConversationOptions';
 export {
   useConversation,
   useConversations,

@@ -6,5 +6,6 @@ export {
   useMemberName,
   useMembers,
   useNameOf,
+  useSenderName,
 } from './hooks/useMembers';
 export { findMember, membersQuery, receiveMember } from './services/membersCache';

@@ -1,4 +1,4 @@
-import type { Server } from '@porchlight/contract';
+import type { MediaItem, MediaQuery, Server } from '@porchlight/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
@@ -13,6 +13,7 @@ import type {
 export type TabRoutes = {
   Rooms: undefined;
   Buddies: undefined;
+  Media: undefined;
   Search: undefined;
   Settings: undefined;
 };
@@ -29,6 +30,11 @@ export type StackRoutes = {
   Notifications: undefined;
   /** With `messageId`, it opens at that message and highlights it. Null goes to the newest. */
   Conversation: { conversationId: string; messageId?: string | null };
+  /** It swipes through one message's attachments, or through Media under a filter. */
+  MediaViewer: {
+    attachmentId: string;
+    among: MediaItem[] | Pick<MediaQuery, 'type' | 'conversationId'>;
+  };
   ConversationSearch: { conversationId: string };
   VoiceRoom: { conversationId: string };
   ScreenViewer: { conversationId: string; sharerId: string };

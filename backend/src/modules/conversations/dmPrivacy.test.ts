@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { drawPhoto, share } from '../../../../dev/testing/files';
 import { serverForEachTest, type Method, type TestSocket } from '../../../../dev/testing/server';
 
 const SECRET = 'surprise party';
 
-/** What the DM holds. A route names one of these as `:dm` or `:message`. */
-type Ids = Record<'dm' | 'message', string>;
+/** What the DM holds. A route names one of these as in `:dm`. */
+type Ids = Record<'dm' | 'message' | 'file' | 'thumbnail', string>;
 
 /** Every route that can be given one of the DM's ids, and the status with which it refuses. */
 const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
@@ -26,6 +27,9 @@ const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
   ['delete', '/messages/:message/reactions/👍', 404],
   ['put', '/messages/:message/vote', 404, { optionIndexes: [0] }],
   ['post', '/messages/:message/close-poll', 404],
+  ['get', '/attachments/:file', 404],
+  ['get', '/attachments/:thumbnail', 404],
+  ['get', '/media?conversationId=:dm', 404],
   ['get', '/search?q=party&conversationId=:dm', 404],
   ['get', '/search?q=party&before=:message', 404],
 ];
@@ -34,6 +38,7 @@ const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
 const ROUTES_THAT_LIST = [
   '/conversations',
   '/changes?since=:cursor',
+  '/media',
   '/presence',
   '/search?q=party',
 ];
@@ -50,12 +55,13 @@ beforeEach(async () => {
   cursor = await server.host.cursor();
 
   const dm = await maya.openDm(theo);
-  const message = await maya.send(dm.id, 'A plan');
+  const message = await share(maya, dm.id, [await drawPhoto()], 'A plan');
+  const { storageKey, thumbnailKey } = message.attachments[0]!;
   await maya.patch(`/messages/${message.id}`, { body: SECRET }).expect(200);
   await theo.react(message.id, '👍');
   await theo.put(`/conversations/${dm.id}/read`, { messageId: message.id }).expect(204);
   await theo.delete(`/messages/${(await theo.send(dm.id, 'Oops')).id}`).expect(200);
-  ids = { dm: dm.id, message: message.id };
+  ids = { dm: dm.id, message: message.id, file: storageKey, thumbnail: thumbnailKey! };
 });
 
 async function askAsHost(about: Ids, method: Method, path: string, body?: object) {
@@ -73,7 +79,9 @@ test.each(ROUTES_THAT_TAKE_AN_ID)(
   '%s %s answers an outsider as if there were no DM',
   async (...route) => {
     const [method, path, status, body] = route;
-    const absent = await askAsHost({ dm: randomUUID(), message: randomUUID() }, method, path, body);
+    const other = randomUUID();
+    const unknown = { dm: other, message: other, file: other, thumbnail: other };
+    const absent = await askAsHost(unknown, method, path, body);
 
     expect(await askAsHost(ids, method, path, body)).toEqual({ status, text: absent.text });
   },

@@ -18,6 +18,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   removeNamed: 'Remove {{name}}',
+  filterChoice: '{{filter}}: {{choice}}',
   clearSearch: 'Clear search',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

@@ -9,7 +9,6 @@ export const search = {
     anyone: 'Anyone',
     who: 'Sent by',
     hasFile: 'Has file',
-    spoken: '{{filter}}: {{choice}}',
     clear: 'Clear filters',
   },
   idle: {

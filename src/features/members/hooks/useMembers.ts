@@ -38,6 +38,13 @@ export function useMemberName(userId: string | null): string {
   return useMember(userId)?.displayName ?? t('members.unknown');
 }
 
+/** A member's name, or "You". */
+export function useSenderName(senderId: string | null): string {
+  const { t } = useTranslation();
+  const name = useMemberName(senderId);
+  return senderId === useClient().userId ? t('members.you') : name;
+}
+
 /** For naming several members at once. */
 export function useNameOf(): (userId: string | null) => string {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { formatClockTime } from '../../../shared/utils/dates';
 import { spokenActions } from '../../../shared/utils/spokenActions';
 import { useStartDraft } from '../../composer';
 import { summarizeMessage } from '../../conversations';
+import { useSenderName } from '../../members';
 import type { ShownMessage } from '../../outbox';
 import { MessageSheet } from '../components/sheets/MessageSheet';
 import { canRespondTo } from '../services/abilities';
 import { findLinks } from '../services/textParts';
-import { useSenderName } from './useSenderName';
 
 export interface MessageGestures {
   /** A long press. A control inside the bubble passes it on, as it takes the touch for itself. */

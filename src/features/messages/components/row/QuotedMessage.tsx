@@ -2,19 +2,20 @@ import type { Quote } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, Touchable } from '../../../../shared/components';
-import { describeQuote } from '../../../composer';
-import { useSenderName } from '../../hooks/useSenderName';
+import { useQuoteText } from '../../../composer';
+import { useSenderName } from '../../../members';
 
 interface QuotedMessageProps {
+  conversationId: string;
   quote: Quote;
   onJump: (messageId: string) => void;
   onLongPress: () => void;
 }
 
-export function QuotedMessage({ quote, onJump, onLongPress }: QuotedMessageProps): ReactElement {
+export function QuotedMessage({ conversationId, quote, onJump, onLongPress }: QuotedMessageProps): ReactElement {
   const { t } = useTranslation();
   const name = useSenderName(quote.senderId);
-  const text = describeQuote(quote, t);
+  const text = useQuoteText(conversationId, quote);
   return (
     <Touchable
       aria-label={t('messages.spokenQuote', { name, text })}

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SheetTitle, Text } from '../../../../shared/components';
-import { MemberAvatar } from '../../../members';
+import { MemberAvatar, useSenderName } from '../../../members';
 import type { ShownMessage } from '../../../outbox';
 import { useLiveMessage } from '../../hooks/useLiveMessage';
-import { useSenderName } from '../../hooks/useSenderName';
 
 export function WhoReacted({ opened }: { opened: ShownMessage }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip, Icon, usePickOption, type PickerOption } from '../../../../shared/components';
-import { useConversations, useTitleOf } from '../../../conversations';
+import {
+  Chip,
+  CHOICE_PICTURE_SIZE,
+  ChoiceChip,
+  type PickerOption,
+} from '../../../../shared/components';
+import { useConversationOptions } from '../../../conversations';
 import { MemberAvatar, useMembers } from '../../../members';
 import type { Filters } from '../../services/results';
 
@@ -14,32 +19,8 @@ interface FilterChipsProps {
 
 type Option = PickerOption<string>;
 
-const PICTURE_SIZE = 28;
-
 function byLabel(first: Option, second: Option): number {
   return first.label.localeCompare(second.label);
-}
-
-/** Rooms, then DMs. */
-function useConversationOptions(): Option[] {
-  const conversations = useConversations().data ?? [];
-  const titleOf = useTitleOf();
-  return ['room', 'dm'].flatMap((kind) =>
-    conversations
-      .filter((conversation) => conversation.kind === kind)
-      .map((conversation) => ({
-        value: conversation.id,
-        label: titleOf(conversation),
-        leading: (
-          <Icon
-            name={kind === 'room' ? 'chatbubbles-outline' : 'person-outline'}
-            size={PICTURE_SIZE}
-            tone="action"
-          />
-        ),
-      }))
-      .sort(byLabel),
-  );
 }
 
 function useSenderOptions(): Option[] {
@@ -48,7 +29,7 @@ function useSenderOptions(): Option[] {
       value: id,
       label: displayName,
       subtitle: `@${username}`,
-      leading: <MemberAvatar userId={id} size={PICTURE_SIZE} />,
+      leading: <MemberAvatar userId={id} size={CHOICE_PICTURE_SIZE} />,
     }))
     .sort(byLabel);
 }
@@ -89,51 +70,6 @@ export function FilterChips({ filters, onChange, disabled }: FilterChipsProps): 
           onPress={() => onChange({ ...filters, hasAttachment: !filters.hasAttachment })}
         />
       </ScrollView>
-    </View>
-  );
-}
-
-interface ChoiceChipProps {
-  title: string;
-  anyLabel: string;
-  options: Option[];
-  value: string | undefined;
-  disabled: boolean;
-  onChange: (value: string | undefined) => void;
-}
-
-function ChoiceChip({
-  title,
-  anyLabel,
-  options,
-  value,
-  disabled,
-  onChange,
-}: ChoiceChipProps): ReactElement {
-  const { t } = useTranslation();
-  const pickOption = usePickOption();
-  const choice = options.find((option) => option.value === value)?.label ?? anyLabel;
-
-  async function pick(): Promise<void> {
-    const leading = <Icon name="apps-outline" size={PICTURE_SIZE} tone="action" />;
-    const picked = await pickOption<string | null>({
-      title,
-      options: [{ value: null, label: anyLabel, leading }, ...options],
-      selected: value ?? null,
-    });
-    if (picked !== undefined) onChange(picked ?? undefined);
-  }
-
-  return (
-    <View className="max-w-56">
-      <Chip
-        dropdown
-        label={choice}
-        aria-label={t('search.filters.spoken', { filter: title, choice })}
-        selected={value !== undefined}
-        disabled={disabled}
-        onPress={() => void pick()}
-      />
     </View>
   );
 }

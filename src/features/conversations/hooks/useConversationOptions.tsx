@@ -1,0 +1,24 @@
+import { CHOICE_PICTURE_SIZE, Icon, type PickerOption } from '../../../shared/components';
+import { useConversations, useTitleOf } from './useConversations';
+
+/** Rooms, then DMs. */
+export function useConversationOptions(): PickerOption<string>[] {
+  const conversations = useConversations().data ?? [];
+  const titleOf = useTitleOf();
+  return ['room', 'dm'].flatMap((kind) =>
+    conversations
+      .filter((conversation) => conversation.kind === kind)
+      .map((conversation) => ({
+        value: conversation.id,
+        label: titleOf(conversation),
+        leading: (
+          <Icon
+            name={kind === 'room' ? 'chatbubbles-outline' : 'person-outline'}
+            size={CHOICE_PICTURE_SIZE}
+            tone="action"
+          />
+        ),
+      }))
+      .sort((first, second) => first.label.localeCompare(second.label)),
+  );
+}
