@@ -11,7 +11,7 @@ export { Touchable, type TouchableProps } from './basics/Touchable';
 
 export { Button, type ButtonProps } from './controls/Button';
 export { Chip } from './controls/Chip';
-export { ChoiceChip } from './controls/ChoiceChip';
+export { CHOICE_PICTURE_SIZE, ChoiceChip } from './controls/ChoiceChip';
 export { IconButton, type IconButtonProps } from './controls/IconButton';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { Switch } from './controls/Switch';
