@@ -1,5 +1,6 @@
 import type { Message } from '@porchlight/contract';
 import type { Entry, Target, Write } from '../../src/features/outbox';
+import type { LocalFile } from '../../src/shared/device/files';
 
 type Sent = Pick<Message, 'id' | 'conversationId' | 'body' | 'replyTo'>;
 
@@ -9,9 +10,9 @@ export function targetOf({ conversationId, id }: Pick<Message, 'id' | 'conversat
   return { conversationId, messageId: id };
 }
 
-export function sendOf(message: Sent): Write {
+export function sendOf(message: Sent, files?: LocalFile[]): Write {
   const { body, replyTo } = message;
-  return { ...targetOf(message), kind: 'send', body, replyTo, poll: null };
+  return { ...targetOf(message), kind: 'send', body, replyTo, poll: null, files };
 }
 
 export function editOf(message: Message, body: string): Write {

@@ -1,4 +1,5 @@
 export { Composer } from './components/Composer';
+export { useQuoteText } from './hooks/useQuoteText';
 export { useStartDraft } from './hooks/useStartDraft';
-export { describeQuote } from './services/describeQuote';
 export { Drafts, DraftsProvider, useDrafts } from './services/Drafts';
+export { LeftoverFiles } from './services/LeftoverFiles';

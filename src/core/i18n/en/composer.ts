@@ -18,6 +18,28 @@ export const composer = {
   charactersLeft_other: '{{count}} characters left',
   tooLong_one: 'That’s 1 character too long. Shorten it, or send it in parts.',
   tooLong_other: 'That’s {{count, number}} characters too long. Shorten it, or send it in parts.',
+  attach: 'Attach',
+  attaching: 'Attaching',
+  menu: {
+    library: 'Photo library',
+    photo: 'Take a photo',
+    video: 'Take a video',
+    files: 'Files',
+    poll: 'Poll',
+  },
+  refused: {
+    tooLarge: '“{{name}}” is over {{limit}} MB, so it can’t be sent.',
+    unreadable: '“{{name}}” couldn’t be copied. Check that this phone has free space.',
+    full: 'A message holds {{limit}} attachments. Send these first.',
+    surplus_one: 'A message holds {{limit}} attachments, so the last one was left out.',
+    surplus_other: 'A message holds {{limit}} attachments, so the last {{count}} were left out.',
+  },
+  pickFailed: {
+    library: 'This phone couldn’t hand over those photos.',
+    photo: 'This phone couldn’t take a photo.',
+    video: 'This phone couldn’t take a video.',
+    files: 'This phone couldn’t hand over those files.',
+  },
   quoteWithoutText: 'Attachment or poll',
   readOnly: {
     room: 'This room is archived. You can read it, and a host can bring it back.',

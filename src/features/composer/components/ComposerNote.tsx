@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FieldError, Text } from '../../../shared/components';
+import { FieldError, InlineNotice, Text } from '../../../shared/components';
+import { PermissionNotice } from '../../media';
+import type { Notice } from '../services/notice';
 
 const COUNT_DOWN_FROM = 200;
 
 interface ComposerNoteProps {
   /** Below zero when the text is too long. */
   charactersLeft: number;
-  problem: string | undefined;
+  notice: Notice | undefined;
 }
 
-/** Why the text cannot go, or how much room it has left. Most of the time it says nothing. */
-export function ComposerNote({ charactersLeft, problem }: ComposerNoteProps): ReactElement | null {
+/** A notice, or how much room the text has left. Most of the time it says nothing. */
+export function ComposerNote({ charactersLeft, notice }: ComposerNoteProps): ReactElement | null {
   const { t } = useTranslation();
-  const refusal = charactersLeft < 0 ? t('composer.tooLong', { count: -charactersLeft }) : problem;
+  if (notice?.kind === 'denied') return <PermissionNotice permission={notice.permission} />;
+  if (notice?.kind === 'hint') return <InlineNotice message={notice.text} />;
+  const refusal =
+    charactersLeft < 0 ? t('composer.tooLong', { count: -charactersLeft }) : notice?.text;
   if (refusal) {
     return (
       <View className="px-2">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, IconButton, Text } from '../../../shared/components';
 import { useClient } from '../../../shared/services';
 import { useMemberName } from '../../members';
-import { describeQuote } from '../services/describeQuote';
+import { useQuoteText } from '../hooks/useQuoteText';
 import type { Draft } from '../services/draft';
 import { useDrafts } from '../services/Drafts';
 
@@ -21,6 +21,7 @@ export function DraftBar({ conversationId, draft }: DraftBarProps): ReactElement
   const { edit, replyTo } = draft;
   const quote = edit?.original ?? replyTo;
   const name = useMemberName(quote?.senderId ?? null);
+  const quoted = useQuoteText(conversationId, quote);
   if (!quote) return null;
 
   const replying =
@@ -33,7 +34,7 @@ export function DraftBar({ conversationId, draft }: DraftBarProps): ReactElement
           {edit ? t('composer.editing') : replying}
         </Text>
         <Text variant="small" tone="hint" numberOfLines={1}>
-          {describeQuote(quote, t)}
+          {quoted}
         </Text>
       </View>
       <IconButton

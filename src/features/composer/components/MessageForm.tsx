@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { BareInput, IconButton } from '../../../shared/components';
 import { useComposer } from '../hooks/useComposer';
-import { shownText } from '../services/draft';
+import { useRecording } from '../hooks/useRecording';
+import { shownFiles, shownText } from '../services/draft';
 import { useDrafts } from '../services/Drafts';
 import { completeMention, mentionAt } from '../services/mentionSuggestions';
+import { AttachButton } from './AttachButton';
 import { ComposerNote } from './ComposerNote';
 import { DraftBar } from './DraftBar';
+import { DraftFiles } from './DraftFiles';
 import { MentionSuggestions } from './MentionSuggestions';
+import { MicrophoneButton } from './MicrophoneButton';
+import { RecordingBar } from './RecordingBar';
 
 export interface MessageFormProps {
   conversation: Conversation;
@@ -20,11 +25,15 @@ export interface MessageFormProps {
 export function MessageForm({ conversation, onSent }: MessageFormProps): ReactElement {
   const { t } = useTranslation();
   const { begun } = useDrafts();
-  const { draft, problem, setText, submit } = useComposer(conversation.id, onSent);
+  const { draft, notice, notify, setText, submit } = useComposer(conversation.id, onSent);
+  const recording = useRecording(conversation.id, notify, submit);
   const input = useRef<TextInput>(null);
   const [caret, setCaret] = useState(Infinity);
 
   const text = shownText(draft);
+  const files = shownFiles(draft);
+  const { take } = recording;
+  const isBlank = text === '' && files.length === 0 && !draft.edit;
   const length = textLength(text.trim());
   const mention = mentionAt(text, Math.min(caret, text.length));
 
@@ -52,26 +61,41 @@ export function MessageForm({ conversation, onSent }: MessageFormProps): ReactEl
         />
       )}
       <DraftBar conversationId={conversation.id} draft={draft} />
-      <ComposerNote charactersLeft={LIMITS.messageBody - length} problem={problem} />
+      <ComposerNote charactersLeft={LIMITS.messageBody - length} notice={notice} />
+      <DraftFiles
+        conversationId={conversation.id}
+        files={files}
+        onRemoved={() => notify(undefined)}
+      />
       <View className="flex-row items-end gap-2">
-        {/* No `maxLength`, which would cut a long paste without a word. */}
-        <BareInput
-          ref={input}
-          multiline
-          aria-label={t('composer.message')}
-          placeholder={t('composer.message')}
-          value={text}
-          onChangeText={setText}
-          onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
-          className="max-h-32 min-h-11 rounded-sheet bg-field px-4"
-        />
-        <IconButton
-          variant="action"
-          icon={draft.edit ? 'checkmark' : 'arrow-up'}
-          label={t(draft.edit ? 'composer.saveEdit' : 'composer.send')}
-          disabled={length === 0 || length > LIMITS.messageBody}
-          onPress={submit}
-        />
+        <View className="flex-1">
+          <View aria-hidden={take !== null} className="flex-row items-end gap-2">
+            {!draft.edit && <AttachButton conversationId={conversation.id} notify={notify} />}
+            {/* No `maxLength`, which would cut a long paste without a word. */}
+            <BareInput
+              ref={input}
+              multiline
+              aria-label={t('composer.message')}
+              placeholder={t('composer.message')}
+              value={text}
+              onChangeText={setText}
+              onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+              className="max-h-32 min-h-11 rounded-sheet bg-field px-4"
+            />
+          </View>
+          {take && <RecordingBar take={take} onCancel={() => recording.end('cancelled')} />}
+        </View>
+        {isBlank || take ? (
+          <MicrophoneButton {...recording} />
+        ) : (
+          <IconButton
+            variant="action"
+            icon={draft.edit ? 'checkmark' : 'arrow-up'}
+            label={t(draft.edit ? 'composer.saveEdit' : 'composer.send')}
+            disabled={length + files.length === 0 || length > LIMITS.messageBody}
+            onPress={submit}
+          />
+        )}
       </View>
     </View>
   );

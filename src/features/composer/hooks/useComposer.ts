@@ -6,15 +6,16 @@ import { useStore } from 'zustand';
 import { useDevice } from '../../../shared/device/Device';
 import { describeError } from '../../../shared/services';
 import { useOutbox } from '../../outbox';
-import { EMPTY_DRAFT, shownText, withShownText, type Draft } from '../services/draft';
+import { EMPTY_DRAFT, shownFiles, shownText, withShownText, type Draft } from '../services/draft';
 import { useDrafts } from '../services/Drafts';
+import type { Notice, Notify } from '../services/notice';
 
 const DOUBLE_TAP_MILLISECONDS = 600;
 
 interface ComposerState {
   draft: Draft;
-  /** Why the last try to send left the text where it was. */
-  problem: string | undefined;
+  notice: Notice | undefined;
+  notify: Notify;
   setText: (text: string) => void;
   submit: () => void;
 }
@@ -25,20 +26,20 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
   const drafts = useDrafts();
   const outbox = useOutbox();
   const draft = useStore(drafts.store, (all) => all[conversationId] ?? EMPTY_DRAFT);
-  const [problem, setProblem] = useState<string>();
+  const [notice, notify] = useState<Notice>();
   // Saving an edit brings back the draft beneath it, which a double tap must not send.
   const ignoreTapsUntil = useRef(0);
 
   function setText(text: string): void {
     ignoreTapsUntil.current = 0;
-    setProblem(undefined);
+    notify(undefined);
     drafts.update(conversationId, withShownText(drafts.of(conversationId), text));
   }
 
-  async function queue({ replyTo, edit }: Draft, body: string): Promise<void> {
+  async function queue({ files, replyTo, edit }: Draft, body: string): Promise<void> {
     if (!edit) {
-      const messageId = createId();
-      await outbox.add({ kind: 'send', conversationId, messageId, body, replyTo, poll: null });
+      const target = { conversationId, messageId: createId() };
+      await outbox.add({ kind: 'send', ...target, body, files, replyTo, poll: null });
       onSent();
     } else if (body !== edit.original.body) {
       await outbox.add({ kind: 'edit', conversationId, messageId: edit.original.id, body });
@@ -49,15 +50,17 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     // Read from the store, as taps can come faster than renders.
     const current = drafts.of(conversationId);
     const { data: body, error } = messageBodySchema.safeParse(shownText(current));
-    setProblem(error?.issues[0]?.message);
-    if (!body || clock.now() < ignoreTapsUntil.current) return;
+    const problem = error?.issues[0]?.message;
+    notify(problem ? { kind: 'problem', text: problem } : undefined);
+    if (body === undefined || (body === '' && shownFiles(current).length === 0)) return;
+    if (clock.now() < ignoreTapsUntil.current) return;
 
     if (current.edit) ignoreTapsUntil.current = clock.now() + DOUBLE_TAP_MILLISECONDS;
     haptics.light();
     drafts
       .handOver(conversationId, (handed) => queue(handed, body))
-      .catch((cause: unknown) => setProblem(describeError(cause, t)));
+      .catch((cause: unknown) => notify({ kind: 'problem', text: describeError(cause, t) }));
   }
 
-  return { draft, problem, setText, submit };
+  return { draft, notice, notify, setText, submit };
 }

@@ -1,5 +1,6 @@
 import { quoteOf, type Cancel, type MessagePage, type Quote } from '@porchlight/contract';
 import { createStore } from 'zustand';
+import { removeLocalFiles, type LocalFile } from '../../../shared/device/files';
 import type { Client, Service } from '../../../shared/services';
 import { createServiceContext } from '../../../shared/utils/createServiceContext';
 import { Listeners } from '../../../shared/utils/Listeners';
@@ -54,6 +55,16 @@ export class Drafts implements Service {
   update(conversationId: string, change: Partial<Draft>): void {
     this.show(conversationId, { ...this.of(conversationId), ...change });
     this.save(conversationId);
+  }
+
+  addFiles(conversationId: string, added: LocalFile[]): void {
+    this.update(conversationId, { files: [...this.of(conversationId).files, ...added] });
+  }
+
+  removeFile(conversationId: string, removed: LocalFile): void {
+    const files = this.of(conversationId).files.filter(({ id }) => id !== removed.id);
+    this.update(conversationId, { files });
+    removeLocalFiles(this.client.device.files, [removed]);
   }
 
   /**

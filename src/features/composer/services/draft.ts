@@ -1,18 +1,20 @@
 import type { Quote } from '@porchlight/contract';
+import type { LocalFile } from '../../../shared/device/files';
 import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 
 /** Drafts are saved as they are, so a new field needs a value in `EMPTY_DRAFT`. */
 export interface Draft {
   text: string;
+  files: LocalFile[];
   replyTo: Quote | null;
-  /** While there is an edit, it has the composer, and the text and reply wait beneath it. */
+  /** While there is an edit, it has the composer, and the rest waits beneath it. */
   edit: { original: Quote; text: string } | null;
 }
 
-export const EMPTY_DRAFT: Draft = { text: '', replyTo: null, edit: null };
+export const EMPTY_DRAFT: Draft = { text: '', files: [], replyTo: null, edit: null };
 
-export function isEmpty({ text, replyTo, edit }: Draft): boolean {
-  return text === '' && !replyTo && !edit;
+export function isEmpty({ text, files, replyTo, edit }: Draft): boolean {
+  return text === '' && files.length === 0 && !replyTo && !edit;
 }
 
 export function hasUnsavedEdit({ edit }: Draft): boolean {
@@ -21,6 +23,10 @@ export function hasUnsavedEdit({ edit }: Draft): boolean {
 
 export function shownText({ text, edit }: Draft): string {
   return edit ? edit.text : text;
+}
+
+export function shownFiles({ files, edit }: Draft): LocalFile[] {
+  return edit ? [] : files;
 }
 
 export function withShownText(draft: Draft, text: string): Draft {
@@ -36,7 +42,8 @@ export function afterSending(draft: Draft): Draft {
 export function withUnsent(current: Draft, unsent: Draft): Draft {
   if (unsent.edit) return { ...current, edit: unsent.edit };
   const text = [unsent.text, current.text].filter((part) => part !== '').join('\n');
-  return { ...current, text, replyTo: current.replyTo ?? unsent.replyTo };
+  const files = [...unsent.files, ...current.files];
+  return { ...current, text, files, replyTo: current.replyTo ?? unsent.replyTo };
 }
 
 /** The messages whose text the draft holds a copy of. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../../shared/components';
 import { summarizeMessage } from '../../../conversations';
+import { MessageAttachments } from '../../../media';
 import type { ShownMessage } from '../../../outbox';
 import { PollCard } from '../../../polls';
 import type { MessageGestures } from '../../hooks/useMessageGestures';
@@ -24,7 +25,7 @@ interface BubbleProps {
 
 export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): ReactElement {
   const { t } = useTranslation();
-  const { body, deleted, localState, poll, replyTo } = message;
+  const { attachments, body, conversationId, deleted, localState, poll, replyTo } = message;
   const shape = clsx('max-w-full rounded-bubble', isOwn ? 'rounded-br-md' : 'rounded-bl-md');
 
   if (deleted) {
@@ -38,23 +39,48 @@ export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): React
   }
 
   const ownFill = localState === 'pending' ? 'bg-bubble-own/70' : 'bg-bubble-own';
-  const frame = clsx('px-3.5 py-2.5', isOwn ? ownFill : 'bg-bubble-friend');
-  const isBare = isLargeEmoji(message) && !replyTo;
+  const hasFiles = attachments.length > 0;
+  const frame = clsx(
+    hasFiles ? 'p-1' : 'gap-1.5 px-3.5 py-2.5',
+    isOwn ? ownFill : 'bg-bubble-friend',
+  );
+  const width = poll ? 'w-72' : attachments.some(({ type }) => type !== 'file') && 'w-64';
+  const isBare = isLargeEmoji(message) && !replyTo && !hasFiles;
+  const longPress = {
+    unstable_pressDelay: PRESS_DELAY,
+    delayLongPress: LONG_PRESS_DELAY,
+    onLongPress: gestures.openSheet,
+  };
   return (
     // Not one element to a screen reader, which could then not reach the controls inside it.
     <Touchable
       accessible={false}
       role="none"
-      unstable_pressDelay={PRESS_DELAY}
-      delayLongPress={LONG_PRESS_DELAY}
-      onLongPress={gestures.openSheet}
-      className={clsx(shape, 'justify-center gap-1.5', !isBare && frame, poll && 'w-72')}
+      {...longPress}
+      className={clsx(shape, 'justify-center', !isBare && frame, width)}
     >
       {replyTo && (
-        <QuotedMessage quote={replyTo} onJump={onJump} onLongPress={gestures.openSheet} />
+        <View className={clsx(hasFiles && 'p-1.5')}>
+          <QuotedMessage
+            conversationId={conversationId}
+            quote={replyTo}
+            onJump={onJump}
+            onLongPress={gestures.openSheet}
+          />
+        </View>
+      )}
+      {hasFiles && (
+        <MessageAttachments
+          message={message}
+          messageProps={{
+            ...longPress,
+            ...gestures.spoken,
+            accessibilityHint: gestures.spoken['aria-label'],
+          }}
+        />
       )}
       {body !== '' && (
-        <View {...gestures.spoken}>
+        <View {...gestures.spoken} className={clsx(hasFiles && 'px-2.5 py-1.5')}>
           <MessageText message={message} gestures={gestures} />
         </View>
       )}

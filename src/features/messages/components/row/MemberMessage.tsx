@@ -11,6 +11,7 @@ import { Footnote } from './Footnote';
 import { ReactionChips } from './ReactionChips';
 import { SenderLine } from './SenderLine';
 import { SwipeToReply } from './SwipeToReply';
+import { UploadNote } from './UploadNote';
 
 export interface MemberMessageProps extends Omit<Row, 'startsDay'> {
   isReadOnly: boolean;
@@ -29,6 +30,12 @@ export function MemberMessage({
   const { senderId, failedEntry } = message;
   const isOwn = senderId === useClient().userId;
   const showsSender = startsRun && !isOwn && senderId !== null;
+  const isUploading = message.localState === 'pending' && message.attachments.length > 0;
+  const footnote = isUploading ? (
+    <UploadNote message={message} />
+  ) : (
+    <Footnote message={message} showsTime={isOwn && endsRun} />
+  );
 
   return (
     <SwipeToReply onReply={gestures.reply}>
@@ -40,11 +47,7 @@ export function MemberMessage({
           {message.reactions.length > 0 && (
             <ReactionChips message={message} isOwn={isOwn} isReadOnly={isReadOnly} />
           )}
-          {failedEntry ? (
-            <FailureNote message={message} entry={failedEntry} />
-          ) : (
-            <Footnote message={message} showsTime={isOwn && endsRun} />
-          )}
+          {failedEntry ? <FailureNote message={message} entry={failedEntry} /> : footnote}
         </View>
       </View>
     </SwipeToReply>

@@ -12,7 +12,12 @@ interface QuotedMessageProps {
   onLongPress: () => void;
 }
 
-export function QuotedMessage({ conversationId, quote, onJump, onLongPress }: QuotedMessageProps): ReactElement {
+export function QuotedMessage({
+  conversationId,
+  quote,
+  onJump,
+  onLongPress,
+}: QuotedMessageProps): ReactElement {
   const { t } = useTranslation();
   const name = useSenderName(quote.senderId);
   const text = useQuoteText(conversationId, quote);

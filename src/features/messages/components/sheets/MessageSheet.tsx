@@ -5,6 +5,7 @@ import { SheetAction, Text, useSheets, useToast } from '../../../../shared/compo
 import { useClient } from '../../../../shared/services';
 import { useStartDraft } from '../../../composer';
 import { summarizeMessage } from '../../../conversations';
+import { useExport } from '../../../media';
 import type { ShownMessage } from '../../../outbox';
 import { useLiveMessage } from '../../hooks/useLiveMessage';
 import { useMessageWrites } from '../../hooks/useMessageWrites';
@@ -26,6 +27,8 @@ export function MessageSheet({ opened, isReadOnly }: MessageSheetProps): ReactEl
   const message = useLiveMessage(opened);
   const { askToDelete } = useMessageWrites(message);
   const { startReply, startEdit } = useStartDraft();
+  const { save } = useExport();
+  const { attachments } = message;
   const isOwn = message.senderId === userId;
   const canRespond = canRespondTo(message, isReadOnly);
 
@@ -57,6 +60,13 @@ export function MessageSheet({ opened, isReadOnly }: MessageSheetProps): ReactEl
       )}
       {message.body !== '' && (
         <SheetAction icon="copy-outline" label={t('messages.actions.copy')} onPress={copy} />
+      )}
+      {attachments.length > 0 && !message.localState && (
+        <SheetAction
+          icon="download-outline"
+          label={t('media.save', { count: attachments.length })}
+          onPress={() => void sheets.close().then(() => save(attachments))}
+        />
       )}
       {message.reactions.length > 0 && (
         <SheetAction

@@ -1,0 +1,64 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/app/forms';
+import { heldAnswer } from '../../../../dev/testing/app/heldAnswer';
+import { renderConversation, sendMessage } from '../../../../dev/testing/app/renderConversation';
+import type { PickedFile } from '../../../shared/device/pickers';
+
+async function attach(names: string[], ...refused: PickedFile[]) {
+  const { phone } = await renderConversation();
+  const { files, pickers } = phone.device;
+  phone.server.answer('post', '/attachments', heldAnswer().respond);
+  pickers.choice = [...names.map((name) => files.add(name)), ...refused];
+  await pressButton('Attach');
+  await pressButton('Photo library');
+  await screen.findByRole('button', { name: `Remove ${names[0]}` });
+  return phone;
+}
+
+it('sends the previews that were not removed, with their caption', async () => {
+  const phone = await attach(['lake.jpg', 'thumb.jpg']);
+
+  await pressButton('Remove thumb.jpg');
+  await sendMessage('The lake');
+
+  expect(phone.entries).toMatchObject([{ body: 'The lake', files: [{ fileName: 'lake.jpg' }] }]);
+  expect(phone.device.files.paths).toHaveLength(1);
+});
+
+it('shows an upload’s progress, and cancels it', async () => {
+  const phone = await attach(['lake.jpg']);
+  const { files } = phone.device;
+  await pressButton('Send');
+  await waitFor(() => expect(files.uploads).toHaveLength(1));
+
+  act(() => files.uploads[0]!.onProgress(0.5));
+  expect(screen.getByText('Uploading 50%')).toBeOnTheScreen();
+
+  await pressButton('Cancel upload');
+  await pressButton('Delete');
+  await waitFor(() => expect([phone.entries, files.paths]).toEqual([[], []]));
+});
+
+it('refuses a file over 100 MB by its name, and keeps the others', async () => {
+  await attach(['lake.jpg'], { fileName: 'Wedding.mov', refusal: 'tooLarge' });
+
+  expect(screen.getByText('“Wedding.mov” is over 100 MB, so it can’t be sent.')).toBeOnTheScreen();
+});
+
+it('takes ten files, and says that it left out the rest', async () => {
+  const phone = await attach(Array.from({ length: 12 }, (_, index) => `${index}.jpg`));
+
+  expect(screen.getByText(/the last 2 were left out/)).toBeOnTheScreen();
+  expect(phone.device.files.paths).toHaveLength(10);
+});
+
+it('explains a refused camera, with a way to Settings', async () => {
+  const { permissions, pickers } = (await renderConversation()).phone.device;
+  permissions.denied.add('camera');
+
+  await pressButton('Attach');
+  await pressButton('Take a photo');
+  await pressButton('Open Settings');
+
+  expect([permissions.hasOpenedSettings, pickers.opened]).toEqual([true, []]);
+});

@@ -1,0 +1,111 @@
+import { SECOND } from '@porchlight/contract';
+import { act, screen } from '@testing-library/react-native';
+import { joinCall } from '../../../../dev/testing/app/calls';
+import { pressButton } from '../../../../dev/testing/app/forms';
+import { fireOn } from '../../../../dev/testing/app/media';
+import { renderConversation } from '../../../../dev/testing/app/renderConversation';
+import type { TestPhone } from '../../../../dev/testing/app/TestPhone';
+
+const MICROPHONE = /^(Record a voice message|Stop recording)$/;
+
+const press = () => fireOn(MICROPHONE, 'responderGrant', { pageX: 350 });
+const letGo = () => fireOn(MICROPHONE, 'responderRelease');
+const speak = (phone: TestPhone, seconds: number, decibels = -25) =>
+  act(async () => phone.device.recorder.hear!({ seconds, decibels }));
+
+async function recordTwoSeconds() {
+  const { phone } = await renderConversation();
+  await press();
+  await speak(phone, 1, -50);
+  await speak(phone, 2, -10);
+  return phone;
+}
+
+it('sends what was said, with its waveform, when the finger lifts', async () => {
+  const phone = await recordTwoSeconds();
+  expect(screen.getByText('0:02')).toBeOnTheScreen();
+
+  await letGo();
+
+  const clip = { type: 'voice', durationSec: 2, waveform: [0, 80] };
+  expect(phone.entries).toMatchObject([{ files: [clip] }]);
+});
+
+it('keeps nothing when the finger slides away', async () => {
+  const phone = await recordTwoSeconds();
+
+  await fireOn(MICROPHONE, 'responderMove', { pageX: 200 });
+  await letGo();
+
+  const { files, recorder } = phone.device;
+  expect([phone.entries, files.paths, recorder.hear]).toEqual([[], [], null]);
+});
+
+it('answers a mere tap with a hint', async () => {
+  const { phone } = await renderConversation();
+
+  await press();
+  await letGo();
+
+  expect(screen.getByText(/^Hold the microphone/)).toBeOnTheScreen();
+  expect(phone.device.files.paths).toEqual([]);
+});
+
+it.each<[string, (phone: TestPhone) => Promise<unknown>, RegExp]>([
+  ['it reaches 5 minutes', (phone) => speak(phone, 300), /^That’s 5 minutes/],
+  ['the app is left', (phone) => act(async () => phone.device.goToBackground()), /interrupted/],
+  ['the system takes the touch', () => fireOn(MICROPHONE, 'responderTerminate'), /interrupted/],
+  ['the system takes the microphone', (phone) => phone.advance(3 * SECOND), /interrupted/],
+  ['a call starts', joinCall, /interrupted/],
+])('keeps a recording for the member to send when %s', async (_, happen, notice) => {
+  const phone = await recordTwoSeconds();
+
+  await happen(phone);
+  await screen.findByText(notice);
+  expect(phone.entries).toEqual([]);
+
+  await pressButton('Send');
+  expect(phone.entries).toMatchObject([{ files: [{ type: 'voice' }] }]);
+});
+
+it('starts and stops for a screen reader, and lets the result be discarded', async () => {
+  const { phone } = await renderConversation();
+
+  await fireOn('Record a voice message', 'accessibilityAction', { actionName: 'activate' });
+  await speak(phone, 2);
+  await fireOn('Stop recording', 'accessibilityAction', { actionName: 'activate' });
+  expect(phone.device.files.paths).toHaveLength(1);
+
+  await pressButton('Discard recording');
+  expect([phone.entries, phone.device.files.paths]).toEqual([[], []]);
+  expect(screen.queryByText(/Send it or discard it/)).toBeNull();
+});
+
+it('explains a refused microphone, with a way to Settings', async () => {
+  const { permissions } = (await renderConversation()).phone.device;
+  permissions.denied.add('microphone');
+
+  await press();
+  await pressButton('Open Settings');
+
+  expect(permissions.hasOpenedSettings).toBe(true);
+});
+
+it('does not start recording behind the permission prompt', async () => {
+  const { permissions, recorder } = (await renderConversation()).phone.device;
+  permissions.unasked.add('microphone');
+
+  await press();
+
+  expect([permissions.requested, recorder.hear]).toEqual([['microphone'], null]);
+});
+
+it('says why it does not record during a call', async () => {
+  const { phone } = await renderConversation();
+  await joinCall(phone);
+
+  await press();
+
+  expect(screen.getByText(/can’t record while you’re in voice/)).toBeOnTheScreen();
+  expect(phone.device.recorder.hear).toBeNull();
+});

@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useDevice } from '../../../shared/device/Device';
+import { useIsForeground } from '../../../shared/hooks/useIsForeground';
+import { useMedia } from '../../media';
+import { useIsInCall } from '../../voice';
+import { useDrafts } from '../services/Drafts';
+import type { Notify } from '../services/notice';
+import { VoiceRecorder, type Ending, type Outcome, type Take } from '../services/VoiceRecorder';
+
+export interface Recording {
+  /** Null while nothing is being recorded. */
+  take: Take | null;
+  start: (options: { isHandsFree: boolean }) => void;
+  end: (ending: Ending) => void;
+}
+
+/** A finished recording joins the draft, and is sent at once only if the member let go of it. */
+export function useRecording(conversationId: string, notify: Notify, send: () => void): Recording {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const drafts = useDrafts();
+  const { clips } = useMedia();
+  const [recorder] = useState(() => new VoiceRecorder(device));
+  const { take } = useStore(recorder.store);
+
+  const isInCall = useIsInCall();
+  const isFocused = useIsFocused();
+  const mayRecord = useIsForeground() && isFocused && !isInCall;
+  useEffect(
+    () => (mayRecord ? () => recorder.end('interrupted') : undefined),
+    [mayRecord, recorder],
+  );
+
+  function onOutcome({ kind, clip }: Outcome): void {
+    if (clip) drafts.addFiles(conversationId, [clip]);
+    if (kind === 'released') return send();
+    if (kind === 'denied') return notify({ kind, permission: 'microphone' });
+    notify({ kind: kind === 'failed' ? 'problem' : 'hint', text: t(`recorder.notices.${kind}`) });
+  }
+
+  function start({ isHandsFree }: { isHandsFree: boolean }): void {
+    if (isInCall) return notify({ kind: 'hint', text: t('recorder.notices.inCall') });
+    notify(undefined);
+    device.haptics.light();
+    void clips.silence();
+    recorder.start(isHandsFree, onOutcome);
+  }
+
+  return { take, start, end: (ending) => recorder.end(ending) };
+}
