@@ -10,6 +10,7 @@ import {
 } from '../../../../shared/components';
 import type { TabProps } from '../../../../shared/navigation/routes';
 import { useMe } from '../../../members';
+import { NotificationsRow } from '../../../notifications';
 import { ProfileCard } from './ProfileCard';
 import { ServerSection } from './ServerSection';
 import { SignOutRow } from './SignOutRow';
@@ -25,6 +26,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactEleme
         <View className="gap-4 px-5" style={{ paddingBottom }}>
           <ProfileCard />
           <ListGroup>
+            <NotificationsRow />
             <ListRow
               icon="key-outline"
               title={t('settings.password.title')}
