@@ -6,7 +6,7 @@ export const dms = {
   messageTwo: 'Message {{first}} and {{second}}',
   messageMany: 'Message {{total}} buddies',
   full: 'A DM holds you and up to {{max}} buddies.',
-  offline: 'Offline. You can open a DM that you already have.',
+  offline: 'Offline. Only existing DMs open.',
   noMatch: {
     title: 'Nobody by that name',
     body: 'Check the spelling, or try their username.',

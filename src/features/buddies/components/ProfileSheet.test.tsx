@@ -78,3 +78,17 @@ it('offers nothing once the buddy has been removed', async () => {
   expect(await screen.findByText('Maya is no longer on this server.')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Knock' })).toBeNull();
 });
+
+it('offers to join the call that the buddy is in', async () => {
+  const presence = aPresence(maya, { inVoice: true, inVoiceRoomId: general.id });
+  phone.server.socket.play({ type: 'presence', presence });
+
+  expect(await screen.findByRole('button', { name: 'Join voice in General' })).toBeEnabled();
+});
+
+it('offers no way into a call in someone else’s DM', async () => {
+  phone.server.socket.play({ type: 'presence', presence: aPresence(maya, { inVoice: true }) });
+
+  await screen.findByText('@maya · In voice');
+  expect(screen.queryByRole('button', { name: /^Join voice/ })).toBeNull();
+});

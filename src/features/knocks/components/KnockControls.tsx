@@ -41,8 +41,8 @@ export function KnockControls({ buddyId, children }: KnockControlsProps): ReactE
     <View className="gap-3">
       {/* Halves of a row, which stack when large text outgrows them. */}
       <View className="-m-1.5 flex-row flex-wrap">
-        <View className="min-w-[49%] grow p-1.5">{children}</View>
-        <View className="min-w-[49%] grow p-1.5">
+        <View className="min-w-[47%] grow p-1.5">{children}</View>
+        <View className="min-w-[47%] grow p-1.5">
           <Button
             label={isOffline ? t('common.offline') : t('knocks.knock')}
             icon="hand-left"

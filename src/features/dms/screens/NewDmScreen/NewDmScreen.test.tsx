@@ -92,6 +92,6 @@ describe('offline', () => {
   it('cannot start a new one, and says so', () => {
     pick('Theo');
     expect(screen.getByRole('button', { name: 'Message Theo' })).toBeDisabled();
-    expect(screen.getByText('Offline. You can open a DM that you already have.')).toBeVisible();
+    expect(screen.getByText('Offline. Only existing DMs open.')).toBeVisible();
   });
 });
