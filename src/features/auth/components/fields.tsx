@@ -1,7 +1,8 @@
+import { LIMITS } from '@porchlight/contract';
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField, Text } from '../../../shared/components';
+import { FormField, PasswordField, Text } from '../../../shared/components';
 
 type FieldProps<Values extends FieldValues, Parsed> = Omit<
   ComponentProps<typeof FormField<Values, Parsed>>,
