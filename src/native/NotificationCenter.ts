@@ -2,6 +2,7 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
   AndroidVisibility,
+  AuthorizationStatus,
   EventType,
   type Event,
   type NotificationAndroid,
@@ -11,6 +12,8 @@ import { Platform } from 'react-native';
 import { TaskQueue } from '../shared/utils/TaskQueue';
 
 export const SERVICE_NOTIFICATION_ID = 'service';
+/** iOS takes its buttons from a category. Only knocks have any there, so one is enough. */
+const BUTTONS_CATEGORY = 'buttons';
 
 /** Who may keep Android's one service running. The first that holds it words its notification. */
 const SERVICE_HOLDERS = ['call', 'connection'] as const;
@@ -72,6 +75,18 @@ export class NotificationCenter {
     notifee.registerForegroundService(() => new Promise(() => undefined));
     notifee.onBackgroundEvent((event) => this.receive(event));
     notifee.onForegroundEvent((event) => void this.receive(event));
+    if (Platform.OS === 'android') void this.receiveLaunchPress();
+  }
+
+  /** Android lets a member block one channel as well as the whole app. */
+  async isAllowed(channelId: string): Promise<boolean> {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
+    return !(await notifee.isChannelBlocked(channelId));
+  }
+
+  async requestPermission(): Promise<void> {
+    await notifee.requestPermission({ badge: false });
   }
 
   /** In the background, Android keeps the app awake until the listener's promise settles. */
@@ -84,11 +99,18 @@ export class NotificationCenter {
   async show(id: string, notice: Notice, android: NotificationAndroid = {}): Promise<void> {
     const { loudness, ...channel } = notice.channel;
     await notifee.createChannel({ ...channel, ...LOUDNESS[loudness], badge: false });
+    if (notice.actions)
+      await notifee.setNotificationCategories([{ id: BUTTONS_CATEGORY, actions: notice.actions }]);
     await notifee.displayNotification({
       id,
       title: asPlainText(notice.title),
       body: asPlainText(notice.body),
       data: notice.data ?? {},
+      ios: {
+        sound: 'default',
+        foregroundPresentationOptions: { badge: false },
+        ...(notice.actions && { categoryId: BUTTONS_CATEGORY }),
+      },
       android: {
         channelId: channel.id,
         smallIcon: 'ic_notification',
@@ -100,6 +122,11 @@ export class NotificationCenter {
         ...android,
       },
     });
+  }
+
+  /** Without ids, it removes every notification but the service's. */
+  remove(ids?: string[]): Promise<void> {
+    return notifee.cancelDisplayedNotifications(ids);
   }
 
   /** Android only. Starts the service or updates it. Start it, or add a type, in the foreground. */
@@ -126,6 +153,14 @@ export class NotificationCenter {
       onlyAlertOnce: true,
       visibility: AndroidVisibility.PUBLIC,
     });
+  }
+
+  /** Android may report the tap that starts the app before JavaScript is there to hear it. */
+  private async receiveLaunchPress(): Promise<void> {
+    const detail = await notifee.getInitialNotification();
+    // Reopened from the recent apps, it reports an old tap again, but with no press action.
+    if (detail?.pressAction?.id === 'default')
+      await this.receive({ type: EventType.PRESS, detail });
   }
 
   private async receive({ type, detail }: Event): Promise<void> {

@@ -63,6 +63,8 @@ export class Pusher {
     // Taken from the clock, so that a phone's last number still means something after a restart.
     this.lastNumber = Math.max(this.lastNumber + 1, clock.now());
     const lookingIds = this.onlookers.userIdsAt(news.topicId);
+    // Mailboxes share one letter, or each message would leave the collector one for each member.
+    const common: Letter = { kind: news.kind, number: this.lastNumber, news };
 
     for (const userId of notifications.reachableUserIds) {
       const member = memberDirectory.find(userId);
@@ -71,7 +73,7 @@ export class Pusher {
       const decision = decidePush(news, { member, choices, isLooking: lookingIds.has(userId) });
       if (!decision) continue;
 
-      const letter = { kind: decision.kind, number: this.lastNumber, news };
+      const letter = decision.kind === common.kind ? common : { ...common, kind: decision.kind };
       const mailbox = this.mailboxOf(userId);
       mailbox.keep(letter);
       if (decision.when !== 'now' || !mailbox.takeTurn(letter)) continue;
@@ -112,7 +114,9 @@ export class Pusher {
   }
 
   private mailboxOf(userId: string): Mailbox {
-    const mailbox = this.mailboxes.get(userId) ?? new Mailbox();
+    const known = this.mailboxes.get(userId);
+    if (known) return known;
+    const mailbox = new Mailbox();
     this.mailboxes.set(userId, mailbox);
     return mailbox;
   }

@@ -11,7 +11,7 @@ const STORAGE_KEY = 'notificationSetup';
 interface SavedSetup {
   wasOffered: boolean;
   /** Android reports a permission that was never asked for just as it does a refused one. */
-  hasAskedPermission: boolean;
+  hasSystemAnswered: boolean;
   staysConnected: boolean;
 }
 
@@ -25,7 +25,7 @@ interface SetupState extends SavedSetup {
 export class PhoneSetup implements Service {
   readonly store = createStore<SetupState>(() => ({
     wasOffered: false,
-    hasAskedPermission: false,
+    hasSystemAnswered: false,
     staysConnected: false,
     isAllowed: false,
     hasFailedToStay: false,
@@ -64,13 +64,13 @@ export class PhoneSetup implements Service {
   }
 
   markOffered(): Promise<void> {
-    return this.keep({ wasOffered: true });
+    return this.save({ wasOffered: true });
   }
 
   async askPermission(): Promise<void> {
     // Whatever came of asking, the next step reads the answer from the system.
     await this.client.device.notifier.requestPermission().catch(() => undefined);
-    await this.keep({ hasAskedPermission: true });
+    await this.keep({ hasSystemAnswered: true });
   }
 
   async setStaysConnected(staysConnected: boolean): Promise<void> {
@@ -79,19 +79,25 @@ export class PhoneSetup implements Service {
   }
 
   private async keep(change: Partial<SavedSetup>): Promise<void> {
+    await Promise.all([this.save(change), this.refresh()]);
+  }
+
+  private async save(change: Partial<SavedSetup>): Promise<void> {
     if (!this.isStarted) return;
     this.store.setState(change);
-    const { wasOffered, hasAskedPermission, staysConnected } = this.store.getState();
-    const text = JSON.stringify({ wasOffered, hasAskedPermission, staysConnected });
+    const { wasOffered, hasSystemAnswered, staysConnected } = this.store.getState();
+    const text = JSON.stringify({ wasOffered, hasSystemAnswered, staysConnected });
     // On a full phone the choice still holds until the app is ended.
-    const saving = this.client.device.storage.write(STORAGE_KEY, text).catch(() => undefined);
-    await Promise.all([saving, this.refresh()]);
+    await this.client.device.storage.write(STORAGE_KEY, text).catch(() => undefined);
   }
 
   private refresh(): Promise<void> {
     return this.steps.run(async () => {
       const isAllowed = await this.client.device.notifier.isAllowed().catch(() => false);
       this.store.setState({ isAllowed });
+      if (isAllowed && !this.store.getState().hasSystemAnswered) {
+        void this.save({ hasSystemAnswered: true });
+      }
       await this.updateConnection();
     });
   }

@@ -35,8 +35,9 @@ export function onKnockOver({ store }: Knocks, listener: (id: string) => void): 
   });
 }
 
-function openIdsIn({ knocks }: ReturnType<Knocks['store']['getState']>): string[] {
+function openIdsIn({ knocks, replies }: ReturnType<Knocks['store']['getState']>): string[] {
   return knocks
     .filter(({ reply, isExpired }) => reply === 'none' && !isExpired)
-    .map(({ id }) => id);
+    .map(({ id }) => id)
+    .filter((id) => !replies.some((unconfirmed) => unconfirmed.id === id));
 }

@@ -9,10 +9,10 @@ export function PermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { permissions } = useDevice();
   const { setup } = useNotifications();
-  const { isAllowed, hasAskedPermission } = useStore(setup.store);
+  const { isAllowed, hasSystemAnswered } = useStore(setup.store);
 
   if (isAllowed) return null;
-  if (!hasAskedPermission) {
+  if (!hasSystemAnswered) {
     return (
       <InlineNotice
         icon="notifications-outline"

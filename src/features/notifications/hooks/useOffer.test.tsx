@@ -1,0 +1,40 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/app/forms';
+import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { App } from '../../../core/App';
+
+const newAndroid = { permission: 'unasked', canStayConnected: true } as const;
+const OFFER = 'Hear from your friends?';
+
+test('accepting on Android asks for the permission and stays connected', async () => {
+  const { device } = await renderApp({ notificationSystem: newAndroid });
+
+  await pressButton('Stay connected');
+
+  await waitFor(() => expect(device.stayConnected?.running).not.toBeNull());
+  expect(device.notifier.permission).toBe('allowed');
+});
+
+test('an iPhone is offered the permission alone, and told of its limit', async () => {
+  const { device } = await renderApp({ notificationSystem: { permission: 'unasked' } });
+  await screen.findByText(/only while Porchlight is open/);
+
+  await pressButton('Allow notifications');
+
+  await waitFor(() => expect(device.notifier.permission).toBe('allowed'));
+});
+
+test('a declined offer asks the system for nothing, and is not made again', async () => {
+  const phone = await renderApp({ notificationSystem: newAndroid });
+  await pressButton('No thanks');
+  await waitFor(() => expect(screen.queryByText(OFFER)).toBeNull());
+
+  screen.unmount();
+  await phone.restart();
+  await phone.untilLoaded();
+  render(<App runtime={phone.runtime} />);
+
+  await screen.findByText('General');
+  expect(screen.queryByText(OFFER)).toBeNull();
+  expect(phone.device.notifier.permission).toBe('unasked');
+});

@@ -1,0 +1,130 @@
+import { DEFAULT_NOTIFICATION_CHOICES } from '@porchlight/contract';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../../dev/testing/app/forms';
+import { flipSwitch, servePrefs } from '../../../../../dev/testing/app/notifications';
+import { pressTab } from '../../../../../dev/testing/app/people';
+import { renderApp } from '../../../../../dev/testing/app/renderApp';
+import type { Scene } from '../../../../../dev/testing/app/TestPhone';
+
+const BLOCKED = /blocked in this phone’s settings/;
+const android = { notificationSystem: { canStayConnected: true } };
+
+async function openNotifications(scene: Scene = {}) {
+  const phone = await renderApp({ prepare: servePrefs, ...scene });
+  if (scene.notificationSystem) await pressButton('No thanks');
+  await pressTab('Settings');
+  await pressButton(/^Notifications/);
+  await screen.findByRole('heading', { name: 'Notifications' });
+  return phone;
+}
+
+const findSwitch = (name: string, checked?: boolean) =>
+  screen.findByRole('switch', { name, checked });
+
+test('a switch moves at once, and only its own change is sent', async () => {
+  const { server } = await openNotifications();
+
+  await flipSwitch('Room messages');
+
+  expect(screen.getByRole('switch', { name: 'Room messages' })).toBeChecked();
+  await waitFor(() => expect(server.bodiesSent('patch', '-prefs').at(-1)).toEqual({ room: true }));
+});
+
+test('a change that fails is taken back, with the reason', async () => {
+  const { server } = await openNotifications();
+  await findSwitch('Knocks');
+  server.answerWithPage('patch', '/notification-prefs', 502);
+
+  await flipSwitch('Knocks');
+
+  await screen.findByText(/^That wasn’t changed\. \w/);
+  expect(await findSwitch('Knocks')).toBeChecked();
+});
+
+test('the master switch rests the kinds without forgetting them', async () => {
+  await openNotifications();
+
+  await flipSwitch('Allow notifications');
+
+  expect(await findSwitch('Mentions', true)).toBeDisabled();
+});
+
+test('Settings says Off once another phone has switched them off', async () => {
+  const { server } = await openNotifications();
+  await pressButton('Back');
+  await screen.findByRole('button', { name: 'Notifications, On' });
+
+  const choices = { ...DEFAULT_NOTIFICATION_CHOICES, allOff: true };
+  server.socket.play({ type: 'notification.choices', choices });
+
+  expect(await screen.findByRole('button', { name: 'Notifications, Off' })).toBeOnTheScreen();
+});
+
+test('offline, the choices can be read but not changed', async () => {
+  const phone = await openNotifications();
+  await findSwitch('Knocks');
+
+  await phone.goOffline();
+
+  await screen.findByText(/^Offline\. You can change these/);
+  expect(await findSwitch('Knocks', true)).toBeDisabled();
+});
+
+test('choices that did not load can be tried again', async () => {
+  const { server } = await openNotifications({ prepare: undefined });
+  await screen.findByText('That didn’t load');
+  servePrefs(server);
+
+  await pressButton('Try again');
+
+  expect(await findSwitch('Direct messages')).toBeChecked();
+});
+
+test('blocked by the system, it says so and links to Settings until that is mended', async () => {
+  const { device } = await openNotifications();
+  device.notifier.permission = 'blocked';
+  await act(() => Promise.resolve(device.comeToForeground()));
+  await screen.findByText(BLOCKED);
+
+  await pressButton('Open Settings');
+  expect(device.permissions.hasOpenedSettings).toBe(true);
+
+  device.notifier.permission = 'allowed';
+  await act(() => Promise.resolve(device.comeToForeground()));
+  await waitFor(() => expect(screen.queryByText(BLOCKED)).toBeNull());
+});
+
+test('a member who declined the offer can give the permission here', async () => {
+  const { device } = await openNotifications({ notificationSystem: { permission: 'unasked' } });
+
+  await pressButton('Give permission');
+
+  await waitFor(() => expect(screen.queryByText('Give permission')).toBeNull());
+  expect(device.notifier.permission).toBe('allowed');
+});
+
+test('Android has a switch for Stay connected', async () => {
+  const { device } = await openNotifications(android);
+
+  await flipSwitch('Stay connected');
+  await waitFor(() => expect(device.stayConnected?.running).not.toBeNull());
+
+  await flipSwitch('Stay connected');
+  await waitFor(() => expect(device.stayConnected?.running).toBeNull());
+});
+
+test('if Android refuses Stay connected, the screen says so', async () => {
+  const { device } = await openNotifications(android);
+  device.stayConnected!.start = () => Promise.reject(new Error('Not allowed'));
+
+  await flipSwitch('Stay connected');
+
+  expect(await screen.findByText(/didn’t let Porchlight stay connected/)).toBeOnTheScreen();
+});
+
+test('an iPhone is told of its limit in place of Stay connected', async () => {
+  await openNotifications();
+
+  await screen.findByText(/arrive only while Porchlight is open or you’re in voice/);
+  expect(screen.queryByRole('switch', { name: 'Stay connected' })).toBeNull();
+});
