@@ -22,7 +22,16 @@ export interface Scene extends Partial<FakeGroup>, MemoryDeviceOptions {
 // The usual second is too short for real connections on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
 
+// React takes a stack trace for each element, and Jest makes those 100 frames deep.
+Error.stackTraceLimit = 10;
+
 const openPhones: TestPhone[] = [];
+
+// This flag promises React that every update comes inside `act`. Here real sockets and timers
+// update the screens whenever they like, so a test awaits what they bring with `findBy`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 afterEach(async () => {
   for (const phone of openPhones.splice(0)) {

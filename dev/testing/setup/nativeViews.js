@@ -7,4 +7,5 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-require('react-native-reanimated').setUpTests();
+// The preset's own is a mock that records every call, and React calls it for each component.
+global.performance.now = Date.now;
