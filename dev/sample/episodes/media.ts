@@ -5,6 +5,7 @@ import { landscape } from '../media/landscape';
 import { pdf } from '../media/pdf';
 import { tune } from '../media/tune';
 import { video } from '../media/video';
+import type { SampleGroup } from '../SampleGroup';
 
 async function attach(
   sender: TestMember,
@@ -12,6 +13,21 @@ async function attach(
 ): Promise<{ attachmentIds: string[] }> {
   const uploads = await Promise.all(files.map(async (file) => upload(sender, await file)));
   return { attachmentIds: uploads.map(({ id }) => id) };
+}
+
+export async function shareTheEvening({ trips, people }: SampleGroup): Promise<void> {
+  await trips.say('lena', 'From the roof', {
+    ...(await attach(people.lena, landscape('From the roof.jpg', 'dusk'))),
+    reactions: { '😍': ['maya', 'sam', 'ines'] },
+  });
+  const tickets = pdf('Train tickets.pdf', [
+    'Elm Street to Pine Hollow',
+    'Friday, 16:40, coach C',
+    'Seven adults, return',
+  ]);
+  await trips.say('theo', '', await attach(people.theo, tickets));
+  const song = tune([3, 7, 10, 15, 12, 10, 7, 8, 10, 5, 3], [1, 1, 2, 4, 1, 1, 3, 1, 2, 2, 5]);
+  await trips.say('sam', '', await attach(people.sam, song));
 }
 
 export const mediaEpisodes = [
@@ -35,18 +51,5 @@ export const mediaEpisodes = [
     await trips.say('maya', '', await attach(people.maya, video('The ridge.mp4')));
   }),
 
-  episode(daysAgo(1, '18:20'), async ({ trips, people }) => {
-    await trips.say('lena', 'From the roof', {
-      ...(await attach(people.lena, landscape('From the roof.jpg', 'dusk'))),
-      reactions: { '😍': ['maya', 'sam', 'ines'] },
-    });
-    const tickets = pdf('Train tickets.pdf', [
-      'Elm Street to Pine Hollow',
-      'Friday, 16:40, coach C',
-      'Seven adults, return',
-    ]);
-    await trips.say('theo', '', await attach(people.theo, tickets));
-    const song = tune([3, 7, 10, 15, 12, 10, 7, 8, 10, 5, 3], [1, 1, 2, 4, 1, 1, 3, 1, 2, 2, 5]);
-    await trips.say('sam', '', await attach(people.sam, song));
-  }),
+  episode(daysAgo(1, '18:20'), shareTheEvening),
 ];

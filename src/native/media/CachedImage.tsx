@@ -11,11 +11,11 @@ function toFastImageSource(source: Source): FastImageSource {
   return { uri: source.url, headers: source.headers, cacheKey: source.url };
 }
 
-export function CachedImage({ source, fit, onError }: CachedImageProps): ReactElement {
+export function CachedImage({ source, onError }: CachedImageProps): ReactElement {
   return (
     <FastImage
       source={toFastImageSource(source)}
-      resizeMode={fit}
+      resizeMode="cover"
       onError={() => onError()}
       accessibilityIgnoresInvertColors
       style={StyleSheet.absoluteFill}

@@ -6,11 +6,10 @@ export type Source = Remote | { path: string };
 export interface CachedImageProps {
   /** When it changes, the last picture stays until the new one has loaded. */
   source: Source;
-  fit: 'cover' | 'contain';
   onError: () => void;
 }
 
-/** Fills its parent. A picture is fetched once for each address, whatever the headers. */
+/** Covers its parent. A picture is fetched once for each address, whatever the headers. */
 export type CachedImage = ComponentType<CachedImageProps>;
 
 export interface ImageCache {

@@ -55,10 +55,10 @@ function useBlobUrl(source: Source, onError: () => void): string | undefined {
   return url;
 }
 
-export function CachedImage({ source, fit, onError }: CachedImageProps): ReactElement {
+export function CachedImage({ source, onError }: CachedImageProps): ReactElement {
   const url = useBlobUrl(source, onError);
   return (
-    <img alt="" src={url} hidden={!url} onError={onError} style={{ ...FILL, objectFit: fit }} />
+    <img alt="" src={url} hidden={!url} onError={onError} style={{ ...FILL, objectFit: 'cover' }} />
   );
 }
 

@@ -7,11 +7,13 @@ import { polls } from './polls';
 import { reactions } from './reactions';
 import { reading } from './reading';
 import { serverFaults } from './serverFaults';
+import { uploads } from './uploads';
 
 export const topics: Topic[] = [
   messages,
   reactions,
   polls,
+  uploads,
   reading,
   browsing,
   networkFaults,

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { quoteOf, type Message } from '@porchlight/contract';
-import type { Write } from '../../../../src/features/outbox';
+import { filesOf, type Write } from '../../../../src/features/outbox';
 import { deleteOf, editOf, sendOf } from '../../writes';
 import type { Phone } from '../Phone';
 import type { FreshFetch, Topic, Turn } from '../topic';
 
-type Meant = Pick<Message, 'id' | 'conversationId' | 'body' | 'replyToId'>;
+type Meant = Pick<Message, 'id' | 'conversationId' | 'body' | 'replyToId'> & { hasFiles?: boolean };
 
 /** A phone changes only what it sent, so that each message has one right final text. */
 function isTextFrom(phone: Phone, { kind, body }: Message): boolean {
@@ -39,13 +39,15 @@ async function remove(turn: Turn): Promise<void> {
 }
 
 /** The messages that these writes should leave standing, in the order they were sent. */
-function meantBy(writes: Write[]): Meant[] {
+export function meantBy(writes: Write[]): Meant[] {
   const meant = new Map<string, Meant>();
   for (const write of writes) {
     const { conversationId, messageId: id } = write;
     const earlier = meant.get(id);
     if (write.kind === 'send') {
-      meant.set(id, { id, conversationId, body: write.body, replyToId: write.replyTo?.id ?? null });
+      const replyToId = write.replyTo?.id ?? null;
+      const hasFiles = filesOf(write).length > 0;
+      meant.set(id, { id, conversationId, body: write.body, replyToId, hasFiles });
     }
     if (write.kind === 'edit' && earlier) earlier.body = write.body;
     if (write.kind === 'delete') meant.delete(id);
@@ -58,7 +60,7 @@ function verify(phone: Phone, { conversations, messages }: FreshFetch): void {
   const standingIds = messages.filter(({ deleted }) => !deleted).map(({ id }) => id);
   const describe = ({ id, body, replyToId }: Meant): string =>
     `${body} ${id} quotes ${standingIds.find((standing) => standing === replyToId) ?? 'nothing'}`;
-  const sent = meantBy(phone.accepted);
+  const sent = meantBy(phone.accepted).filter(({ hasFiles }) => !hasFiles);
   const placeOf = (message: Meant): number =>
     conversations.findIndex(({ id }) => id === message.conversationId);
   sent.sort((first, second) => placeOf(first) - placeOf(second));

@@ -5,7 +5,7 @@ import { IconButton, SheetAction, useSheets, type IconName } from '../../../shar
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { colors } from '../../../shared/theme/tokens';
 import { useAttach, type AttachSource } from '../hooks/useAttach';
-import type { Notify } from '../services/notice';
+import type { Notify } from '../hooks/useNotice';
 
 type Choice = AttachSource | 'poll';
 

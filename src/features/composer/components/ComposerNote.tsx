@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldError, InlineNotice, Text } from '../../../shared/components';
 import { PermissionNotice } from '../../media';
-import type { Notice } from '../services/notice';
+import type { Notice } from '../hooks/useNotice';
 
 const COUNT_DOWN_FROM = 200;
 

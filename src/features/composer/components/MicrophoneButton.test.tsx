@@ -27,6 +27,7 @@ it('sends what was said, with its waveform, when the finger lifts', async () => 
 
   await letGo();
 
+  await screen.findByText('Pending');
   const clip = { type: 'voice', durationSec: 2, waveform: [0, 80] };
   expect(phone.entries).toMatchObject([{ files: [clip] }]);
 });
@@ -41,7 +42,7 @@ it('keeps nothing when the finger slides away', async () => {
   expect([phone.entries, files.paths, recorder.hear]).toEqual([[], [], null]);
 });
 
-it('answers a mere tap with a hint', async () => {
+it('answers a mere tap with a brief hint', async () => {
   const { phone } = await renderConversation();
 
   await press();
@@ -49,6 +50,8 @@ it('answers a mere tap with a hint', async () => {
 
   expect(screen.getByText(/^Hold the microphone/)).toBeOnTheScreen();
   expect(phone.device.files.paths).toEqual([]);
+  await phone.advance(5 * SECOND);
+  expect(screen.queryByText(/^Hold the microphone/)).toBeNull();
 });
 
 it.each<[string, (phone: TestPhone) => Promise<unknown>, RegExp]>([
@@ -65,6 +68,7 @@ it.each<[string, (phone: TestPhone) => Promise<unknown>, RegExp]>([
   expect(phone.entries).toEqual([]);
 
   await pressButton('Send');
+  await screen.findByText('Pending');
   expect(phone.entries).toMatchObject([{ files: [{ type: 'voice' }] }]);
 });
 

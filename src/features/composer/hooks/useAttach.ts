@@ -5,7 +5,7 @@ import { useDevice } from '../../../shared/device/Device';
 import { removeLocalFiles } from '../../../shared/device/files';
 import { isKept, type PickedFile } from '../../../shared/device/pickers';
 import { useDrafts } from '../services/Drafts';
-import type { Notify } from '../services/notice';
+import type { Notify } from './useNotice';
 
 export type AttachSource = 'library' | 'photo' | 'video' | 'files';
 

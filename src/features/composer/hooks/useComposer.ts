@@ -1,5 +1,5 @@
 import { messageBodySchema } from '@porchlight/contract';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import { useStore } from 'zustand';
@@ -8,7 +8,7 @@ import { describeError } from '../../../shared/services';
 import { useOutbox } from '../../outbox';
 import { EMPTY_DRAFT, shownFiles, shownText, withShownText, type Draft } from '../services/draft';
 import { useDrafts } from '../services/Drafts';
-import type { Notice, Notify } from '../services/notice';
+import { useNotice, type Notice, type Notify } from './useNotice';
 
 const DOUBLE_TAP_MILLISECONDS = 600;
 
@@ -26,7 +26,7 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
   const drafts = useDrafts();
   const outbox = useOutbox();
   const draft = useStore(drafts.store, (all) => all[conversationId] ?? EMPTY_DRAFT);
-  const [notice, notify] = useState<Notice>();
+  const [notice, notify] = useNotice();
   // Saving an edit brings back the draft beneath it, which a double tap must not send.
   const ignoreTapsUntil = useRef(0);
 

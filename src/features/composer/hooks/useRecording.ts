@@ -7,8 +7,8 @@ import { useIsForeground } from '../../../shared/hooks/useIsForeground';
 import { useMedia } from '../../media';
 import { useIsInCall } from '../../voice';
 import { useDrafts } from '../services/Drafts';
-import type { Notify } from '../services/notice';
 import { VoiceRecorder, type Ending, type Outcome, type Take } from '../services/VoiceRecorder';
+import type { Notify } from './useNotice';
 
 export interface Recording {
   /** Null while nothing is being recorded. */
@@ -38,11 +38,13 @@ export function useRecording(conversationId: string, notify: Notify, send: () =>
     if (clip) drafts.addFiles(conversationId, [clip]);
     if (kind === 'released') return send();
     if (kind === 'denied') return notify({ kind, permission: 'microphone' });
-    notify({ kind: kind === 'failed' ? 'problem' : 'hint', text: t(`recorder.notices.${kind}`) });
+    const text = t(`recorder.notices.${kind}`);
+    notify(kind === 'failed' ? { kind: 'problem', text } : { kind: 'hint', text, isBrief: !clip });
   }
 
   function start({ isHandsFree }: { isHandsFree: boolean }): void {
-    if (isInCall) return notify({ kind: 'hint', text: t('recorder.notices.inCall') });
+    if (isInCall)
+      return notify({ kind: 'hint', text: t('recorder.notices.inCall'), isBrief: true });
     notify(undefined);
     device.haptics.light();
     void clips.silence();

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +36,7 @@ export function MessageAttachments({
   }
 
   return (
-    <View className={clsx(localState === 'pending' && 'opacity-70')}>
+    <View>
       <PictureGrid pictures={attachments.filter(isPicture)} propsFor={propsFor} />
       {attachments
         .filter((attachment) => !isPicture(attachment))

@@ -8,7 +8,6 @@ export type PictureAddress = { route: string } | { path: string };
 
 interface PictureProps {
   address: PictureAddress;
-  fit?: 'cover' | 'contain';
   /** Shown in the middle while the picture cannot be loaded. */
   fallback?: ReactNode;
 }
@@ -17,14 +16,14 @@ interface PictureProps {
  * Covers its parent with a picture, fetched as the member and kept for offline. Where a list
  * reuses it for another picture, give it a `key`.
  */
-export function Picture({ address, fit = 'cover', fallback }: PictureProps): ReactElement {
+export function Picture({ address, fallback }: PictureProps): ReactElement {
   const client = useClient();
   const { CachedImage } = client.device;
   const { number, accessToken, hasFailed, fail } = useLoadAttempt();
   const source = 'route' in address ? remoteOf(client, address.route, accessToken) : address;
   return (
     <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
-      <CachedImage key={number} source={source} fit={fit} onError={fail} />
+      <CachedImage key={number} source={source} onError={fail} />
       {hasFailed && fallback}
     </View>
   );

@@ -1,0 +1,28 @@
+import type { Locator } from 'playwright-core';
+import type { TestFile } from '../../dev/testing/files';
+import type { Phone } from '../harness/Phone';
+
+/** Adds a photo to the draft, through the browser's own file chooser. */
+export async function attachPhoto(phone: Phone, { name, data }: TestFile): Promise<void> {
+  await phone.button('Attach').tap();
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.button('Photo library').tap();
+  await (await chooser).setFiles({ name, mimeType: 'image/jpeg', buffer: data });
+  await phone.button(`Remove ${name}`).waitFor();
+}
+
+/** It is still held afterwards: `phone.page.mouse.up()` lets go. */
+export async function holdMicrophone(phone: Phone, seconds: number): Promise<void> {
+  await phone.button('Record a voice message').hover();
+  await phone.page.mouse.down();
+  const bar = phone.text('Slide to cancel').locator('../..');
+  await bar.getByText(new RegExp(`^0:0[${seconds}-9]$`)).waitFor();
+}
+
+/** Resolves once a picture inside the control has loaded. */
+export async function expectPictureIn(control: Locator): Promise<void> {
+  await control
+    .locator('img')
+    .last()
+    .waitForFunction((image: HTMLImageElement) => image.naturalWidth > 0);
+}

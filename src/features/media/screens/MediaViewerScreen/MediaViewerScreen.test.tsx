@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { joinCall } from '../../../../../dev/testing/app/calls';
+import { pressButton } from '../../../../../dev/testing/app/forms';
+import { fireOn, serveMedia } from '../../../../../dev/testing/app/media';
+import { renderConversation } from '../../../../../dev/testing/app/renderConversation';
+import {
+  aMessageWith,
+  aPhoto,
+  aVideo,
+  deletedWithFiles,
+} from '../../../../../dev/testing/mediaFixtures';
+
+const message = aMessageWith([aPhoto('lake.jpg'), aVideo('ridge.mp4')]);
+const video = () => screen.getByTestId('video');
+
+async function view(label: string) {
+  const { phone } = await renderConversation({ messages: [message] });
+  serveMedia(phone.server);
+  await pressButton(label);
+  await screen.findByText('General · Today');
+  return phone;
+}
+
+it('shares the item that a screen reader has moved on to', async () => {
+  const { device } = await view('Photo, lake.jpg');
+
+  await fireOn('Photo, lake.jpg', 'accessibilityAction', { actionName: 'Next' });
+  await pressButton('Share');
+
+  const shared = { to: 'share sheet', path: expect.stringMatching(/\/ridge\.mp4$/) };
+  await waitFor(() => expect(device.exported).toEqual([shared]));
+});
+
+it('saves a photo', async () => {
+  const { device } = await view('Photo, lake.jpg');
+
+  await pressButton('Save');
+
+  await screen.findByText('Saved to your photos');
+  expect(device.exported).toMatchObject([{ to: 'photos' }]);
+});
+
+it('closes when what it shows is deleted', async () => {
+  const { server } = await view('Photo, lake.jpg');
+
+  server.announce(deletedWithFiles(message), 'message.deleted');
+
+  await screen.findByText('That was deleted.');
+  expect(screen.getByText('Message deleted')).toBeOnTheScreen();
+});
+
+describe('a video', () => {
+  it('starts by itself, and waits at its start once it has ended', async () => {
+    await view('Video, ridge.mp4');
+    expect(video()).toHaveProp('isPaused', false);
+
+    fireEvent(video(), 'end');
+
+    expect(video().props).toMatchObject({ isPaused: true, soughtTo: 0 });
+  });
+
+  it('goes on from where it broke off', async () => {
+    await view('Video, ridge.mp4');
+    fireEvent(video(), 'progress', 7);
+    fireEvent(video(), 'error');
+
+    await pressButton('Try again');
+    fireEvent(video(), 'load');
+
+    expect(video()).toHaveProp('soughtTo', 7);
+  });
+
+  it('gives way to a call, and says why', async () => {
+    await joinCall(await view('Video, ridge.mp4'));
+
+    expect(screen.queryByTestId('video')).toBeNull();
+    expect(screen.getByText(/Videos can’t play while you’re in voice/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,31 @@
+import { aFile, aPhoto } from '../../../../dev/testing/mediaFixtures';
+import { inGridRows, nameOnPhone } from './attachments';
+
+it.each([
+  [1, [1]],
+  [2, [2]],
+  [3, [1, 2]],
+  [4, [2, 2]],
+  [5, [2, 3]],
+  [10, [2, 2, 3, 3]],
+])('lays out %i pictures in rows of %j', (count, lengths) => {
+  expect(inGridRows(Array(count).fill('photo')).map((row) => row.length)).toEqual(lengths);
+});
+
+describe('a download’s name', () => {
+  it('is the name that it was sent under', () => {
+    expect(nameOnPhone(aPhoto('湖 #1.JPEG'))).toBe('湖 #1.JPEG');
+  });
+
+  it('gains the extension of a picture’s real format', () => {
+    expect(nameOnPhone(aPhoto('IMG_1.heic'))).toBe('IMG_1.heic.jpg');
+  });
+
+  it('cannot lead out of its folder', () => {
+    expect(nameOnPhone(aFile('../../notes.txt'))).toBe('notes.txt');
+  });
+
+  it('is shortened to what a phone can store', () => {
+    expect(nameOnPhone(aFile(`${'湖'.repeat(200)}.pdf`))).toBe(`${'湖'.repeat(56)}.pdf`);
+  });
+});

@@ -1,0 +1,140 @@
+import { MINUTE } from '@porchlight/contract';
+import { waitFor } from '@testing-library/react-native';
+import { refuse } from '../../../../dev/standIns/server/refuse';
+import { heldAnswer } from '../../../../dev/testing/app/heldAnswer';
+import { startPhone } from '../../../../dev/testing/app/TestPhone';
+import { watchWaits } from '../../../../dev/testing/app/waits';
+import { aMessage, sam } from '../../../../dev/testing/fixtures';
+import { deleteOf, editOf, sendOf } from '../../../../dev/testing/writes';
+
+const SEND = '/conversations/:id/messages';
+const lake = aMessage('The lake', { senderId: sam.id });
+
+async function startWithFiles() {
+  const phone = await startPhone();
+  const { server, device } = phone;
+  const upload = heldAnswer();
+  server.answer('post', '/attachments', upload.respond);
+  server.answer('post', SEND, ({ body }) => aMessage(body.body, { id: body.id }));
+  const files = [
+    device.files.add('a.jpg', { bytes: 300 }),
+    device.files.add('湖.jpg', { bytes: 100 }),
+  ];
+  const sends = () => server.bodiesSent('post', '/messages');
+  const untilUploads = (count: number) =>
+    waitFor(() => expect(server.bodiesSent('post', '/attachments')).toHaveLength(count));
+  return { phone, outbox: phone.services.outbox, upload, files, sends, untilUploads };
+}
+
+test('files go up under their own names, then the message, and then the copies go', async () => {
+  const { phone, outbox, upload, files, sends } = await startWithFiles();
+  upload.release({});
+
+  await outbox.add(sendOf(lake, files));
+  await phone.untilSent();
+
+  expect(phone.device.files.uploads.map(({ fields }) => fields.fileName)).toEqual([
+    'a.jpg',
+    '湖.jpg',
+  ]);
+  expect(sends()).toMatchObject([{ attachmentIds: files.map(({ id }) => id) }]);
+  expect(phone.device.files.paths).toEqual([]);
+});
+
+test('progress counts all of a message’s files by their size', async () => {
+  const { phone, outbox, files, untilUploads } = await startWithFiles();
+  await outbox.add(sendOf(lake, files));
+  await untilUploads(1);
+
+  phone.device.files.uploads[0]!.onProgress(0.5);
+
+  expect(outbox.uploads.percents.getState()[lake.id]).toBe(37);
+});
+
+test('text passes an upload, and an edit of its caption goes out with it', async () => {
+  const { phone, outbox, upload, files, sends } = await startWithFiles();
+  await outbox.add(sendOf(lake, files));
+  await outbox.add(editOf(lake, 'The pond'));
+  await outbox.add(sendOf(aMessage('Coming')));
+  await waitFor(() => expect(sends()).toHaveLength(1));
+
+  upload.release({});
+  await phone.untilSent();
+
+  expect(sends()).toMatchObject([{ body: 'Coming' }, { body: 'The pond' }]);
+});
+
+test('deleting a message stops its upload, and the next one starts at once', async () => {
+  const { phone, outbox, files, sends, untilUploads } = await startWithFiles();
+  const next = phone.device.files.add('next.jpg');
+  await outbox.add(sendOf(lake, files));
+  await outbox.add(sendOf(aMessage('Next'), [next]));
+  await untilUploads(1);
+
+  await outbox.add(deleteOf(lake));
+
+  await untilUploads(2);
+  expect(phone.device.files.uploads[0]!.signal.aborted).toBe(true);
+  expect(phone.device.files.paths).toEqual([next.path]);
+  expect(sends()).toEqual([]);
+});
+
+test('a killed app goes on without repeating the files that had gone up', async () => {
+  const { phone, outbox, files, untilUploads } = await startWithFiles();
+  const answers = [{}, heldAnswer().respond(), {}];
+  phone.server.answer('post', '/attachments', () => answers.shift());
+  await outbox.add(sendOf(lake, files));
+  await untilUploads(2);
+
+  await phone.restart();
+  await phone.untilSent();
+
+  expect(phone.device.files.uploads.map(({ file }) => file.fileName)).toEqual(['湖.jpg']);
+});
+
+test('files that the server no longer has are uploaded again', async () => {
+  const { phone, outbox, upload, files, sends } = await startWithFiles();
+  const waits = watchWaits(phone);
+  upload.release({});
+  phone.server.answer('post', SEND, () =>
+    sends().length === 1 ? refuse('attachment_missing') : lake,
+  );
+
+  await outbox.add(sendOf(lake, files));
+  await waits.expectAndPass(2);
+  await phone.untilSent();
+
+  expect(phone.device.files.uploads).toHaveLength(4);
+});
+
+test('an upload that stands still for two minutes is tried again', async () => {
+  const { phone, outbox, files, untilUploads } = await startWithFiles();
+  phone.services.client.socket.stop();
+  const waits = watchWaits(phone);
+  await outbox.add(sendOf(lake, files));
+  await untilUploads(1);
+
+  await phone.advance(2 * MINUTE);
+
+  await waits.expectAndPass(2);
+  await untilUploads(2);
+});
+
+test('a proxy’s 413 fails the send at once, and keeps its files for Retry', async () => {
+  const { phone, outbox, files } = await startWithFiles();
+  phone.server.answerWithPage('post', '/attachments', 413);
+
+  await outbox.add(sendOf(lake, files));
+
+  await waitFor(() => expect(phone.entries).toMatchObject([{ failure: { cause: 'tooLarge' } }]));
+  expect(phone.device.files.paths).toHaveLength(2);
+});
+
+test('a send whose file has gone from the phone fails at once', async () => {
+  const { phone, outbox, files } = await startWithFiles();
+  await phone.device.files.remove('outgoing');
+
+  await outbox.add(sendOf(lake, files));
+
+  await waitFor(() => expect(phone.entries).toMatchObject([{ failure: { cause: 'fileGone' } }]));
+});

@@ -1,0 +1,32 @@
+import { downloadFile, sizes } from '../../../dev/testing/nativeFileSystem';
+import { files } from './files';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  jest.requireActual('../../../dev/testing/nativeFileSystem'),
+);
+
+function downloadEndingIn(ending: () => Promise<object>) {
+  downloadFile.mockImplementation(({ toFile }) => {
+    sizes.set(toFile, 10);
+    return { promise: ending() };
+  });
+  return files.download({ url: 'https://chat.example/a', headers: {} }, 'downloads/a/lake.jpg');
+}
+
+it('puts a finished download in the cache folder', async () => {
+  await downloadEndingIn(async () => ({ statusCode: 200 }));
+
+  expect([...sizes.keys()]).toEqual(['/caches/downloads/a/lake.jpg']);
+});
+
+it('hands on an HTTP error, and keeps no file of it', async () => {
+  const answer = await downloadEndingIn(async () => ({ statusCode: 401, body: '{}' }));
+
+  expect([answer, sizes.size]).toEqual([{ status: 401, text: '{}' }, 0]);
+});
+
+it('keeps no part of a download that was cut off', async () => {
+  await expect(downloadEndingIn(() => Promise.reject(new Error('Reset')))).rejects.toThrow('Reset');
+
+  expect(sizes.size).toBe(0);
+});
