@@ -9,6 +9,17 @@ declare module 'i18next' {
   }
 }
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const LEFT_TO_RIGHT_MARK = '\u200E';
+const ISOLATE_START = '\u2068';
+const ISOLATE_END = '\u2069';
+
+/** Keeps an Arabic or Hebrew name from turning the English sentence around it back to front. */
+function isolateDirection(value: string): string {
+  if (!RIGHT_TO_LEFT_LETTER.test(value)) return value;
+  return LEFT_TO_RIGHT_MARK + ISOLATE_START + value + ISOLATE_END;
+}
+
 export const i18n = createInstance();
 
 void i18n.init({
@@ -17,5 +28,5 @@ void i18n.init({
   resources: { en: { translation: en } },
   initAsync: false,
   // Nothing here is HTML, and a `{{name}}` or `$t(key)` that a member typed is only text.
-  interpolation: { escapeValue: false, skipOnVariables: true },
+  interpolation: { escape: isolateDirection, skipOnVariables: true },
 });
