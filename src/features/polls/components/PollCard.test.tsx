@@ -3,7 +3,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refuse } from '../../../../dev/standIns/server/refuse';
 import { pressButton } from '../../../../dev/testing/app/forms';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import type { Scene } from '../../../../dev/testing/app/TestPhone';
 import { aMessage, changed, general, maya, sam, theo } from '../../../../dev/testing/fixtures';
 import { aPoll } from '../../../../dev/testing/pollFixtures';
 
@@ -17,10 +16,12 @@ async function press(text: string) {
   await act(() => Promise.resolve(void fireEvent.press(target)));
 }
 
-async function showPoll(fields: Partial<Poll> = {}, scene: Scene = {}) {
+async function showPoll(fields: Partial<Poll> = {}, { signedInAs = sam, isOffline = false } = {}) {
   const message = aMessage('', { kind: 'poll', poll: aPoll(fields) });
-  const phone = await renderApp({ messages: [message], ...scene });
+  const conversations = [{ ...general, lastReadAt: message.createdAt }];
+  const phone = await renderApp({ conversations, messages: [message], signedInAs });
   await phone.untilLoaded();
+  if (isOffline) await phone.goOffline();
   await press('General');
   await screen.findByText('Pizza or tacos?');
   return { phone, message };
@@ -32,9 +33,8 @@ async function tap(option: string, thenLabelled: string) {
 }
 
 it('shows a changed vote at once while offline, and sends only the last', async () => {
-  const { phone, message } = await showPoll();
+  const { phone, message } = await showPoll({}, { isOffline: true });
   phone.server.answer('put', '/messages/:id/vote', () => message);
-  await phone.goOffline();
 
   await tap('Pizza', 'Pizza, chosen by You');
   await tap('Salad', 'Salad, chosen by You');
@@ -78,8 +78,7 @@ it('says that a vote came too late, and takes it off', async () => {
 });
 
 it('does not call a vote late that was counted before the poll closed', async () => {
-  const { phone } = await showPoll();
-  await phone.goOffline();
+  const { phone } = await showPoll({}, { isOffline: true });
   await tap('Pizza', 'Pizza, chosen by You');
   phone.server.answer('put', '/messages/:id/vote', () =>
     refuse('already_counted', 'The poll has closed.'),
@@ -107,8 +106,7 @@ it('lets a host close it after asking, and then shows each share', async () => {
 });
 
 it('says why a poll could not be closed', async () => {
-  const { phone } = await showPoll();
-  await phone.goOffline();
+  await showPoll({}, { isOffline: true });
 
   await pressButton('Close poll');
   await screen.findByText('Close this poll?');
