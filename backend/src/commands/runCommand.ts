@@ -3,10 +3,12 @@ import { readConfig } from '../config/config';
 import { openDatabase } from '../db/database';
 import { errorCodeOf, isDatabaseUnreachable, withoutQuery } from '../db/errors';
 import { HostError } from '../errors';
+import { backup } from './backup';
 import type { Command } from './Command';
 import { resetLink } from './resetLink';
+import { restore } from './restore';
 
-const COMMANDS: Command[] = [resetLink];
+const COMMANDS: Command[] = [backup, restore, resetLink];
 
 const USAGE = [
   'Usage:',
