@@ -83,3 +83,9 @@ textarea {
   font: 17px Ionicons;
   letter-spacing: 5px;
 }
+
+/* A phone keeps a covered screen laid out. Without its layout, a list would lose its place. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
