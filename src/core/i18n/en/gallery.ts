@@ -22,6 +22,6 @@ export const gallery = {
     openInConversation: 'Open in conversation',
     next: 'Next',
     previous: 'Previous',
-    deleted: 'That was deleted.',
+    gone: 'That is no longer here.',
   },
 } as const;

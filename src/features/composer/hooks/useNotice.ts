@@ -14,15 +14,19 @@ export type Notice =
 export type Notify = (notice: Notice | undefined) => void;
 
 export function useNotice(): [Notice | undefined, Notify] {
-  const { clock, lifecycle } = useDevice();
+  const { clock, lifecycle, permissions } = useDevice();
   const [notice, notify] = useState<Notice>();
 
   useEffect(() => {
     const clear = (): void => notify(undefined);
-    // The member may have left for Settings.
-    if (notice?.kind === 'denied') return lifecycle.onChange(clear);
+    if (notice?.kind === 'denied') {
+      // The member may be coming back from Settings.
+      return lifecycle.onChange(() => {
+        void permissions.isGranted(notice.permission).then((isGranted) => isGranted && clear());
+      });
+    }
     return notice?.kind === 'hint' && notice.isBrief ? clock.after(BRIEF, clear) : undefined;
-  }, [notice, clock, lifecycle]);
+  }, [notice, clock, lifecycle, permissions]);
 
   return [notice, notify];
 }

@@ -4,7 +4,7 @@ import { refuse } from '../../../../dev/standIns/server/refuse';
 import { heldAnswer } from '../../../../dev/testing/app/heldAnswer';
 import { startPhone } from '../../../../dev/testing/app/TestPhone';
 import { watchWaits } from '../../../../dev/testing/app/waits';
-import { aMessage, sam } from '../../../../dev/testing/fixtures';
+import { aMessage, aReplyTo, sam } from '../../../../dev/testing/fixtures';
 import { deleteOf, editOf, sendOf } from '../../../../dev/testing/writes';
 
 const SEND = '/conversations/:id/messages';
@@ -62,6 +62,18 @@ test('text passes an upload, and an edit of its caption goes out with it', async
   await phone.untilSent();
 
   expect(sends()).toMatchObject([{ body: 'Coming' }, { body: 'The pond' }]);
+});
+
+test('a reply waits for the upload that it quotes', async () => {
+  const { phone, outbox, upload, files, sends, untilUploads } = await startWithFiles();
+  await outbox.add(sendOf(lake, files));
+  await outbox.add(sendOf(aReplyTo(lake, 'This one')));
+  await untilUploads(1);
+
+  upload.release({});
+  await phone.untilSent();
+
+  expect(sends()).toMatchObject([{ body: 'The lake' }, { body: 'This one' }]);
 });
 
 test('deleting a message stops its upload, and the next one starts at once', async () => {

@@ -73,15 +73,17 @@ export function nextUploadOf(entries: Entry[], conversationId: string): Entry | 
  */
 export function nextOf(entries: Entry[], conversationId: string): Entry | undefined {
   const uploading = nextUploadOf(entries, conversationId)?.number ?? Infinity;
-  const isHeldUp = (send: Entry | undefined): boolean =>
-    send !== undefined &&
-    (send.failure !== null || (send.number >= uploading && filesOf(send).length > 0));
-  return entries.find(
-    (entry) =>
-      entry.conversationId === conversationId &&
-      !entry.failure &&
-      !isHeldUp(sendOf(entries, entry.messageId)),
-  );
+  const waitsForUpload = (send: Entry | undefined): boolean =>
+    send !== undefined && !send.failure && send.number >= uploading && filesOf(send).length > 0;
+
+  const next = entries.find((entry) => {
+    if (entry.conversationId !== conversationId || entry.failure) return false;
+    const send = sendOf(entries, entry.messageId);
+    return !send?.failure && !waitsForUpload(send);
+  });
+  // A reply that passed the upload that it quotes would lose its quote.
+  const quoted = next?.kind === 'send' && next.replyTo;
+  return quoted && waitsForUpload(sendOf(entries, quoted.id)) ? undefined : next;
 }
 
 export function markAttempted(entries: Entry[], number: number): Entry[] {

@@ -45,7 +45,7 @@ it('closes when what it shows is deleted', async () => {
 
   server.announce(deletedWithFiles(message), 'message.deleted');
 
-  await screen.findByText('That was deleted.');
+  await screen.findByText('That is no longer here.');
   expect(screen.getByText('Message deleted')).toBeOnTheScreen();
 });
 

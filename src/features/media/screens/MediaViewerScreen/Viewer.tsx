@@ -55,14 +55,14 @@ export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement
   );
 }
 
-function useCloseWhen(isDeleted: boolean): void {
+function useCloseWhen(isGone: boolean): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const shouldClose = useIsFocused() && isDeleted;
+  const shouldClose = useIsFocused() && isGone;
   useEffect(() => {
     if (!shouldClose) return;
-    toast.show(t('gallery.viewer.deleted'));
+    toast.show(t('gallery.viewer.gone'));
     navigation.goBack();
   }, [shouldClose, navigation, t, toast]);
 }
