@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Icon, ListRow, SheetTitle, useSheets } from '../../../shared/components';
+import { Icon, ListRow, SheetTitle, Text, useSheets } from '../../../shared/components';
 import { useIsOffline } from '../../../shared/services';
 import { colors } from '../../../shared/theme/tokens';
 
@@ -23,6 +23,11 @@ export function ManagedRow({ isBusy, children, ...row }: ManagedRowProps): React
     sheets.open(
       <View className="gap-1">
         <SheetTitle>{row.title}</SheetTitle>
+        {row.subtitle ? (
+          <Text variant="small" tone="hint">
+            {row.subtitle}
+          </Text>
+        ) : null}
         {children}
       </View>,
     );

@@ -24,9 +24,8 @@ export function ForgottenPasswordSheet({ typedName }: { typedName: string }): Re
 
   async function paste(): Promise<void> {
     const text = await clipboard.read();
-    if (!readResetLink(text)) return setHasNoLink(true);
-    await sheets.close();
-    links.open(text);
+    if (readResetLink(text)) links.open(text);
+    else setHasNoLink(true);
   }
 
   return (

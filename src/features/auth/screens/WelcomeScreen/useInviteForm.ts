@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSheets } from '../../../../shared/components';
 import { useDevice } from '../../../../shared/device/Device';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useOpenedLink } from '../../hooks/useOpenedLink';
@@ -30,6 +31,7 @@ export function useInviteForm(): InviteForm {
   const { t } = useTranslation();
   const { allowsPlainHttp, clipboard } = useDevice();
   const navigation = useAppNavigation();
+  const sheets = useSheets();
   const form = useForm<WelcomeValues, unknown, ServerLink>({
     resolver: zodResolver(welcomeFormSchema(t)),
     defaultValues: { invite: '', address: '' },
@@ -75,6 +77,7 @@ export function useInviteForm(): InviteForm {
   }
 
   useOpenedLink((link) => {
+    void sheets.close();
     navigation.popTo('Welcome');
     form.setValue('invite', link);
     submit();

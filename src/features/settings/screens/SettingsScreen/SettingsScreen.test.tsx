@@ -26,6 +26,16 @@ it('shows the server’s address and version', async () => {
   expect(screen.getByText(server.info.version)).toBeVisible();
 });
 
+it('shows Host Admin only once the member is a host', async () => {
+  const { server } = await openSettings(maya);
+  await screen.findByText('Change password');
+  expect(screen.queryByText('Host Admin')).toBeNull();
+
+  server.socket.play({ type: 'member', member: { ...maya, role: 'host' } });
+
+  expect(await screen.findByText('Host Admin')).toBeVisible();
+});
+
 describe('signing out', () => {
   it('asks, then wipes the phone and returns to Welcome', async () => {
     const { device } = await openSettings();
