@@ -7,7 +7,10 @@ import { createCallClient } from './callClient';
 
 jest.mock('react-native-callkeep', () => ({ AudioSessionMode: {} }));
 jest.mock('react-native-webrtc', () => ({ RTCView: 'RTCView' }));
-jest.mock('react-native-incall-manager', () => ({ setForceSpeakerphoneOn: jest.fn() }));
+jest.mock('react-native-incall-manager', () => ({
+  setForceSpeakerphoneOn: jest.fn(),
+  setKeepScreenOn: jest.fn(),
+}));
 
 function clientOnAndroid(apiLevel = 36) {
   jest.replaceProperty(Platform, 'OS', 'android');
@@ -36,6 +39,18 @@ it('gives the route back to the system when the speaker goes off', () => {
   audio.setSpeaker(false);
 
   expect(jest.mocked(InCallManager).setForceSpeakerphoneOn.mock.calls).toEqual([[true], [null]]);
+});
+
+it('lets the display sleep in a call, unless a screen is being watched', () => {
+  const { audio, keepDisplayOn } = clientOnAndroid();
+  const { mock } = jest.mocked(InCallManager).setKeepScreenOn;
+
+  audio.setSpeaker(false);
+  expect(mock.lastCall).toEqual([false]);
+
+  keepDisplayOn();
+  audio.setSpeaker(false);
+  expect(mock.lastCall).toEqual([true]);
 });
 
 it('draws every pixel of a screen that is larger than its place', () => {

@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { CallClient } from '../../shared/device/calls';
 import type { NotificationCenter } from '../NotificationCenter';
-import { callAudio, keepDisplayOn } from './callAudio';
+import { createCallAudio } from './callAudio';
 import { CallKit } from './CallKit';
 import { CallService } from './CallService';
 import { ScreenView } from './ScreenView';
@@ -25,9 +25,8 @@ export function createCallClient(center: NotificationCenter): CallClient {
     prepare,
     openMicrophone,
     createPeer,
-    audio: callAudio,
+    ...createCallAudio(),
     ongoing: Platform.OS === 'ios' ? new CallKit() : new CallService(center),
-    keepDisplayOn,
     ScreenView,
   };
 }

@@ -26,6 +26,7 @@ export interface ScreenViewProps {
 /** Where a call's sound goes. With the speaker off, that is a headset or else the earpiece. */
 export interface CallAudio {
   start: () => void;
+  /** Called on each change, and each time the call connects. */
   setSpeaker: (isOn: boolean) => void;
   stop: () => void;
 }
