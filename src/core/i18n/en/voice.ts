@@ -37,9 +37,9 @@ export const voice = {
   openChat: 'Open the conversation',
   alone: 'Nobody else is here yet. Friends can see that you’re in voice, and drop in.',
   microphone: {
-    denied: 'You’re only listening, as Porchlight may not use the microphone.',
+    denied: 'You can listen, but not talk.',
     enable: 'Enable microphone in Settings',
-    unavailable: 'You’re only listening, as the microphone didn’t start.',
+    unavailable: 'The microphone didn’t start, so you can only listen.',
   },
   ended: {
     full: 'This call is full. It holds {{capacity}} people.',

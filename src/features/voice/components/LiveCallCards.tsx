@@ -21,7 +21,7 @@ function LiveCallCard({ conversationId, participantIds }: VoiceSession): ReactEl
   const { t } = useTranslation();
   const title = useConversationTitle(conversationId);
   return (
-    <Card padded={false} className="mx-5 mb-2 flex-row items-center gap-2.5 p-3.5">
+    <Card padded={false} className="mx-5 my-1 flex-row items-center gap-2.5 p-3.5">
       <CallerStack userIds={participantIds} size={40} />
       <View className="flex-1 gap-0.5">
         <SectionLabel tone="live">{t('voice.inVoice')}</SectionLabel>

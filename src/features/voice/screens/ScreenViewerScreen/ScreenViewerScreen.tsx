@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,6 +41,7 @@ function Viewer({ call, sharerId, onClose }: ViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isUpright = height > width;
+  const [hasPinched, setHasPinched] = useState(false);
   const name = useMemberName(sharerId);
   const title = sharerId === userId ? t('voice.screen.yours') : t('voice.screen.title', { name });
 
@@ -50,7 +51,13 @@ function Viewer({ call, sharerId, onClose }: ViewerProps): ReactElement {
   return (
     <>
       <StatusBar hidden={!isUpright} />
-      <ZoomableScreen call={call} label={title} space={{ width, height }} />
+      <ZoomableScreen
+        call={call}
+        label={title}
+        space={{ width, height }}
+        onPinch={() => setHasPinched(true)}
+      />
+      <View className="absolute inset-x-0 top-0 bg-black" style={{ height: insets.top }} />
       <View
         pointerEvents="box-none"
         className="absolute justify-between px-4 py-1.5"
@@ -67,7 +74,7 @@ function Viewer({ call, sharerId, onClose }: ViewerProps): ReactElement {
           </View>
           <MuteButton call={call} iconSize={20} />
         </View>
-        {isUpright && (
+        {isUpright && !hasPinched && (
           <View pointerEvents="none" className="items-center pb-3">
             <Text variant="small" tone="hint" className={clsx(OVER_PICTURE, 'text-center')}>
               {t('voice.screen.hint')}

@@ -15,9 +15,10 @@ interface ZoomableScreenProps {
   call: Call;
   label: string;
   space: PictureSize;
+  onPinch: () => void;
 }
 
-export function ZoomableScreen({ call, label, space }: ZoomableScreenProps): ReactElement {
+export function ZoomableScreen({ call, label, space, onPinch }: ZoomableScreenProps): ReactElement {
   const { t } = useTranslation();
   const zoom = useRef<ResumableZoomRefType>(null);
 
@@ -37,7 +38,13 @@ export function ZoomableScreen({ call, label, space }: ZoomableScreenProps): Rea
       ])}
     >
       {/* Turning the phone starts afresh, as the old position may lie outside the new frame. */}
-      <ResumableZoom key={space.width} ref={zoom} maxScale={MOST_ZOOM} extendGestures>
+      <ResumableZoom
+        key={space.width}
+        ref={zoom}
+        maxScale={MOST_ZOOM}
+        extendGestures
+        onPinchEnd={onPinch}
+      >
         <SharedScreen call={call} space={space} />
       </ResumableZoom>
     </View>
