@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { drawPhoto, share } from '../../../../dev/testing/files';
+import { createFakeRelay } from '../../../../dev/standIns/fakeRelay';
+import { joinCall } from '../../../../dev/testing/calls/TestCall';
+import { drawPhoto, requestUpload, share } from '../../../../dev/testing/files';
+import { DINNER } from '../../../../dev/testing/pollFixtures';
 import { serverForEachTest, type Method, type TestSocket } from '../../../../dev/testing/server';
+import { closePoll, vote } from '../../../../dev/testing/server/polls';
 
 const SECRET = 'surprise party';
 
 /** What the DM holds. A route names one of these as in `:dm`. */
-type Ids = Record<'dm' | 'message' | 'file' | 'thumbnail', string>;
+type Ids = Record<'dm' | 'message' | 'poll' | 'attachment' | 'file' | 'thumbnail', string>;
 
 /** Every route that can be given one of the DM's ids, and the status with which it refuses. */
 const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
@@ -14,6 +18,8 @@ const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
   ['put', '/conversations/:room/read', 422, { messageId: ':message' }],
   ['get', '/conversations/:dm/messages', 404],
   ['get', '/conversations/:room/messages?around=:message', 404],
+  ['get', '/conversations/:room/messages?before=:message', 404],
+  ['get', '/conversations/:room/messages?after=:message', 404],
   ['post', '/conversations/:dm/messages', 404, { id: randomUUID(), body: 'Hi' }],
   [
     'post',
@@ -25,10 +31,18 @@ const ROUTES_THAT_TAKE_AN_ID: [Method, string, number, object?][] = [
   ['delete', '/messages/:message', 404],
   ['put', '/messages/:message/reactions/👍', 404],
   ['delete', '/messages/:message/reactions/👍', 404],
-  ['put', '/messages/:message/vote', 404, { optionIndexes: [0] }],
-  ['post', '/messages/:message/close-poll', 404],
+  ['put', '/messages/:poll/vote', 404, { optionIndexes: [0] }],
+  ['post', '/messages/:poll/close-poll', 404],
   ['get', '/attachments/:file', 404],
   ['get', '/attachments/:thumbnail', 404],
+  ['get', '/avatars/:file', 404],
+  [
+    'post',
+    '/conversations/:room/messages',
+    422,
+    { id: randomUUID(), attachmentIds: [':attachment'] },
+  ],
+  ['post', '/conversations/:dm/call-token', 404],
   ['get', '/media?conversationId=:dm', 404],
   ['get', '/search?q=party&conversationId=:dm', 404],
   ['get', '/search?q=party&before=:message', 404],
@@ -41,10 +55,12 @@ const ROUTES_THAT_LIST = [
   '/media',
   '/presence',
   '/search?q=party',
+  '/search?q=party&hasAttachment=true',
+  '/calls',
 ];
 
 // The outsider is the host, who may do the most.
-const server = serverForEachTest();
+const server = serverForEachTest({ relay: createFakeRelay() });
 let hostSocket: TestSocket;
 let cursor: string;
 let ids: Ids;
@@ -52,16 +68,31 @@ let ids: Ids;
 beforeEach(async () => {
   const [maya, theo] = await Promise.all([server.join('maya'), server.join('theo')]);
   hostSocket = await server.host.connect();
+  await server.host
+    .patch('/notification-prefs', { room: true, pollClosed: true, pushToken: 'phone' })
+    .expect(200);
+  hostSocket.send({ type: 'push.listen', after: 0 });
   cursor = await server.host.cursor();
 
   const dm = await maya.openDm(theo);
-  const message = await share(maya, dm.id, [await drawPhoto()], 'A plan');
-  const { storageKey, thumbnailKey } = message.attachments[0]!;
+  const message = await share(maya, dm.id, [await drawPhoto()], 'A plan for @sam_k');
+  const { id: attachment, storageKey: file, thumbnailKey } = message.attachments[0]!;
   await maya.patch(`/messages/${message.id}`, { body: SECRET }).expect(200);
   await theo.react(message.id, '👍');
   await theo.put(`/conversations/${dm.id}/read`, { messageId: message.id }).expect(204);
   await theo.delete(`/messages/${(await theo.send(dm.id, 'Oops')).id}`).expect(200);
-  ids = { dm: dm.id, message: message.id, file: storageKey, thumbnail: thumbnailKey! };
+  const poll = await maya.send(dm.id, '', { poll: { ...DINNER, question: SECRET } });
+  await vote(theo, poll, [0]);
+  await closePoll(maya, poll);
+  await joinCall(maya, dm.id);
+  ids = {
+    dm: dm.id,
+    message: message.id,
+    poll: poll.id,
+    attachment,
+    file,
+    thumbnail: thumbnailKey!,
+  };
 });
 
 async function askAsHost(about: Ids, method: Method, path: string, body?: object) {
@@ -79,9 +110,8 @@ test.each(ROUTES_THAT_TAKE_AN_ID)(
   '%s %s answers an outsider as if there were no DM',
   async (...route) => {
     const [method, path, status, body] = route;
-    const other = randomUUID();
-    const unknown = { dm: other, message: other, file: other, thumbnail: other };
-    const absent = await askAsHost(unknown, method, path, body);
+    const unknown = Object.fromEntries(Object.keys(ids).map((name) => [name, randomUUID()]));
+    const absent = await askAsHost({ ...ids, ...unknown }, method, path, body);
 
     expect(await askAsHost(ids, method, path, body)).toEqual({ status, text: absent.text });
   },
