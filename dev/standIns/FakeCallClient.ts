@@ -35,6 +35,7 @@ export class FakeCallClient implements CallClient {
   readonly audio: CallAudio = {
     start: () => (this.output = 'earpiece'),
     setSpeaker: (isOn) => (this.output = isOn ? 'speaker' : 'earpiece'),
+    restore: () => undefined,
     stop: () => (this.output = null),
   };
 

@@ -56,7 +56,7 @@ export const callClient: CallClient = {
   prepare: () => Promise.resolve(),
   openMicrophone,
   createPeer,
-  audio: { start: doNothing, setSpeaker: doNothing, stop: doNothing },
+  audio: { start: doNothing, setSpeaker: doNothing, restore: doNothing, stop: doNothing },
   ongoing: { show: doNothing, hide: doNothing, onCommand: () => doNothing },
   keepDisplayOn: () => doNothing,
   ScreenView,

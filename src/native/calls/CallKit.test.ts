@@ -1,26 +1,30 @@
-import CallKeep from 'react-native-callkeep';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { RTCAudioSession } from 'react-native-webrtc';
 import { aCallNotice } from '../../../dev/testing/calls/aCallNotice';
 import { CallKit } from './CallKit';
 
-jest.mock('react-native-callkeep', () => ({
-  __esModule: true,
-  AudioSessionMode: {},
-  default: {
+// The library's own JavaScript runs, because it reorders and filters what it is given.
+jest.mock('react-native-callkeep', () => {
+  jest.requireActual('react-native').NativeModules.RNCallKeep = {
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
     setup: jest.fn(),
-    addEventListener: jest.fn(),
     startCall: jest.fn(),
     endCall: jest.fn(),
     setMutedCall: jest.fn(),
     updateDisplay: jest.fn(),
     reportConnectedOutgoingCallWithUUID: jest.fn(),
-  },
-}));
+  };
+  return jest.requireActual('react-native-callkeep');
+});
 jest.mock('react-native-webrtc', () => ({
   RTCAudioSession: { audioSessionDidActivate: jest.fn(), audioSessionDidDeactivate: jest.fn() },
 }));
 
-const library = jest.mocked(CallKeep);
+const native = NativeModules.RNCallKeep as Record<
+  'startCall' | 'endCall' | 'setMutedCall' | 'updateDisplay',
+  jest.Mock<void, [string, ...unknown[]]>
+>;
 let callKit: CallKit;
 let callUUID: string;
 let commands: string[];
@@ -31,41 +35,59 @@ beforeEach(() => {
   callKit = new CallKit();
   callKit.onCommand((command) => commands.push(command));
   callKit.show(aCallNotice());
-  [callUUID] = library.startCall.mock.lastCall!;
+  [callUUID] = native.startCall.mock.lastCall!;
 });
 
+afterEach(() => DeviceEventEmitter.removeAllListeners());
+
 function report(event: string, details?: object) {
-  const [, handler] = library.addEventListener.mock.calls.find(([name]) => name === event)!;
-  handler(details as never);
+  DeviceEventEmitter.emit(`RNCallKeep${event}`, details);
 }
 
 it('starts one call under the room’s name, however often it is updated', () => {
   callKit.show(aCallNotice({ status: 'Reconnecting…' }));
 
-  expect(library.startCall.mock.calls).toEqual([[callUUID, 'General', 'General', 'generic']]);
+  expect(native.startCall.mock.calls).toEqual([[callUUID, 'General', 'General', 'generic', false]]);
+});
+
+it('tells iOS that the call cannot be put on hold', () => {
+  report('DidActivateAudioSession');
+
+  expect(native.updateDisplay.mock.lastCall?.at(-1)).toMatchObject({ supportsHolding: false });
 });
 
 it.each([
-  ['didActivateAudioSession', 'audioSessionDidActivate'],
-  ['didDeactivateAudioSession', 'audioSessionDidDeactivate'],
+  ['DidActivateAudioSession', 'audioSessionDidActivate'],
+  ['DidDeactivateAudioSession', 'audioSessionDidDeactivate'],
 ] as const)('tells WebRTC of %s', (event, method) => {
   report(event);
 
   expect(jest.mocked(RTCAudioSession)[method].mock.calls).toHaveLength(1);
 });
 
-it('passes on the lock screen’s mute and hang-up', () => {
-  report('didPerformSetMutedCallAction', { callUUID, muted: true });
-  report('endCall', { callUUID });
+it('passes on the lock screen’s mute', () => {
+  report('DidPerformSetMutedCallAction', { callUUID, muted: true });
 
-  expect(commands).toEqual(['mute', 'leave']);
+  expect(commands).toEqual(['mute']);
+});
+
+it('passes on the lock screen’s hang-up', () => {
+  report('PerformEndCallAction', { callUUID });
+
+  expect(commands).toEqual(['leave']);
+});
+
+it('leaves when iOS drops all of the app’s calls', () => {
+  report('ProviderReset');
+
+  expect(commands).toEqual(['leave']);
 });
 
 it('shows the app’s mute, and does not take the echo for a command', () => {
   callKit.show(aCallNotice({ isMuted: true }));
-  report('didPerformSetMutedCallAction', { callUUID, muted: true });
+  report('DidPerformSetMutedCallAction', { callUUID, muted: true });
 
-  expect(library.setMutedCall.mock.calls).toEqual([[callUUID, true]]);
+  expect(native.setMutedCall.mock.calls).toEqual([[callUUID, true]]);
   expect(commands).toEqual([]);
 });
 
@@ -73,8 +95,8 @@ it('does not let the end of one call end the next', () => {
   callKit.hide();
   callKit.show(aCallNotice({ title: 'Trips' }));
 
-  report('endCall', { callUUID });
+  report('PerformEndCallAction', { callUUID });
 
-  expect(library.endCall.mock.calls).toEqual([[callUUID]]);
+  expect(native.endCall.mock.calls).toEqual([[callUUID]]);
   expect(commands).toEqual([]);
 });

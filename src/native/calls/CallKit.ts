@@ -54,10 +54,9 @@ export class CallKit implements OngoingCall {
       this.commands.emit(muted ? 'mute' : 'unmute');
     });
     CallKeep.addEventListener('endCall', ({ callUUID }) => {
-      if (callUUID !== this.call?.id) return;
-      this.call = null;
-      this.commands.emit('leave');
+      if (callUUID === this.call?.id) this.followEnd();
     });
+    CallKeep.addEventListener('didResetProvider', () => this.followEnd());
   }
 
   show({ title, isMuted }: CallNotice): void {
@@ -79,12 +78,17 @@ export class CallKit implements OngoingCall {
     return this.commands.add(listener);
   }
 
+  private followEnd(): void {
+    this.call = null;
+    this.commands.emit('leave');
+  }
+
   /** CallKit takes news of a call only once it has accepted that call. */
   private describeCall(): void {
     if (!this.call) return;
     const { id, title, isMuted } = this.call;
     CallKeep.reportConnectedOutgoingCallWithUUID(id);
-    CallKeep.updateDisplay(id, title, title, NO_TELEPHONE_FEATURES);
+    CallKeep.updateDisplay(id, title, title, { ios: NO_TELEPHONE_FEATURES });
     if (isMuted) CallKeep.setMutedCall(id, true);
   }
 }

@@ -28,6 +28,8 @@ export interface CallAudio {
   start: () => void;
   /** Called on each change, and each time the call connects. */
   setSpeaker: (isOn: boolean) => void;
+  /** Android gives up a call's sound settings when the app is swiped away. This takes them back. */
+  restore: () => void;
   stop: () => void;
 }
 
