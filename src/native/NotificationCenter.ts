@@ -39,7 +39,6 @@ export interface Notice {
   body: string;
   /** Buttons that act without opening the app. */
   actions?: { id: string; title: string }[];
-  data?: Record<string, string>;
 }
 
 export interface ServiceNotice extends Notice {
@@ -50,7 +49,6 @@ export interface NoticePress {
   notificationId: string | undefined;
   /** Null for the notification itself. */
   actionId: string | null;
-  data: Record<string, unknown>;
 }
 
 type PressListener = (press: NoticePress) => void | Promise<void>;
@@ -105,7 +103,6 @@ export class NotificationCenter {
       id,
       title: asPlainText(notice.title),
       body: asPlainText(notice.body),
-      data: notice.data ?? {},
       ios: {
         sound: 'default',
         foregroundPresentationOptions: { badge: false },
@@ -168,7 +165,6 @@ export class NotificationCenter {
     const press = {
       notificationId: detail.notification?.id,
       actionId: type === EventType.ACTION_PRESS ? (detail.pressAction?.id ?? null) : null,
-      data: detail.notification?.data ?? {},
     };
     for (const listener of [...this.listeners]) await listener(press);
   }

@@ -1,10 +1,11 @@
 import { DEFAULT_NOTIFICATION_CHOICES } from '@porchlight/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { FAKE_PUSH_TOKEN } from '../../../../../dev/standIns/FakePushGateway';
 import { pressButton } from '../../../../../dev/testing/app/forms';
 import { flipSwitch, servePrefs } from '../../../../../dev/testing/app/notifications';
 import { pressTab } from '../../../../../dev/testing/app/people';
 import { renderApp } from '../../../../../dev/testing/app/renderApp';
-import type { Scene } from '../../../../../dev/testing/app/TestPhone';
+import type { Scene, TestPhone } from '../../../../../dev/testing/app/TestPhone';
 
 const BLOCKED = /blocked in this phone’s settings/;
 const android = { notificationSystem: { canStayConnected: true } };
@@ -21,13 +22,19 @@ async function openNotifications(scene: Scene = {}) {
 const findSwitch = (name: string, checked?: boolean) =>
   screen.findByRole('switch', { name, checked });
 
+async function untilSaved({ services }: TestPhone) {
+  const { store } = services.notifications.preferences;
+  await waitFor(() => expect(store.getState().changes).toEqual([]));
+}
+
 test('a switch moves at once, and only its own change is sent', async () => {
-  const { server } = await openNotifications();
+  const phone = await openNotifications();
 
   await flipSwitch('Room messages');
 
   expect(screen.getByRole('switch', { name: 'Room messages' })).toBeChecked();
-  await waitFor(() => expect(server.bodiesSent('patch', '-prefs').at(-1)).toEqual({ room: true }));
+  await untilSaved(phone);
+  expect(phone.server.bodiesSent('patch', '/notification-prefs').at(-1)).toEqual({ room: true });
 });
 
 test('a change that fails is taken back, with the reason', async () => {
@@ -42,9 +49,10 @@ test('a change that fails is taken back, with the reason', async () => {
 });
 
 test('the master switch rests the kinds without forgetting them', async () => {
-  await openNotifications();
+  const phone = await openNotifications();
 
   await flipSwitch('Allow notifications');
+  await untilSaved(phone);
 
   expect(await findSwitch('Mentions', true)).toBeDisabled();
 });
@@ -66,14 +74,15 @@ test('offline, the choices can be read but not changed', async () => {
 
   await phone.goOffline();
 
-  await screen.findByText(/^Offline\. You can change these/);
+  await screen.findByText(/^Offline\. Reconnect to change these/);
   expect(await findSwitch('Knocks', true)).toBeDisabled();
 });
 
 test('choices that did not load can be tried again', async () => {
   const { server } = await openNotifications({ prepare: undefined });
   await screen.findByText('That didn’t load');
-  servePrefs(server);
+  const prefs = { ...DEFAULT_NOTIFICATION_CHOICES, pushToken: FAKE_PUSH_TOKEN };
+  server.answer('get', '/notification-prefs', () => prefs);
 
   await pressButton('Try again');
 
