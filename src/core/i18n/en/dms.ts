@@ -4,7 +4,8 @@ export const dms = {
   pickSomeone: 'Pick a buddy',
   messageOne: 'Message {{first}}',
   messageTwo: 'Message {{first}} and {{second}}',
-  messageMany: 'Message {{total}} buddies',
+  messageCount_one: 'Message {{count}} buddy',
+  messageCount_other: 'Message {{count}} buddies',
   full: 'A DM holds you and up to {{max}} buddies.',
   offline: 'Offline. Only existing DMs open.',
   noMatch: {

@@ -16,7 +16,7 @@ export const knocks = {
   notes: {
     about: 'A knock asks if {{name}} is around. It opens no conversation.',
     sent: 'You knocked. No answer yet.',
-    waiting: '{{name}} isn’t connected, so your knock is waiting for up to {{minutes}} minutes.',
+    waiting: '{{name}} wasn’t connected, so your knock is waiting for up to {{minutes}} minutes.',
     unanswered: 'Your last knock got no answer.',
   },
 } as const;

@@ -35,7 +35,9 @@ it('says that a knock is waiting for a buddy who is not connected', async () => 
   await pressButton('Knock');
 
   expect(
-    await screen.findByText('Maya isn’t connected, so your knock is waiting for up to 30 minutes.'),
+    await screen.findByText(
+      'Maya wasn’t connected, so your knock is waiting for up to 30 minutes.',
+    ),
   ).toBeVisible();
 });
 
@@ -44,6 +46,18 @@ it('shows the refusal of a second knock', async () => {
   await pressButton('Knock');
 
   expect(await screen.findByText('You knocked recently.')).toBeVisible();
+});
+
+it('still says that the first knock is waiting when a second is refused', async () => {
+  acceptKnocks({ hadToWait: true });
+  await pressButton('Knock');
+  await screen.findByText(/your knock is waiting/);
+  phone.server.answer('post', '/knocks', () => refuse('knocked_recently', 'You knocked recently.'));
+
+  await pressButton('Knock');
+  await screen.findByText('You knocked recently.');
+
+  expect(screen.getByText(/your knock is waiting/)).toBeVisible();
 });
 
 it('repeats a knock whose answer was lost under the same id', async () => {

@@ -28,7 +28,10 @@ export function KnockCard({
       <View className="flex-row items-center gap-3">
         <MemberAvatar userId={buddyId} />
         <View role="alert" className="flex-1">
-          <Text weight="bold">{title}</Text>
+          {/* The card cannot scroll, so a long name must not push its buttons off the screen. */}
+          <Text weight="bold" numberOfLines={children ? 3 : undefined}>
+            {title}
+          </Text>
           <Text variant="small" tone="secondary">
             {detail}
           </Text>

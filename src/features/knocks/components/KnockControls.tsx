@@ -7,7 +7,8 @@ import { Button, InlineNotice, Text } from '../../../shared/components';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { describeError, isRefusal, useIsOffline } from '../../../shared/services';
 import { useMemberName } from '../../members';
-import { useKnock, type Knocking } from '../hooks/useKnock';
+import { useKnock } from '../hooks/useKnock';
+import type { KnownKnock } from '../services/knockBook';
 
 interface KnockControlsProps {
   buddyId: string;
@@ -15,16 +16,11 @@ interface KnockControlsProps {
   children: ReactNode;
 }
 
-function describeOutcome(
-  { latest, isWaiting }: Knocking,
-  name: string,
-  t: TFunction,
-): string | undefined {
-  if (!latest) return undefined;
-  if (latest.reply !== 'none') return t(`knocks.answers.${latest.reply}`, { name });
-  if (latest.isExpired) return t('knocks.notes.unanswered');
+function describeOutcome(knock: KnownKnock, name: string, t: TFunction): string {
+  if (knock.reply !== 'none') return t(`knocks.answers.${knock.reply}`, { name });
+  if (knock.isExpired) return t('knocks.notes.unanswered');
   const minutes = KNOCK_LIFETIME / MINUTE;
-  return isWaiting ? t('knocks.notes.waiting', { name, minutes }) : t('knocks.notes.sent');
+  return knock.hadToWait ? t('knocks.notes.waiting', { name, minutes }) : t('knocks.notes.sent');
 }
 
 /** The Knock button, and under it what has become of the last knock on this buddy. */
@@ -32,9 +28,8 @@ export function KnockControls({ buddyId, children }: KnockControlsProps): ReactE
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const name = useMemberName(buddyId);
-  const knocking = useKnock(buddyId);
-  const { knock, isSending, error } = knocking;
-  const outcome = describeOutcome(knocking, name, t);
+  const { knock, isSending, error, latest } = useKnock(buddyId);
+  const outcome = latest && describeOutcome(latest, name, t);
   useAnnouncement(outcome);
 
   return (

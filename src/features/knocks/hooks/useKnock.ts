@@ -6,11 +6,9 @@ import { useDevice } from '../../../shared/device/Device';
 import type { KnownKnock } from '../services/knockBook';
 import { useKnocks } from '../services/Knocks';
 
-export interface Knocking {
+interface Knocking {
   knock: () => void;
   isSending: boolean;
-  /** The knock that was just sent found the buddy disconnected. */
-  isWaiting: boolean;
   error: Error | null;
   latest: KnownKnock | undefined;
 }
@@ -36,6 +34,5 @@ export function useKnock(buddyId: string): Knocking {
     sending.mutate(unconfirmedId.current);
   }
 
-  const isWaiting = sending.data?.hadToWait ?? false;
-  return { knock, isSending: sending.isPending, isWaiting, error: sending.error, latest };
+  return { knock, isSending: sending.isPending, error: sending.error, latest };
 }

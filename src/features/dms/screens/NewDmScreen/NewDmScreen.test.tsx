@@ -35,6 +35,15 @@ it('offers neither the member nor anyone who was removed', async () => {
   expect(screen.getByText('Just you so far')).toBeVisible();
 });
 
+it('keeps a long name off the button', async () => {
+  const name = 'Alexandria Wolfeschlegelsteinhausen';
+  await renderNewDm({ members: [sam, aMember(name)] });
+
+  pick(name);
+
+  expect(screen.getByRole('button', { name: 'Message 1 buddy' })).toBeEnabled();
+});
+
 it('takes a buddy out again by their chip', async () => {
   await renderNewDm();
   pick('Maya');

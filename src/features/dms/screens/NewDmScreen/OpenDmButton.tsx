@@ -6,16 +6,18 @@ import { Button } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useOpenDm } from '../../hooks/useOpenDm';
 
-/** Two names longer than this would make the button grow over the list. */
-const LONGEST_PAIR = 24;
+/** More characters of names than this would make the button grow over the list. */
+const ROOM_FOR_NAMES = 24;
 
 function labelFor(buddies: User[], t: TFunction): string {
-  const [first, second] = buddies.map((buddy) => buddy.displayName);
+  const names = buddies.map((buddy) => buddy.displayName);
+  const [first, second] = names;
   if (first === undefined) return t('dms.pickSomeone');
+  if (names.length > 2 || names.join('').length > ROOM_FOR_NAMES) {
+    return t('dms.messageCount', { count: names.length });
+  }
   if (second === undefined) return t('dms.messageOne', { first });
-  const isShortPair = buddies.length === 2 && (first + second).length <= LONGEST_PAIR;
-  if (isShortPair) return t('dms.messageTwo', { first, second });
-  return t('dms.messageMany', { total: buddies.length });
+  return t('dms.messageTwo', { first, second });
 }
 
 export function OpenDmButton({ buddies }: { buddies: User[] }): ReactElement {
