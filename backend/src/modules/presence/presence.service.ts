@@ -109,11 +109,10 @@ export class PresenceService {
     if (!memberDirectory.isCurrent(userId)) return;
     const { changesIn } = judgePresence(this.signsOf(userId), clock.now());
     this.timers.get(userId)?.();
-    if (changesIn !== null)
-      this.timers.set(
-        userId,
-        clock.after(changesIn, () => this.review(userId)),
-      );
+    if (changesIn !== null) {
+      const cancel = clock.after(changesIn, () => this.review(userId));
+      this.timers.set(userId, cancel);
+    }
     this.announce(this.describe(userId));
   }
 
