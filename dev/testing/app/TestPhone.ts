@@ -27,12 +27,6 @@ Error.stackTraceLimit = 10;
 
 const openPhones: TestPhone[] = [];
 
-// This flag promises React that every update comes inside `act`. Here real sockets and timers
-// update the screens whenever they like, so a test awaits what they bring with `findBy`.
-beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
-
 afterEach(async () => {
   for (const phone of openPhones.splice(0)) {
     await act(() => phone.runtime.close());
