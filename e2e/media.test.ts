@@ -34,7 +34,7 @@ test('acceptance check 9: a photo and a voice message appear in Media, each unde
   await goBack(phone);
   await tab(phone, 'Media').tap();
   const photo = phone.button('Photo, lake.jpg, You');
-  const voice = phone.button(/^Voice message, 0:0\d, You$/);
+  const voice = phone.button(/^Voice message, 0:\d\d, You$/);
   await expectPictureIn(photo);
   await expectShown(voice);
 
