@@ -41,6 +41,7 @@ export class Searcher {
       }),
       // A phone that was away for long fetches afresh, and is not told of each change.
       this.client.socket.on('ready', () => this.search(this.request)),
+      this.history.onReset(() => this.search(this.request)),
     ];
     return () => {
       for (const unsubscribe of subscriptions) unsubscribe();
