@@ -5,6 +5,7 @@ import type { Needs } from '../../services';
 
 export function searchRouter({ search }: Needs<'search'>): Router {
   return Router().get('/search', async (request, response) => {
-    response.json(await search.page(request.viewer, parse(searchQuerySchema, request.query)));
+    const query = parse(searchQuerySchema, request.query);
+    response.json(await search.page(request.viewer, query, () => request.socket.destroyed));
   });
 }

@@ -1,16 +1,26 @@
 import {
   SEARCH_LIMITS,
   searchWordsOf,
+  SECOND,
   type SearchPage,
   type SearchQuery,
 } from '@porchlight/contract';
 import { and, desc, eq, inArray, isNotNull, lt, ne, type SQL } from 'drizzle-orm';
 import { inTransaction } from '../../db/database';
+import { errorCodeOf } from '../../db/errors';
 import { messages } from '../../db/schema/messages';
+import { Refusal } from '../../errors';
 import type { Needs } from '../../services';
+import { Turns } from '../attachments/Turns';
 import { loadMessages } from '../messages/loadMessages';
 import type { Viewer } from '../sessions/sessions.service';
 import { findMatches } from './findMatches';
+
+// The steps must see the same messages, or one sent meanwhile would shift where they meet.
+const TRANSACTION_SETTINGS = `
+  set transaction isolation level repeatable read;
+  set local statement_timeout = ${5 * SECOND}`;
+const QUERY_CANCELED = '57014';
 
 /** Each condition has an index that lists its messages in order, and so has the lack of any. */
 function filtersOf({ conversationId, senderId, hasAttachment }: SearchQuery): SQL {
@@ -24,16 +34,34 @@ function filtersOf({ conversationId, senderId, hasAttachment }: SearchQuery): SQ
   return filters ?? ne(messages.searchText, '');
 }
 
+function refuseIfTooSlow(error: unknown): never {
+  if (errorCodeOf(error) !== QUERY_CANCELED) throw error;
+  throw new Refusal('unavailable', 'That search took too long. Try a longer word, or a filter.');
+}
+
 export class SearchService {
+  private readonly turns = new Turns();
+
   constructor(private readonly needs: Needs<'conversationDirectory' | 'database' | 'messages'>) {}
 
-  async page(viewer: Viewer, query: SearchQuery): Promise<SearchPage> {
+  /**
+   * Searches take turns, so that together they hold one of the connections that chat needs. A
+   * phone abandons its search when more is typed, and that one gives up its turn.
+   */
+  page(viewer: Viewer, query: SearchQuery, isAbandoned: () => boolean): Promise<SearchPage> {
+    return this.turns.take(async () =>
+      isAbandoned()
+        ? { messages: [], hasMore: false }
+        : this.readPage(viewer, query).catch(refuseIfTooSlow),
+    );
+  }
+
+  private async readPage(viewer: Viewer, query: SearchQuery): Promise<SearchPage> {
     const { page } = SEARCH_LIMITS;
     const scope = await this.scopeOf(viewer, query);
     const wanted = { scope, words: searchWordsOf(query.q), count: page + 1 };
     const found = await inTransaction(this.needs.database, async (transaction) => {
-      // The steps must see the same messages, or one sent meanwhile would shift where they meet.
-      await transaction.execute('set transaction isolation level repeatable read');
+      await transaction.execute(TRANSACTION_SETTINGS);
       const ids = (await findMatches(transaction, wanted)).map(({ id }) => id);
       const where = inArray(messages.id, ids);
       return loadMessages(transaction, { where, orderBy: desc(messages.seq) });
