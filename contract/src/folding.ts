@@ -9,15 +9,19 @@ const ACCENTS = /(?!(?<=[иу])\u0306|(?<=і)\u0308|\u0338)[\u0300-\u036F]/g;
 // Hebrew and Arabic are mostly written without their vowel points. U+0640 only stretches a word.
 const VOWEL_POINTS = /(?=[\u0591-\u06ED])\p{Mn}|\u0640/gu;
 
+// Arabic's and Persian's. In both runs, a code's last hexadecimal place is the digit's value.
+const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 // A keyboard turns two hyphens into one dash, so any run of them counts as one.
 const DASHES = /[-\u2010-\u2015\u2212]+/g;
 
-/** What Unicode does not take apart, under its plain spelling. */
+/** What Unicode does not take apart, under its plain spelling. The escapes are Hebrew's quotes. */
 const VARIANTS = {
-  "'": '‘’‚‛ʼ′´‹›',
-  '"': '“”„‟«»',
+  "'": '‘’‚‛ʻʼ′´‹›\u05F3',
+  '"': '“”„‟«»\u05F4',
+  '~': '〜',
   ae: 'æ',
   d: 'đð',
   h: 'ħ',
@@ -46,6 +50,7 @@ function foldUnicode(text: string): string {
     .replace(ACCENTS, '')
     .replace(VOWEL_POINTS, '')
     .replace(INVISIBLE, '')
+    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(ANY_VARIANT, (variant) => PLAIN_SPELLINGS.get(variant) ?? variant)
     .replace(/\s/g, ' ');
   // The marks that are left join their letters again, or か would be found inside が.
