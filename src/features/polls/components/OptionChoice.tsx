@@ -44,10 +44,13 @@ export function OptionChoice({ tally, showsNames, ...props }: OptionChoiceProps)
       >
         <CheckMark checked={isChosen} size={22} />
         <View className="flex-1">
-          <Text>{option}</Text>
+          {/* The voters drop under the option where both don't fit. */}
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text className="max-w-full">{option}</Text>
+            {!showsNames && voterIds.length > 0 && <Voters voterIds={voterIds} />}
+          </View>
           {showsNames && <VoterNames names={names} />}
         </View>
-        {!showsNames && voterIds.length > 0 && <Voters voterIds={voterIds} />}
       </View>
     </Touchable>
   );

@@ -21,14 +21,16 @@ export function OptionResult({ tally, showsNames }: OptionResultProps): ReactEle
   const share = t('polls.percent', { percent });
   return (
     <View accessible aria-label={`${spoken}: ${share}`} className="gap-1 pt-1">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 flex-row items-center gap-1.5">
-          <Text variant="small" className="shrink">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="max-w-full flex-row items-center gap-1.5">
+          <Text variant="small" className="min-w-0 shrink">
             {option}
           </Text>
           {isChosen && <CheckMark checked size={16} />}
         </View>
-        <Text variant="small">{share}</Text>
+        <Text variant="small" className="ml-auto">
+          {share}
+        </Text>
       </View>
       <Svg width="100%" height={BAR.height}>
         <Rect {...BAR} width="100%" fill={colors.white} fillOpacity={0.1} />
