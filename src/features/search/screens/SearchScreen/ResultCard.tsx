@@ -10,6 +10,9 @@ import { useConversation, useConversationTitle } from '../../../conversations';
 import { MemberAvatar, useMemberName } from '../../../members';
 import { snippetOf } from '../../services/snippet';
 
+/** A snippet is short, but it counts a run of dashes as one character however long it is. */
+const MOST_LINES = 8;
+
 interface ResultCardProps {
   message: Message;
   query: string;
@@ -71,7 +74,7 @@ export const ResultCard = memo(function ResultCard({
               {time}
             </Text>
           </View>
-          <Text tone="secondary">
+          <Text tone="secondary" numberOfLines={MOST_LINES}>
             {label}
             {stretches.map((stretch, index) =>
               stretch.isHit ? (

@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader, TabHeader } from '../../../../shared/components';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, ScreenHeader, TabHeader, useTabBarClearance } from '../../../../shared/components';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { SearchPanel } from './SearchPanel';
 
+// NativeWind's classes don't reach keyboard-controller's animated views.
+const FILL = { flex: 1 };
+
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
+  const clearance = useTabBarClearance();
   return (
-    <Screen edges={['top']}>
-      <TabHeader title={t('search.title')} />
-      <SearchPanel />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-clearance} style={FILL}>
+      <Screen edges={['top']}>
+        <TabHeader title={t('search.title')} />
+        <SearchPanel />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -19,10 +27,13 @@ export function ConversationSearchScreen({
   route,
 }: ScreenProps<'ConversationSearch'>): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
-    <Screen>
-      <ScreenHeader title={t('search.title')} />
-      <SearchPanel conversationId={route.params.conversationId} />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={FILL}>
+      <Screen>
+        <ScreenHeader title={t('search.title')} />
+        <SearchPanel conversationId={route.params.conversationId} />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
