@@ -22,7 +22,7 @@ export async function bundleForBrowser(entryPoint: string): Promise<string> {
 export function developmentRoutes(previewOrigins?: string[]): Router {
   const router = Router();
   if (previewOrigins)
-    router.use(cors({ origin: previewOrigins, exposedHeaders: '*', maxAge: 600 }));
+    router.use(cors({ origin: previewOrigins, exposedHeaders: ['Retry-After'], maxAge: 600 }));
   return router.get('/static/share.js', async (_request, response) => {
     response.type('js').send(await bundleForBrowser(join(BACKEND, 'browser/share/main.ts')));
   });
