@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { TEST_PASSWORD } from '../dev/testing/server';
 import { trySignIn, variablesOf } from '../dev/testing/server/hosting';
 import { expectGone, expectShown, stageForEachJourney } from './harness';
-import { expectNotStored, expectStored, openSetting } from './steps/hosting';
+import { expectNotStored, expectStored, openSetting } from './steps/admin';
 import { reaction } from './steps/messages';
 import { openConversation } from './steps/navigation';
 
