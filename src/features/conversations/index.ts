@@ -4,6 +4,7 @@ export {
   useConversation,
   useConversations,
   useConversationTitle,
+  useNewestUnread,
   useTitleOf,
 } from './hooks/useConversations';
 export {
@@ -14,4 +15,5 @@ export {
   receiveConversation,
 } from './services/conversationsCache';
 export { withReadMarker } from './services/conversationUpdates';
+export type { ConversationDetails } from './services/details';
 export { summarizeMessage } from './summarizeMessage';

@@ -1,9 +1,9 @@
 import { CHOICE_PICTURE_SIZE, Icon, type PickerOption } from '../../../shared/components';
-import { useConversations, useTitleOf } from './useConversations';
+import { useAllConversationDetails, useTitleOf } from './useConversations';
 
 /** Rooms, then DMs. */
 export function useConversationOptions(): PickerOption<string>[] {
-  const conversations = useConversations().data ?? [];
+  const conversations = useAllConversationDetails();
   const titleOf = useTitleOf();
   return ['room', 'dm'].flatMap((kind) =>
     conversations

@@ -1,23 +1,42 @@
-import type { Conversation } from '@porchlight/contract';
+import { hasNewMessages, type Conversation, type Message } from '@porchlight/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../shared/services';
 import { useMembers, useNameOf } from '../../members';
 import { conversationsQuery } from '../services/conversationsCache';
+import { detailsOf, type ConversationDetails } from '../services/details';
 
-/** The server's copies, in no particular order. */
+/** The server's copies, in no particular order. It renders again with every message, anywhere. */
 export function useConversations(): UseQueryResult<Conversation[]> {
   return useQuery(conversationsQuery(useClient()));
 }
 
-export function useConversation(conversationId: string | null): Conversation | undefined {
-  const select = (list: Conversation[]): Conversation | undefined =>
-    list.find(({ id }) => id === conversationId);
-  return useQuery({ ...conversationsQuery(useClient()), select }).data;
+/** It renders again only when what `select` picks is no longer equal. */
+function useFromConversations<Part>(select: (list: Conversation[]) => Part): Part | undefined {
+  return useQuery({ ...conversationsQuery(useClient()), select, structuralSharing: true }).data;
+}
+
+export function useAllConversationDetails(): ConversationDetails[] {
+  return useFromConversations((list) => list.map(detailsOf)) ?? [];
+}
+
+export function useConversation(conversationId: string | null): ConversationDetails | undefined {
+  return useFromConversations((list) => {
+    const conversation = list.find(({ id }) => id === conversationId);
+    return conversation && detailsOf(conversation);
+  });
+}
+
+/** The conversation's newest message, unless the member has read it. */
+export function useNewestUnread(conversationId: string): Message | undefined {
+  return useFromConversations(
+    (list) =>
+      list.filter(hasNewMessages).find(({ id }) => id === conversationId)?.lastMessage ?? undefined,
+  );
 }
 
 /** The ids of the other people in a DM, in the order of their names. */
-export function useBuddiesOf(): (conversation: Conversation) => string[] {
+export function useBuddiesOf(): (conversation: ConversationDetails) => string[] {
   const { userId } = useClient();
   const nameOf = useNameOf();
   return ({ memberIds }) =>
@@ -27,7 +46,7 @@ export function useBuddiesOf(): (conversation: Conversation) => string[] {
 }
 
 /** A room goes by its name, and a DM by the other people in it, then those who have left it. */
-export function useTitleOf(): (conversation: Conversation) => string {
+export function useTitleOf(): (conversation: ConversationDetails) => string {
   const { t } = useTranslation();
   const nameOf = useNameOf();
   const buddiesOf = useBuddiesOf();

@@ -4,24 +4,24 @@ import type { NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Destination } from '../services/Jumps';
 import { ListScroller, WITH_CONTEXT } from '../services/ListScroller';
-import type { Row } from '../services/rows';
+import { keyOf, type ListItem } from '../services/rows';
 
 /** The list would open at the top of its last message, which may be taller than the screen. */
 const AS_FAR_AS_IT_GOES = { viewOffset: 1_000_000 };
 
 interface ListScroll {
   list: ListScroller['list'];
-  listProps: Partial<FlashListProps<Row>>;
+  listProps: Partial<FlashListProps<ListItem>>;
   isFarFromEnd: boolean;
 }
 
 /** Opens the list at its destination, takes it to each new one, and tells its scroller the rest. */
 export function useListScroll(
-  rows: Row[],
+  items: ListItem[],
   destination: Destination,
   hasNewer: boolean,
 ): ListScroll {
-  const index = rows.findIndex((row) => row.message.id === destination.messageId);
+  const index = items.findIndex((item) => keyOf(item) === destination.messageId);
   const isMotionReduced = useReducedMotion();
   const [scroller] = useState(() => new ListScroller(index < 0, !isMotionReduced));
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);

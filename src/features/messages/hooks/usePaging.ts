@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useClient } from '../../../shared/services';
 import { useHistory, type Direction, type Place } from '../../history';
 
 export interface Paging {
   direction: Direction;
-  hasMore: boolean;
   hasFailed: boolean;
   load: () => void;
 }
@@ -23,9 +22,10 @@ export function usePaging(place: Place, direction: Direction, hasMore: boolean):
     [isError, mutate, socket],
   );
 
-  function load(): void {
+  // The list draws every cell again when this changes.
+  const load = useCallback(() => {
     if (hasMore && !isPending) mutate();
-  }
+  }, [hasMore, isPending, mutate]);
 
-  return { direction, hasMore, hasFailed: isError, load };
+  return { direction, hasFailed: isError, load };
 }

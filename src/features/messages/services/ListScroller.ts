@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { createRef } from 'react';
 import { isNearEnd, shouldFollow, type ScrollPosition } from './following';
-import type { Row } from './rows';
+import type { ListItem } from './rows';
 
 /** A message that was jumped to stands this far below the top, with what led up to it above. */
 export const WITH_CONTEXT = { viewOffset: -120 };
@@ -11,7 +11,7 @@ export const WITH_CONTEXT = { viewOffset: -120 };
  * `autoscrollToBottomThreshold` goes by distance alone, so it lets go during a burst of arrivals.
  */
 export class ListScroller {
-  readonly list = createRef<FlashListRef<Row>>();
+  readonly list = createRef<FlashListRef<ListItem>>();
   /** While newer pages remain, the end of the list is not the newest message. */
   hasNewer = false;
   private position: ScrollPosition = { offset: 0, end: Infinity };

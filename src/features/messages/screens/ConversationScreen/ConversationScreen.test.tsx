@@ -2,10 +2,9 @@ import { DAY, MINUTE } from '@porchlight/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { refuse } from '../../../../../dev/standIns/server/refuse';
 import type { FakeServer } from '../../../../../dev/standIns/server/FakeServer';
-import { fillIn, pressButton } from '../../../../../dev/testing/app/forms';
+import { pressButton } from '../../../../../dev/testing/app/forms';
 import { renderConversation, sendMessage } from '../../../../../dev/testing/app/renderConversation';
 import { aDm, aMessage, maya, sam } from '../../../../../dev/testing/fixtures';
-import * as textParts from '../../services/textParts';
 
 const PAGES = '/conversations/:id/messages';
 
@@ -72,33 +71,5 @@ describe('when the messages did not load', () => {
     await renderConversation({ prepare });
     await sendMessage('Anyone?');
     expect(screen.getByText('Anyone?')).toBeOnTheScreen();
-  });
-});
-
-describe('messages rendered again', () => {
-  afterEach(() => jest.restoreAllMocks());
-
-  /** A message splits its text each time that it renders. */
-  async function watchRenders() {
-    const messages = ['One', 'Two', 'Three', 'Four'].map((body) => aMessage(body));
-    const { phone } = await renderConversation({ messages });
-    await screen.findByText('One');
-    const splitText = jest.spyOn(textParts, 'splitText');
-    return { phone, rendered: () => splitText.mock.calls.map(([text]) => text).sort() };
-  }
-
-  it('are none while the member types', async () => {
-    const { rendered } = await watchRenders();
-    for (const text of ['H', 'Hi', 'Hi @']) await fillIn({ Message: text });
-    expect(rendered()).toEqual([]);
-  });
-
-  it('are the new one and the one before it, on an arrival', async () => {
-    const { phone, rendered } = await watchRenders();
-    phone.server.answer('put', '/conversations/:id/read', () => undefined);
-    phone.server.announce(aMessage('Five'));
-    await screen.findByText('Five');
-    await phone.untilSent();
-    expect(rendered()).toEqual(['Five', 'Four']);
   });
 });

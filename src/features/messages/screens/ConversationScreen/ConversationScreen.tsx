@@ -8,8 +8,8 @@ import { Composer } from '../../../composer';
 import { useConversation, useConversationTitle } from '../../../conversations';
 import { VoiceBar } from '../../../voice';
 import { useJumps } from '../../hooks/useJumps';
-import { useReadMarker } from '../../hooks/useReadMarker';
 import { Messages } from './Messages';
+import { ReadMarker } from './ReadMarker';
 
 export function ConversationScreen({
   navigation,
@@ -21,7 +21,6 @@ export function ConversationScreen({
   const title = useConversationTitle(conversationId);
   const isOffline = useIsOffline();
   const jumps = useJumps(route.params);
-  useReadMarker(conversation);
 
   return (
     <Screen edges={['top']}>
@@ -41,6 +40,7 @@ export function ConversationScreen({
         <Messages conversation={conversation} jumps={jumps} />
       </View>
       {conversation && <Composer conversation={conversation} onSent={jumps.toNewest} />}
+      <ReadMarker conversationId={conversationId} />
     </Screen>
   );
 }

@@ -1,11 +1,15 @@
-import { isReadOnly, type Conversation } from '@porchlight/contract';
+import { isReadOnly } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../../shared/components';
 import { useServer } from '../../../../shared/services';
-import { useTitleOf } from '../../../conversations';
+import { useTitleOf, type ConversationDetails } from '../../../conversations';
 
-export function EmptyConversation({ conversation }: { conversation: Conversation }): ReactElement {
+export function EmptyConversation({
+  conversation,
+}: {
+  conversation: ConversationDetails;
+}): ReactElement {
   const { t } = useTranslation();
   const server = useServer();
   const titleOf = useTitleOf();

@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { formatDaySeparator } from '../../../../shared/utils/dates';
-import type { Timeline } from '../../../history';
 import { MessageRow } from '../../components/row/MessageRow';
 import type { JumpControls } from '../../hooks/useJumps';
+import { useKeyboardAlreadyUp } from '../../hooks/useKeyboardAlreadyUp';
 import { useListScroll } from '../../hooks/useListScroll';
 import { usePaging } from '../../hooks/usePaging';
-import type { Row } from '../../services/rows';
+import { keyOf, OLDER_FAILED, type ListItem, type Row } from '../../services/rows';
 import { ChatScrollView } from './ChatScrollView';
 import { JumpButton } from './JumpButton';
 import { PagingNote } from './PagingNote';
@@ -19,45 +19,66 @@ const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 /** The next page is asked for this many screens before it is needed. */
 const SCREENS_AHEAD = 1.5;
 /**
- * The note about older messages floats over the first row. If it had room of its own, a new page's
+ * The spinner for older messages floats over the first row. Given room of its own, a new page's
  * rows would fill that room unmeasured, and FlashList would hold one of those in place instead.
  */
 const OVER_THE_TOP = {
   position: 'absolute',
   width: '100%',
   zIndex: 1,
-  pointerEvents: 'box-none',
+  pointerEvents: 'none',
 } as const;
 
 interface MessageListProps {
   rows: Row[];
-  /** It has no data while the rows are only unsent messages. */
-  timeline: UseQueryResult<Timeline>;
+  hasOlder: boolean;
+  hasNewer: boolean;
+  /** Set when no page could be loaded, and the rows are only unsent messages. */
+  retryFirstPage: (() => unknown) | undefined;
   jumps: JumpControls;
   isReadOnly: boolean;
 }
 
-export function MessageList({ rows, timeline, jumps, isReadOnly }: MessageListProps): ReactElement {
+export const MessageList = memo(function MessageList({
+  rows,
+  hasOlder,
+  hasNewer,
+  retryFirstPage,
+  jumps,
+  isReadOnly,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const { hasOlder = true, hasNewer = false } = timeline.data ?? {};
-  const older = usePaging(jumps.place, 'older', hasOlder);
-  const newer = usePaging(jumps.place, 'newer', hasNewer);
-  const firstPage = { ...older, hasFailed: timeline.isError, load: () => void timeline.refetch() };
-  const { list, listProps, isFarFromEnd } = useListScroll(rows, jumps.destination, hasNewer);
+  const keyboardRoom = Math.max(useKeyboardAlreadyUp() - useSafeAreaInsets().bottom, 0);
+  const { place, destination, highlightedId, toMessage } = jumps;
+  const older = usePaging(place, 'older', hasOlder);
+  const newer = usePaging(place, 'newer', hasNewer);
+  const retryOlder = hasOlder && older.hasFailed ? older.load : retryFirstPage;
+  const items = useMemo<ListItem[]>(
+    () => (retryOlder ? [OLDER_FAILED, ...rows] : rows),
+    [retryOlder, rows],
+  );
+  const { list, listProps, isFarFromEnd } = useListScroll(items, destination, hasNewer);
 
-  function drawRow({ startsDay, ...row }: Row): ReactElement {
-    const { id, createdAt } = row.message;
-    return (
-      <MessageRow
-        {...row}
-        dayLabel={startsDay ? formatDaySeparator(createdAt, now, t) : undefined}
-        isHighlighted={id === jumps.highlightedId}
-        isReadOnly={isReadOnly}
-        onJump={jumps.toMessage}
-      />
-    );
-  }
+  // FlashList draws every cell again when this changes.
+  const drawItem = useCallback(
+    ({ item }: { item: ListItem }): ReactElement | null => {
+      if (item === OLDER_FAILED) {
+        return retryOlder ? <PagingNote direction="older" hasFailed load={retryOlder} /> : null;
+      }
+      const { startsDay, ...row } = item;
+      return (
+        <MessageRow
+          {...row}
+          dayLabel={startsDay ? formatDaySeparator(row.message.createdAt, now, t) : undefined}
+          isHighlighted={row.message.id === highlightedId}
+          isReadOnly={isReadOnly}
+          onJump={toMessage}
+        />
+      );
+    },
+    [highlightedId, isReadOnly, now, retryOlder, t, toMessage],
+  );
 
   return (
     <>
@@ -65,23 +86,24 @@ export function MessageList({ rows, timeline, jumps, isReadOnly }: MessageListPr
         {...listProps}
         ref={list}
         testID="message-list"
-        data={rows}
-        keyExtractor={({ message }) => message.id}
-        getItemType={({ message }) => message.kind}
-        renderItem={({ item }) => drawRow(item)}
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={(item) => (item === OLDER_FAILED ? item : item.message.kind)}
+        renderItem={drawItem}
         renderScrollComponent={ChatScrollView}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={older.load}
         onStartReachedThreshold={SCREENS_AHEAD}
         onEndReached={newer.load}
         onEndReachedThreshold={SCREENS_AHEAD}
-        ListHeaderComponent={<PagingNote {...(timeline.data ? older : firstPage)} />}
+        ListHeaderComponent={hasOlder && !retryOlder ? <PagingNote {...older} /> : null}
         ListHeaderComponentStyle={OVER_THE_TOP}
         ListFooterComponent={hasNewer ? <PagingNote {...newer} /> : <View className="h-2.5" />}
       />
+      <View testID="keyboard-room" style={{ height: keyboardRoom }} />
       {(hasNewer || isFarFromEnd || jumps.isFinding) && (
         <JumpButton isFinding={jumps.isFinding} onPress={jumps.toNewest} />
       )}
     </>
   );
-}
+});

@@ -1,18 +1,19 @@
-import { isReadOnly, type Conversation } from '@porchlight/contract';
-import { useMemo, type ReactElement } from 'react';
+import { isReadOnly } from '@porchlight/contract';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState } from '../../../../shared/components';
 import { describeError, useIsOffline } from '../../../../shared/services';
+import type { ConversationDetails } from '../../../conversations';
 import { useTimeline } from '../../../history';
 import { useShownMessages } from '../../../outbox';
 import type { JumpControls } from '../../hooks/useJumps';
-import { toRows } from '../../services/rows';
+import { createRowKeeper, toRows } from '../../services/rows';
 import { EmptyConversation } from './EmptyConversation';
 import { MessageList } from './MessageList';
 import { MessagesSkeleton } from './MessagesSkeleton';
 
 interface MessagesProps {
-  conversation: Conversation | undefined;
+  conversation: ConversationDetails | undefined;
   jumps: JumpControls;
 }
 
@@ -21,10 +22,10 @@ export function Messages({ conversation, jumps }: MessagesProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { place, isOpening } = jumps;
-  const timeline = useTimeline(place);
-  const { data, error, refetch } = timeline;
+  const { data, error, refetch } = useTimeline(place);
   const messages = useShownMessages(place.conversationId, data);
-  const rows = useMemo(() => toRows(messages, data), [messages, data]);
+  const [keepRows] = useState(createRowKeeper);
+  const rows = useMemo(() => keepRows(toRows(messages, data)), [keepRows, messages, data]);
 
   if (isOpening) return <MessagesSkeleton />;
   if (rows.length > 0) {
@@ -33,7 +34,9 @@ export function Messages({ conversation, jumps }: MessagesProps): ReactElement {
         // Another stretch of history shares no row with this one, so the list starts afresh.
         key={data ? (place.aroundId ?? 'newest') : 'unsent'}
         rows={rows}
-        timeline={timeline}
+        hasOlder={data?.hasOlder ?? true}
+        hasNewer={data?.hasNewer ?? false}
+        retryFirstPage={!data && error ? refetch : undefined}
         jumps={jumps}
         isReadOnly={!conversation || isReadOnly(conversation)}
       />

@@ -6,34 +6,27 @@ import { useIsOffline } from '../../../../shared/services';
 import { colors } from '../../../../shared/theme/tokens';
 import type { Paging } from '../../hooks/usePaging';
 
-/** One end of the list. It keeps its height in every state, so the messages beside it stay put. */
-export function PagingNote(paging: Paging): ReactElement {
-  return (
-    <View pointerEvents="box-none" className="min-h-14 items-center px-5">
-      {paging.hasMore && (
-        <View className="flex-row items-center gap-3 rounded-card bg-field px-3 py-1.5">
-          <Progress {...paging} />
-        </View>
-      )}
-    </View>
-  );
-}
-
-function Progress({ direction, hasFailed, load }: Paging): ReactElement {
+/** An end of the list that has more beyond it: a spinner, or why the next page has not come. */
+export function PagingNote({ direction, hasFailed, load }: Paging): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  if (!isOffline && !hasFailed) {
+
+  if (!hasFailed) {
     const label = t(`messages.paging.loading.${direction}`);
-    return <ActivityIndicator aria-label={label} color={colors.hint} />;
+    return (
+      <View className="my-2 self-center rounded-full bg-field p-1.5">
+        <ActivityIndicator aria-label={label} color={colors.hint} />
+      </View>
+    );
   }
   return (
-    <>
-      <Text variant="caption" tone="secondary" className="shrink text-center">
+    <View className="items-center gap-1 px-5 py-2">
+      <Text variant="caption" tone="secondary" className="text-center">
         {t(`messages.paging.${isOffline ? 'offline' : 'failed'}.${direction}`)}
       </Text>
       {!isOffline && (
         <Button variant="quiet" size="small" label={t('common.tryAgain')} onPress={() => load()} />
       )}
-    </>
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Message } from '@porchlight/contract';
 import { act, screen } from '@testing-library/react-native';
 import { renderConversation } from '../../../../../dev/testing/app/renderConversation';
 import { aMessage, general } from '../../../../../dev/testing/fixtures';
-import { READ_MARKER_INTERVAL } from '../../hooks/useReadMarker';
+import { READ_MARKER_INTERVAL } from './ReadMarker';
 
 async function open(conversation = general) {
   const { phone, navigation } = await renderConversation({
