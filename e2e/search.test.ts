@@ -1,8 +1,8 @@
 import { buryHistory } from '../dev/testing/server/search';
-import { expectShown, stageForEachJourney } from './harness';
+import { stageForEachJourney } from './harness';
 import { goBack } from './steps/navigation';
 import { expectInView } from './steps/scrolling';
-import { searchFor } from './steps/search';
+import { expectHighlightAfterTap, searchFor } from './steps/search';
 
 const stage = stageForEachJourney();
 
@@ -21,11 +21,8 @@ it('acceptance check 10: "pizza" is found in a room and a DM, and opens thousand
     ['in General', inRoom],
     ['to you', inDm],
   ] as const) {
-    await phone
-      .button(new RegExp(`^Maya ${place}, `))
-      .filter({ hasText: body })
-      .tap();
-    await expectShown(phone.page.getByTestId(`highlight-${id}`));
+    const result = phone.button(new RegExp(`^Maya ${place}, `)).filter({ hasText: body });
+    await expectHighlightAfterTap(result, id);
     await expectInView(phone.page.getByTestId('message-list').getByText(body));
     await goBack(phone);
   }
