@@ -223,8 +223,8 @@ CREATE INDEX "attachments_in_media" ON "attachments" USING btree ("conversation_
 CREATE INDEX "attachments_in_media_by_type" ON "attachments" USING btree ("conversation_id","type","media_order","id");--> statement-breakpoint
 CREATE INDEX "messages_in_order" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."sender_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_version" ON "messages" USING btree ("version");--> statement-breakpoint
-CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id","seq","conversation_id");--> statement-breakpoint
+CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id","seq","conversation_id") WHERE "messages"."sender_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_with_text" ON "messages" USING btree ("seq") WHERE "messages"."search_text" <> '';--> statement-breakpoint
 CREATE INDEX "messages_with_files" ON "messages" USING btree ("seq","conversation_id","sender_id") WHERE "messages"."kind" in ('attachment', 'voice');--> statement-breakpoint
-CREATE INDEX "messages_by_pieces" ON "messages" USING gin (search_pieces("search_text"));--> statement-breakpoint
+CREATE INDEX "messages_by_pieces" ON "messages" USING gin (search_pieces("search_text")) WHERE "messages"."search_text" <> '';--> statement-breakpoint
 CREATE INDEX "token_pairs_by_session" ON "token_pairs" USING btree ("session_id");
