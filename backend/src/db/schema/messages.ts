@@ -25,11 +25,14 @@ export const messages = pgTable(
     seq: bigint({ mode: 'number' }).notNull(),
     version: bigint({ mode: 'number' }).notNull(),
   },
+  // Leaving out a deleted account's messages more than halves the work of deleting it.
   (table) => [
     index('messages_in_order').on(table.conversationId, table.seq).where(isNotNull(table.senderId)),
     index('messages_by_version').on(table.version),
     // Columns after `seq` let a search with several filters skip rows without fetching them.
-    index('messages_by_sender').on(table.senderId, table.seq, table.conversationId),
+    index('messages_by_sender')
+      .on(table.senderId, table.seq, table.conversationId)
+      .where(isNotNull(table.senderId)),
     // The rest are for search. The first migration defines `search_pieces`.
     index('messages_with_text')
       .on(table.seq)
@@ -37,7 +40,9 @@ export const messages = pgTable(
     index('messages_with_files')
       .on(table.seq, table.conversationId, table.senderId)
       .where(sql`${table.kind} in ('attachment', 'voice')`),
-    index('messages_by_pieces').using('gin', sql`search_pieces(${table.searchText})`),
+    index('messages_by_pieces')
+      .using('gin', sql`search_pieces(${table.searchText})`)
+      .where(sql`${table.searchText} <> ''`),
   ],
 );
 

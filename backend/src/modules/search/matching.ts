@@ -30,5 +30,7 @@ function termsOf(word: string): string[] {
 export function hasPiecesOf(words: string[]): SQL {
   const telling = words.filter((word) => !LONE_LETTER.test(word));
   const terms = new Set((telling.length > 0 ? telling : words).flatMap(termsOf));
-  return sql`search_pieces(${messages.searchText}) @@ ${[...terms].join(' & ')}::tsquery`;
+  // The index leaves out empty texts, so PostgreSQL uses it only for a query that does too.
+  return sql`${messages.searchText} <> ''
+    and search_pieces(${messages.searchText}) @@ ${[...terms].join(' & ')}::tsquery`;
 }
