@@ -19,7 +19,7 @@ export interface NotificationText {
 
 export interface ShownNotification extends NotificationText {
   id: string;
-  /** They act without opening the app. */
+  /** On Android they act without opening the app. */
   buttons?: { id: string; title: string }[];
 }
 
