@@ -25,20 +25,26 @@ const SERVICE_TYPES = {
   specialUse: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE,
 };
 
+/** Set on the channel, and on each notification too, because Android 7 has no channels. */
 const LOUDNESS = {
   alerting: { importance: AndroidImportance.HIGH, sound: 'default' },
   /** Makes no sound, yet shows on the lock screen, which leaves out anything less important. */
-  visible: { importance: AndroidImportance.DEFAULT, vibration: false },
-  quiet: { importance: AndroidImportance.LOW, vibration: false },
+  visible: { importance: AndroidImportance.DEFAULT },
+  quiet: { importance: AndroidImportance.LOW },
 };
+
+interface NoticeButton {
+  id: string;
+  title: string;
+}
 
 export interface Notice {
   /** Android lists it by this name in the app's notification settings. */
   channel: { id: string; name: string; loudness: keyof typeof LOUDNESS };
   title: string;
   body: string;
-  /** Buttons that act without opening the app. */
-  actions?: { id: string; title: string }[];
+  /** On Android they act without opening the app. */
+  actions?: NoticeButton[];
 }
 
 export interface ServiceNotice extends Notice {
@@ -57,6 +63,12 @@ type PressListener = (press: NoticePress) => void | Promise<void>;
 function asPlainText(text: string): string {
   if (Platform.OS !== 'android') return text;
   return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** They open the app: for a background action iOS connects no scene, so no JavaScript would start. */
+function setIosButtons(buttons: NoticeButton[]): Promise<void> {
+  const actions = buttons.map((button) => ({ ...button, foreground: true }));
+  return notifee.setNotificationCategories([{ id: BUTTONS_CATEGORY, actions }]);
 }
 
 /** The phone's notifications, and Android's foreground service. No other file knows notifee. */
@@ -96,9 +108,9 @@ export class NotificationCenter {
   /** Replaces any notification with this id. */
   async show(id: string, notice: Notice, android: NotificationAndroid = {}): Promise<void> {
     const { loudness, ...channel } = notice.channel;
-    await notifee.createChannel({ ...channel, ...LOUDNESS[loudness], badge: false });
-    if (notice.actions)
-      await notifee.setNotificationCategories([{ id: BUTTONS_CATEGORY, actions: notice.actions }]);
+    const vibration = loudness === 'alerting';
+    await notifee.createChannel({ ...channel, ...LOUDNESS[loudness], vibration, badge: false });
+    if (notice.actions) await setIosButtons(notice.actions);
     await notifee.displayNotification({
       id,
       title: asPlainText(notice.title),
@@ -110,6 +122,7 @@ export class NotificationCenter {
       },
       android: {
         channelId: channel.id,
+        ...LOUDNESS[loudness],
         smallIcon: 'ic_notification',
         pressAction: { id: 'default' },
         actions: (notice.actions ?? []).map((action) => ({

@@ -1,5 +1,6 @@
 import notifee, {
   AndroidForegroundServiceType,
+  AndroidImportance,
   AuthorizationStatus,
   EventType,
   type Event,
@@ -58,14 +59,27 @@ it.each([
   expect(lastShown().title).toBe(title);
 });
 
-it("gives iOS a knock's buttons as a category, and no badge", async () => {
+it('sounds on Android 7, which has no channels', async () => {
+  await startOn('android').notifier.show(knock);
+
+  expect(lastShown().android).toMatchObject({
+    sound: 'default',
+    importance: AndroidImportance.HIGH,
+  });
+});
+
+it("gives iOS a knock's buttons as a category whose actions open the app", async () => {
   await startOn('ios').notifier.show(knock);
 
-  const { categoryId, foregroundPresentationOptions } = lastShown().ios!;
   expect(notifee.setNotificationCategories).toHaveBeenCalledWith([
-    { id: categoryId, actions: knock.buttons },
+    { id: lastShown().ios?.categoryId, actions: [{ ...knock.buttons[0], foreground: true }] },
   ]);
-  expect(foregroundPresentationOptions).toEqual({ badge: false });
+});
+
+it('shows no badge on iOS', async () => {
+  await startOn('ios').notifier.show(knock);
+
+  expect(lastShown().ios?.foregroundPresentationOptions).toEqual({ badge: false });
 });
 
 it.each([
