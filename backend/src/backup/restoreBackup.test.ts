@@ -130,3 +130,11 @@ test('a failure at the very end of loading leaves no table and no file', async (
   await expect(shell.run('restore')).rejects.toThrow('division by zero');
   expect(await leftovers()).toEqual([]);
 });
+
+test('a Ctrl-C that ends psql just after its commit leaves the restore whole', async () => {
+  await backUpAndMove();
+  shell.replaceProgram('psql', 'PATH=${PATH#*:} psql "$@"; kill -INT $$');
+
+  await expect(shell.run('restore')).resolves.toContain('Restored the backup');
+  expect(filesOnDisk(server)).toContain(photoKey);
+});
