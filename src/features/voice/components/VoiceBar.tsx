@@ -1,8 +1,9 @@
-import { isReadOnly, type Conversation } from '@porchlight/contract';
+import { isReadOnly } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Text } from '../../../shared/components';
 import { useClient, useIsOffline } from '../../../shared/services';
+import type { ConversationDetails } from '../../conversations';
 import { useNameOf } from '../../members';
 import { useVoiceSession } from '../hooks/useCall';
 import { describeWhoIsIn } from '../services/describeCall';
@@ -10,7 +11,11 @@ import { CallerStack } from './CallerStack';
 import { JoinVoiceButton } from './JoinVoiceButton';
 
 /** Under a conversation's header: who is in its call, and the way in. */
-export function VoiceBar({ conversation }: { conversation: Conversation }): ReactElement | null {
+export function VoiceBar({
+  conversation,
+}: {
+  conversation: ConversationDetails;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { userId } = useClient();
   const nameOf = useNameOf();
@@ -34,7 +39,7 @@ export function VoiceBar({ conversation }: { conversation: Conversation }): Reac
         variant="small"
         tone={isLive ? 'secondary' : 'hint'}
         numberOfLines={2}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {isOffline ? t('voice.title') : describeWhoIsIn(friendNames, userIds.includes(userId), t)}
       </Text>

@@ -31,7 +31,7 @@ export function SharerTile({ call, sharerId }: { call: Call; sharerId: string })
         </View>
         <View className="min-h-11 flex-row items-center gap-2 px-4 py-2">
           <Icon name="desktop-outline" size={18} tone="live" />
-          <Text variant="small" numberOfLines={2} className="flex-1">
+          <Text variant="small" numberOfLines={2} className="min-w-0 flex-1">
             {caption}
           </Text>
           <Text variant="small" weight="medium" tone="action">
