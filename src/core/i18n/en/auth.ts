@@ -9,7 +9,6 @@ export const auth = {
   newPassword: 'New password',
   passwordHint: 'At least {{min}} characters.',
   passwordChanged: 'Your password was changed.',
-  offline: 'Offline. This needs the server.',
   removed: {
     title: REMOVED_MESSAGE,
     body: 'This phone’s copy of the group has been erased. If that was a mistake, ask a host for a new invite.',

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, InlineNotice, OfflinePill } from '../../../shared/components';
 import type { Submission } from '../hooks/useSubmission';
 
@@ -18,10 +17,9 @@ export function SubmitFooter({
   isSubmitting,
   onSubmit,
 }: SubmitFooterProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
-      {isOffline && <OfflinePill message={t('auth.offline')} />}
+      {isOffline && <OfflinePill />}
       {error && !isOffline ? <InlineNotice kind="error" message={error} /> : null}
       <Button
         label={label}

@@ -6,18 +6,23 @@ import { Logo, Text } from '../../../../shared/components';
 import { colors } from '../../../../shared/theme/tokens';
 
 const SHORT_PHONE_HEIGHT = 700;
+const TAGLINE_MIN_HEIGHT = 480;
 
 /** On a short phone it is smaller, and `givesWay` drops the tagline so that the form fits. */
 export function Hero({ givesWay }: { givesWay: boolean }): ReactElement {
   const { t } = useTranslation();
-  const isShortPhone = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  // Large text makes any phone a short one.
+  const room = height / fontScale;
+  const isShortPhone = room < SHORT_PHONE_HEIGHT;
+  const hasTagline = givesWay ? !isShortPhone : room >= TAGLINE_MIN_HEIGHT;
   return (
     <View className="grow items-center justify-center">
       <Lantern size={isShortPhone ? 64 : 112} />
       <Text role="heading" variant="hero" className="-mt-4">
         {t('common.appName')}
       </Text>
-      {!(isShortPhone && givesWay) && (
+      {hasTagline && (
         <Text tone="secondary" className="mt-2.5 text-center">
           {t('auth.welcome.tagline')}
         </Text>

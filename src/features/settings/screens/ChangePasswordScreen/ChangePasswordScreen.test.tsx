@@ -41,6 +41,6 @@ it('cannot save while offline', async () => {
   const phone = await renderSetting('Change password');
   await phone.goOffline();
 
-  expect(screen.getByText('Offline. This needs the server.')).toBeVisible();
+  expect(screen.getByText('Offline')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

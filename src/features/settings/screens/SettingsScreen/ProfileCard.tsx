@@ -11,9 +11,9 @@ export function ProfileCard(): ReactElement {
   const me = useMe();
   if (!me) return <LoadingCard />;
   return (
-    <Card className="flex-row items-center gap-3">
+    <Card className="flex-row flex-wrap items-center gap-3">
       <MemberAvatar userId={me.id} size={56} />
-      <View className="flex-1">
+      <View className="min-w-24 flex-1">
         <Text variant="heading" numberOfLines={2} className="text-left">
           {me.displayName}
         </Text>
