@@ -1,14 +1,14 @@
-import type { Conversation } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../shared/components';
 import { useClient } from '../../../shared/services';
+import type { ConversationDetails } from '../../conversations';
 import { MemberAvatar, useMembers } from '../../members';
 import { suggestMembers } from '../services/mentionSuggestions';
 
 interface MentionSuggestionsProps {
-  conversation: Conversation;
+  conversation: ConversationDetails;
   /** What has been typed after the "@". */
   typed: string;
   onPick: (username: string) => void;

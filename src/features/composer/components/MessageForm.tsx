@@ -1,8 +1,9 @@
-import { LIMITS, textLength, type Conversation } from '@porchlight/contract';
+import { LIMITS, textLength } from '@porchlight/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { BareInput, IconButton } from '../../../shared/components';
+import type { ConversationDetails } from '../../conversations';
 import { useComposer } from '../hooks/useComposer';
 import { useRecording } from '../hooks/useRecording';
 import { shownFiles, shownText } from '../services/draft';
@@ -17,7 +18,7 @@ import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingBar } from './RecordingBar';
 
 export interface MessageFormProps {
-  conversation: Conversation;
+  conversation: ConversationDetails;
   /** Called once a new message is in the outbox. */
   onSent: () => void;
 }

@@ -1,5 +1,6 @@
-import { findMentions, type Conversation, type Mention, type User } from '@porchlight/contract';
+import { findMentions, type Mention, type User } from '@porchlight/contract';
 import { plainWords } from '../../../shared/utils/plainWords';
+import type { ConversationDetails } from '../../conversations';
 
 /** The mention that the caret is in. Its `username` is what comes before the caret, if anything. */
 export function mentionAt(text: string, caret: number): Mention | undefined {
@@ -18,7 +19,7 @@ function isCalled({ username, displayName }: User, start: string): boolean {
 /** Those who can read the conversation and whose username or name starts this way. */
 export function suggestMembers(
   members: User[],
-  { kind, memberIds }: Conversation,
+  { kind, memberIds }: ConversationDetails,
   start: string,
 ): User[] {
   return members
