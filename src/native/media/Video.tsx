@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import NativeVideo, { ViewType, type VideoRef } from 'react-native-video';
+import NativeVideo, { type VideoRef } from 'react-native-video';
 import type { VideoProps } from '../../shared/device/pictures';
 
 export function Video({ ref, source, isPaused, ...listener }: VideoProps): ReactElement {
@@ -14,8 +14,6 @@ export function Video({ ref, source, isPaused, ...listener }: VideoProps): React
       resizeMode="contain"
       // It plays only when the member asks, so it is heard on a phone set to silent too.
       ignoreSilentSwitch="ignore"
-      // Android's default surface does not follow a swipe or a zoom.
-      viewType={ViewType.TEXTURE}
       onLoad={() => listener.onLoad()}
       onProgress={({ currentTime }) => listener.onProgress(currentTime)}
       onEnd={() => listener.onEnd()}

@@ -1,4 +1,11 @@
-import { downloadFile, exists, moveFile, readdir, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  downloadFile,
+  exists,
+  moveFile,
+  readdir,
+  unlink,
+  type DownloadResultT,
+} from '@dr.pogodin/react-native-fs';
 import { SECOND } from '@porchlight/contract';
 import type { Files, Remote, Upload } from '../../shared/device/files';
 import type { Answer } from '../../shared/services';
@@ -27,19 +34,27 @@ function formOf({ fields, file }: Upload): FormData {
   return form;
 }
 
-async function download({ url, headers }: Remote, path: string): Promise<Answer> {
-  const unfinished = `${path}.part`;
-  await makeFoldersFor(path);
-  try {
-    // This resolves on an HTTP error too.
-    const { statusCode, body } = await downloadFile({
+/** It resolves on an HTTP error too. */
+function fetchInto(path: string, { url, headers }: Remote): Promise<DownloadResultT> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
       fromUrl: url,
-      toFile: fullPathOf(unfinished),
+      toFile: fullPathOf(path),
       headers,
       cacheable: false,
       connectionTimeout: LONGEST_SILENCE,
       readTimeout: LONGEST_SILENCE,
-    }).promise;
+      // When iOS could resume a cut-off download, it calls this and leaves the promise pending.
+      resumable: () => reject(new Error('The download was cut off.')),
+    }).promise.then(resolve, reject);
+  });
+}
+
+async function download(from: Remote, path: string): Promise<Answer> {
+  const unfinished = `${path}.part`;
+  await makeFoldersFor(path);
+  try {
+    const { statusCode, body } = await fetchInto(unfinished, from);
     if (statusCode === 200) await moveFile(fullPathOf(unfinished), fullPathOf(path));
     return { status: statusCode, text: body ?? '' };
   } finally {

@@ -1,5 +1,6 @@
 import { moveFile, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { MEDIA_LIMITS } from '@porchlight/contract';
+import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import { v4 as createId } from 'uuid';
 import { NO_DETAILS, type LocalFile } from '../../shared/device/files';
@@ -13,7 +14,8 @@ type Description = Pick<LocalFile, 'type' | 'fileName' | 'mime'> & Partial<Local
 /** The poster also gives the video's shape, which the picker reports without its rotation. */
 async function withPoster(video: LocalFile): Promise<LocalFile> {
   const { path, width, height } = await createThumbnail({
-    url: uriOf(video.path),
+    // iOS reads this as a path, and Android takes anything but a file's URI for a stream.
+    url: Platform.OS === 'ios' ? fullPathOf(video.path) : uriOf(video.path),
     maxWidth: POSTER_EDGE,
     maxHeight: POSTER_EDGE,
   });

@@ -20,6 +20,8 @@ const { launchImageLibrary } = jest.requireMock('react-native-image-picker');
 const { createThumbnail } = jest.requireMock('react-native-create-thumbnail');
 const { pick, keepLocalCopy } = jest.requireMock('@react-native-documents/picker');
 
+afterEach(() => jest.resetAllMocks());
+
 function pickFromLibrary(asset: object = {}, bytes = 1000) {
   sizes.set('/tmp/the lake.mov', bytes);
   const assets = [{ uri: 'file:///tmp/the%20lake.mov', fileName: '湖.mov', ...asset }];
@@ -59,6 +61,30 @@ it('knows a video by its duration, and takes its shape from its poster', async (
   });
 
   expect(picked).toMatchObject([{ type: 'video', width: 720, posterPath: expect.any(String) }]);
+});
+
+it.each([
+  ['ios', /^\/documents\/outgoing\//],
+  ['android', /^file:\/\/\/documents\/outgoing\//],
+] as const)('on %s, names the video as the poster’s maker reads it', async (system, form) => {
+  jest.replaceProperty(Platform, 'OS', system);
+
+  await pickFromLibrary({ duration: 8 });
+
+  expect(createThumbnail.mock.lastCall).toMatchObject([{ url: expect.stringMatching(form) }]);
+});
+
+it.each([
+  ['ios', 1],
+  ['android', 0],
+] as const)('on %s, asks for %d posters of a video from the files', async (system, count) => {
+  jest.replaceProperty(Platform, 'OS', system);
+  sizes.set('/tmp/old.avi', 1000);
+  pick.mockResolvedValue([{ name: 'old.avi', type: 'video/avi' }]);
+  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///tmp/old.avi' }]);
+
+  expect(await pickers.fromFiles()).toMatchObject([{ fileName: 'old.avi', bytes: 1000 }]);
+  expect(createThumbnail).toHaveBeenCalledTimes(count);
 });
 
 it('keeps a video that no poster can be made of', async () => {

@@ -57,8 +57,9 @@ async function keepDocument(picked: DocumentPickerResponse): Promise<PickedFile>
   });
   if (copy.status === 'error') return { fileName, refusal: 'unreadable' };
   const mime = picked.type ?? UNKNOWN_MIME;
-  // The server shows a video as one however it was picked, so it needs its poster.
-  const type = mime.startsWith('video/') ? 'video' : 'file';
+  // The server shows a video as one however it was picked. Android sends it without a poster:
+  // nothing has checked this file, and there the poster's maker crashes on one it cannot open.
+  const type = Platform.OS === 'ios' && mime.startsWith('video/') ? 'video' : 'file';
   return keepFile(copy.localUri, { type, fileName, mime });
 }
 
