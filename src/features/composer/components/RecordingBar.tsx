@@ -7,6 +7,8 @@ import { Waveform } from '../../media';
 import type { Take } from '../services/VoiceRecorder';
 
 const SILENCE = Array.from({ length: 14 }, () => 0);
+/** The bar is one line high, and all of its hint must fit. */
+const TEXT_SCALE = 1.3;
 
 interface RecordingBarProps {
   take: Take;
@@ -18,13 +20,13 @@ export function RecordingBar({ take, onCancel }: RecordingBarProps): ReactElemen
   const { t } = useTranslation();
   return (
     <View className="absolute inset-0 flex-row items-center gap-2 bg-bar px-2">
-      <Text weight="medium" tone="live" className="min-w-9">
+      <Text weight="medium" tone="live" maxFontSizeMultiplier={TEXT_SCALE} className="min-w-9">
         {formatDuration(take.seconds)}
       </Text>
-      <View className="w-16">
+      <View className="max-w-16 flex-1 overflow-hidden">
         <Waveform bars={[...SILENCE, ...take.levels].slice(-SILENCE.length)} />
       </View>
-      <View className="flex-1 flex-row items-center justify-end">
+      <View className="ml-auto shrink flex-row items-center">
         {take.isHandsFree ? (
           <IconButton
             icon="trash-outline"
@@ -35,7 +37,13 @@ export function RecordingBar({ take, onCancel }: RecordingBarProps): ReactElemen
         ) : (
           <>
             <Icon name="chevron-back" size={14} tone="hint" />
-            <Text variant="small" tone="hint" numberOfLines={1} className="shrink">
+            <Text
+              variant="small"
+              tone="hint"
+              numberOfLines={1}
+              maxFontSizeMultiplier={TEXT_SCALE}
+              className="shrink"
+            >
               {t('recorder.slideToCancel')}
             </Text>
           </>

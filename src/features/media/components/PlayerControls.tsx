@@ -60,7 +60,7 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
         onLongPress={messageProps?.onLongPress}
         renderTrack={renderTrack}
       />
-      <Text variant="caption" tone="secondary" className="min-w-9 text-center">
+      <Text variant="caption" tone="secondary" className="min-w-9 px-1 text-center">
         {seconds > 0 ? formatDuration(seconds) : formatLength(attachment)}
       </Text>
     </View>

@@ -32,19 +32,20 @@ export function ViewerFooter({ item, video }: ViewerFooterProps): ReactElement {
       <View className="gap-3 px-5 py-3">
         {item.type === 'voice' && <VoiceClip clip={item} />}
         {item.type === 'video' && <VideoControls item={item} video={video} />}
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
             variant="quiet"
             label={t('gallery.viewer.openInConversation')}
             // With no conversation beneath the viewer, this takes the viewer's place.
             onPress={() => navigation.popTo('Conversation', { conversationId, messageId })}
-            className="flex-1"
+            className="max-w-full grow"
           />
           <Button
             icon="share-outline"
             label={t('common.share')}
             loading={sharing.isPending}
             onPress={() => sharing.mutate(item)}
+            className="grow"
           />
         </View>
       </View>
