@@ -58,11 +58,20 @@ test('what was read while this phone was offline is cleared when it is back', as
   await expectNotifications(phone, ['Sent you a direct message']);
 });
 
-test('opening a conversation elsewhere clears it, and reading only part of one does not', async () => {
+test('opening a conversation on another phone clears its notifications', async () => {
+  const phone = await phoneWithMentionAndDm();
+
+  phone.server.socket.play({ type: 'conversation.opened', conversationId: dm.id });
+
+  await expectNotifications(phone, ['Mentioned you']);
+});
+
+test('reading only part of a conversation leaves its notifications', async () => {
   const phone = await phoneWithMentionAndDm();
 
   phone.server.socket.play(
     { type: 'conversation', conversation: { ...unread, lastReadAt: earlier.createdAt } },
+    // Once this has cleared the DM's, the frame before it has been handled too.
     { type: 'conversation.opened', conversationId: dm.id },
   );
 
