@@ -12,6 +12,7 @@ export interface JumpControls extends JumpState {
   isOpening: boolean;
   toMessage: (messageId: string) => void;
   toNewest: () => void;
+  noteHighlightDrawn: () => void;
 }
 
 /** Follows the route's `messageId`, each time that the screen is sent to one. */
@@ -40,5 +41,6 @@ export function useJumps(params: StackRoutes['Conversation']): JumpControls {
     if (params.messageId === null) jumps.toNewest();
   }, [jumps, params, toMessage]);
 
-  return { ...useStore(jumps.store), isOpening, toMessage, toNewest: jumps.toNewest };
+  const { store, toNewest, noteHighlightDrawn } = jumps;
+  return { ...useStore(store), isOpening, toMessage, toNewest, noteHighlightDrawn };
 }

@@ -66,6 +66,14 @@ export class Jumps {
     return null;
   }
 
+  /** The highlight's time counts from here, so that a slow phone does not use it up on drawing. */
+  readonly noteHighlightDrawn = (): void => {
+    this.cancelHighlight ??= this.client.device.clock.after(HIGHLIGHT_MILLISECONDS, () => {
+      this.cancelHighlight = null;
+      this.store.setState({ highlightedId: null });
+    });
+  };
+
   private isDrawnAt(place: Place, messageId: string): boolean {
     const timeline = this.history.timelineAt(place);
     if (!timeline || messageId === heldBackId(timeline)) return false;
@@ -84,11 +92,10 @@ export class Jumps {
 
   private arrive(place: Place, destination: Destination): void {
     const highlightedId = destination.messageId;
+    if (highlightedId !== this.store.getState().highlightedId) {
+      this.cancelHighlight?.();
+      this.cancelHighlight = null;
+    }
     this.store.setState({ place, destination, highlightedId, isFinding: false });
-    this.cancelHighlight?.();
-    if (highlightedId === null) return;
-    this.cancelHighlight = this.client.device.clock.after(HIGHLIGHT_MILLISECONDS, () =>
-      this.store.setState({ highlightedId: null }),
-    );
   }
 }

@@ -13,8 +13,13 @@ import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { summarizeMessage } from '../../../conversations';
 import { HIGHLIGHT_MILLISECONDS } from '../../services/Jumps';
 
+interface HighlightProps {
+  message: Message;
+  onDrawn: () => void;
+}
+
 /** A glow behind the message that was jumped to. A screen reader reads the message out instead. */
-export function Highlight({ message }: { message: Message }): ReactElement {
+export function Highlight({ message, onDrawn }: HighlightProps): ReactElement {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -24,7 +29,8 @@ export function Highlight({ message }: { message: Message }): ReactElement {
     const fade = withTiming<number>(0, { duration: SECOND });
     // Reduce Motion would skip the wait, and the glow would never be seen.
     opacity.set(withDelay(HIGHLIGHT_MILLISECONDS - SECOND, fade, ReduceMotion.Never));
-  }, [opacity]);
+    onDrawn();
+  }, [onDrawn, opacity]);
 
   return (
     <Animated.View testID={`highlight-${message.id}`} style={[StyleSheet.absoluteFill, fading]}>

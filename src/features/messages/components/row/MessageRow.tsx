@@ -9,12 +9,14 @@ interface MessageRowProps extends MemberMessageProps {
   /** Set on the first message of a day. */
   dayLabel: string | undefined;
   isHighlighted: boolean;
+  onHighlightDrawn: () => void;
 }
 
 /** Its props keep their identity, so it renders again only when its own message or place changes. */
 export const MessageRow = memo(function MessageRow({
   dayLabel,
   isHighlighted,
+  onHighlightDrawn,
   ...props
 }: MessageRowProps): ReactElement {
   const { message, startsRun } = props;
@@ -26,7 +28,7 @@ export const MessageRow = memo(function MessageRow({
         </Text>
       ) : null}
       <View className={clsx('py-0.5', startsRun && 'mt-2')}>
-        {isHighlighted && <Highlight message={message} />}
+        {isHighlighted && <Highlight message={message} onDrawn={onHighlightDrawn} />}
         {message.kind === 'system' ? (
           <Text variant="caption" tone="secondary" className="px-10 text-center">
             {message.body}

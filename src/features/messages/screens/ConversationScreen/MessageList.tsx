@@ -50,7 +50,7 @@ export const MessageList = memo(function MessageList({
   const { t } = useTranslation();
   const now = useNow();
   const keyboardRoom = Math.max(useKeyboardAlreadyUp() - useSafeAreaInsets().bottom, 0);
-  const { place, destination, highlightedId, toMessage } = jumps;
+  const { place, destination, highlightedId, toMessage, noteHighlightDrawn } = jumps;
   const older = usePaging(place, 'older', hasOlder);
   const newer = usePaging(place, 'newer', hasNewer);
   const retryOlder = hasOlder && older.hasFailed ? older.load : retryFirstPage;
@@ -73,11 +73,12 @@ export const MessageList = memo(function MessageList({
           dayLabel={startsDay ? formatDaySeparator(row.message.createdAt, now, t) : undefined}
           isHighlighted={row.message.id === highlightedId}
           isReadOnly={isReadOnly}
+          onHighlightDrawn={noteHighlightDrawn}
           onJump={toMessage}
         />
       );
     },
-    [highlightedId, isReadOnly, now, retryOlder, t, toMessage],
+    [highlightedId, isReadOnly, noteHighlightDrawn, now, retryOlder, t, toMessage],
   );
 
   return (
