@@ -6,6 +6,8 @@ import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 
 const LEADING_ICONS = { back: 'chevron-back', close: 'close', minimize: 'chevron-down' } as const;
+/** Any larger, and a narrow phone would cut a title such as "Delete my account". */
+const TITLE_GROWTH = 1.35;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -34,7 +36,12 @@ export function ScreenHeader({
       />
       <View className="flex-1 pr-2">
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TITLE_GROWTH}
+          >
             {title}
           </Text>
         ) : null}

@@ -16,7 +16,7 @@ export function TabHeader({ title, leading, trailing }: TabHeaderProps): ReactEl
       <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
         {title}
       </Text>
-      {trailing ? <View className="max-w-[55%]">{trailing}</View> : null}
+      {trailing ? <View className="max-w-[50%]">{trailing}</View> : null}
     </View>
   );
 }

@@ -5,6 +5,9 @@ import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable, type TouchableProps } from '../basics/Touchable';
 
+/** Any larger, and a narrow phone would break a title such as "Notifications" inside the word. */
+export const ROW_TITLE_GROWTH = 1.75;
+
 interface RowContent {
   title: string;
   subtitle?: string;
@@ -68,7 +71,11 @@ function Row({
       {icon && <Icon name={icon} size={20} tone={danger ? 'danger' : 'action'} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text tone={danger ? 'danger' : 'primary'} className="max-w-full">
+          <Text
+            tone={danger ? 'danger' : 'primary'}
+            maxFontSizeMultiplier={ROW_TITLE_GROWTH}
+            className="max-w-full"
+          >
             {title}
           </Text>
           {value ? (

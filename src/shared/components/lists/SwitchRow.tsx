@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Switch } from '../controls/Switch';
+import { ROW_TITLE_GROWTH } from './ListRow';
 
 interface SwitchRowProps {
   title: string;
@@ -31,7 +32,7 @@ export function SwitchRow({
     >
       <View className={clsx('min-h-14 flex-row items-center gap-3 py-2', disabled && 'opacity-50')}>
         <View className="flex-1">
-          <Text>{title}</Text>
+          <Text maxFontSizeMultiplier={ROW_TITLE_GROWTH}>{title}</Text>
           {subtitle ? (
             <Text variant="caption" tone="hint">
               {subtitle}

@@ -21,7 +21,8 @@ export function OfflinePill({ message, className }: OfflinePillProps): ReactElem
       )}
     >
       <Icon name="cloud-offline-outline" size={18} />
-      <Text role="status" variant="small" className="shrink">
+      {/* It never scrolls away, so it leaves a small phone room for the messages. */}
+      <Text role="status" variant="small" maxFontSizeMultiplier={1.4} className="shrink">
         {message ?? t('common.offline')}
       </Text>
     </View>
