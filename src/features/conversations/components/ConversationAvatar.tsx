@@ -1,14 +1,19 @@
-import type { Conversation } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { AvatarPair, RoomTile } from '../../../shared/components';
 import { useClient } from '../../../shared/services';
 import { MemberAvatar } from '../../members';
-import { useBuddiesOf } from '../hooks/useConversations';
+import { useBuddiesOf, useConversation } from '../hooks/useConversations';
 
 /** 48 across: a room's tile, or the other people in a DM. */
-export function ConversationAvatar({ conversation }: { conversation: Conversation }): ReactElement {
+export function ConversationAvatar({
+  conversationId,
+}: {
+  conversationId: string;
+}): ReactElement | null {
   const { userId } = useClient();
   const buddiesOf = useBuddiesOf();
+  const conversation = useConversation(conversationId);
+  if (!conversation) return null;
   if (conversation.name !== null) return <RoomTile name={conversation.name} />;
 
   const [first = userId, second] = [...buddiesOf(conversation), ...conversation.formerMemberIds];

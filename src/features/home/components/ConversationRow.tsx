@@ -28,23 +28,47 @@ export const ConversationRow = memo(function ConversationRow({
   now,
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const titleOf = useTitleOf();
   const shown = useShownConversation(conversation);
   const preview = usePreview(shown);
-  const title = titleOf(shown);
-  const isBold = hasNewMessages(shown);
-  const when = shown.lastMessage && describeWhen(shown.lastMessage, now, t);
+  return (
+    <RowFace
+      conversationId={shown.id}
+      title={titleOf(shown)}
+      preview={preview}
+      when={shown.lastMessage && describeWhen(shown.lastMessage, now, t)}
+      isBold={hasNewMessages(shown)}
+    />
+  );
+});
 
+interface RowFaceProps {
+  conversationId: string;
+  title: string;
+  preview: string;
+  when: string | null;
+  isBold: boolean;
+}
+
+// Most steps of a delivery change none of these.
+const RowFace = memo(function RowFace({
+  conversationId,
+  title,
+  preview,
+  when,
+  isBold,
+}: RowFaceProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
   return (
     <Touchable
       aria-label={[title, isBold && t('home.newMessages'), when, preview]
         .filter(Boolean)
         .join(', ')}
       className="flex-row items-center gap-3 px-5 py-2.5"
-      onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
+      onPress={() => navigation.navigate('Conversation', { conversationId })}
     >
-      <ConversationAvatar conversation={shown} />
+      <ConversationAvatar conversationId={conversationId} />
       <View className="flex-1">
         <Text weight={isBold ? 'bold' : 'regular'} numberOfLines={1} className="text-left">
           {title}

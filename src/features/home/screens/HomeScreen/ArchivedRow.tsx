@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 
-export function ArchivedRow(): ReactElement {
+export const ArchivedRow = memo(function ArchivedRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -21,4 +21,4 @@ export function ArchivedRow(): ReactElement {
       <Icon name="chevron-forward" size={16} tone="hint" />
     </Touchable>
   );
-}
+});
