@@ -1,5 +1,5 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Stack, STACK_OPTIONS } from '../../../src/core/navigation/stack';
 import { ServiceProviders } from '../../../src/core/providers/ServiceProviders';
 import { UiProviders } from '../../../src/core/providers/UiProviders';

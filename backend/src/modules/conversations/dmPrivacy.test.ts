@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeRelay } from '../../../../dev/standIns/fakeRelay';
 import { joinCall } from '../../../../dev/testing/calls/TestCall';
-import { drawPhoto, requestUpload, share } from '../../../../dev/testing/files';
+import { drawPhoto, share } from '../../../../dev/testing/files';
 import { DINNER } from '../../../../dev/testing/pollFixtures';
 import { serverForEachTest, type Method, type TestSocket } from '../../../../dev/testing/server';
 import { closePoll, vote } from '../../../../dev/testing/server/polls';
