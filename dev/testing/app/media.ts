@@ -1,5 +1,6 @@
 import type { Message } from '@porchlight/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { itemsOf, matches } from '../../../src/features/media/services/mediaList';
 import type { FakeServer } from '../../standIns/server/FakeServer';
 
@@ -25,4 +26,9 @@ export async function fireOn(
 ): Promise<void> {
   const element = await screen.findByLabelText(label);
   await act(() => Promise.resolve(void fireEvent(element, event, { nativeEvent })));
+}
+
+/** The viewer's zoom library passes Reanimated lists meant for the web, which a phone ignores. */
+export function hushZoomWarnings(): void {
+  configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 }

@@ -1,4 +1,5 @@
 import type { MediaPage, Message } from '@porchlight/contract';
+import { waitFor } from '@testing-library/react-native';
 import { heldAnswer } from '../../../../dev/testing/app/heldAnswer';
 import { serveMedia } from '../../../../dev/testing/app/media';
 import { startPhone, type TestPhone } from '../../../../dev/testing/app/TestPhone';
@@ -30,6 +31,14 @@ async function startWith(messages: Message[]) {
   return phone;
 }
 
+test('the first page is fetched before Media is opened, so that it is there offline', async () => {
+  const messages = [aMessageWith([aPhoto('lake')])];
+
+  const phone = await startPhone({ prepare: (server) => serveMedia(server, messages) });
+
+  await waitFor(() => expect(namesIn(phone)).toEqual(['lake']));
+});
+
 test('an arrival leads each list that it matches, once and in its own order', async () => {
   const phone = await startWith([aMessageWith([aPhoto('old')])]);
   await open(phone, { type: 'file' });
@@ -55,13 +64,13 @@ test('a page that was on its way does not bring back what was deleted meanwhile'
   const message = aMessageWith([aPhoto('oops')]);
   const page = heldAnswer();
   phone.server.answer('get', '/media', page.respond);
-  const opening = open(phone);
+  const opening = open(phone, { type: 'photo' });
 
   phone.services.history.receive([deletedWithFiles(message)]);
   page.release({ items: itemsOf(message), nextCursor: null });
   await opening;
 
-  expect(namesIn(phone)).toEqual([]);
+  expect(namesIn(phone, { type: 'photo' })).toEqual([]);
 });
 
 test('the first page outlasts a restart, and paging goes on from it', async () => {

@@ -82,6 +82,8 @@ export class Gallery implements Service {
         predicate: ({ state }) => onlyStatus === undefined || state.status === onlyStatus,
       });
     }
+    // Before the tab is opened, so that it works offline. If this fails, the tab asks again.
+    this.queries.query(this.query({})).catch(() => undefined);
   }
 
   /** The page, with what arrived or was deleted while it was on its way. */

@@ -1,7 +1,7 @@
 import type { Message } from '@porchlight/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../../dev/testing/app/forms';
-import { serveMedia } from '../../../../../dev/testing/app/media';
+import { hushZoomWarnings, serveMedia } from '../../../../../dev/testing/app/media';
 import { renderApp } from '../../../../../dev/testing/app/renderApp';
 import { aRoom, general } from '../../../../../dev/testing/fixtures';
 import {
@@ -20,9 +20,16 @@ const clip = aMessageWith([aClip()]);
 const DUNES = 'Photo, dunes.jpg, Maya';
 const CLIP = 'Voice message, 0:42, Maya';
 
+beforeAll(hushZoomWarnings);
+
 async function openMedia(messages: Message[] | 'unanswered' = [dunes, clip]) {
-  const phone = await renderApp({ conversations: [general, trips], messages: [dunes] });
-  if (messages !== 'unanswered') serveMedia(phone.server, messages);
+  const phone = await renderApp({
+    conversations: [general, trips],
+    messages: [dunes],
+    prepare: (server) => {
+      if (messages !== 'unanswered') serveMedia(server, messages);
+    },
+  });
   fireEvent.press(await screen.findByRole('tab', { name: 'Media' }));
   return phone;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { joinCall } from '../../../../../dev/testing/app/calls';
 import { pressButton } from '../../../../../dev/testing/app/forms';
-import { fireOn, serveMedia } from '../../../../../dev/testing/app/media';
+import { fireOn, hushZoomWarnings, serveMedia } from '../../../../../dev/testing/app/media';
 import { renderConversation } from '../../../../../dev/testing/app/renderConversation';
 import {
   aMessageWith,
@@ -12,6 +12,8 @@ import {
 
 const message = aMessageWith([aPhoto('lake.jpg'), aVideo('ridge.mp4')]);
 const video = () => screen.getByTestId('video');
+
+beforeAll(hushZoomWarnings);
 
 async function view(label: string) {
   const { phone } = await renderConversation({ messages: [message] });
