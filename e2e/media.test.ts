@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { download, drawPhoto, readRecording, share } from '../dev/testing/files';
 import { expectGone, expectShown, stageForEachJourney } from './harness';
-import { attachPhoto, expectPictureIn, holdMicrophone } from './steps/media';
+import { attachPhoto, expectPictureIn, holdMicrophone, swipeToNext } from './steps/media';
 import { send } from './steps/messages';
 import { goBack, openConversation, tab } from './steps/navigation';
 
@@ -100,4 +100,20 @@ test('a long press saves a file under its own name, byte for byte', async () => 
   const saved = await saving;
   expect(saved.suggestedFilename()).toBe(file.name);
   expect(await readFile(await saved.path())).toEqual(file.data);
+});
+
+test('a swipe in the viewer reaches the next photo after a newer one was deleted', async () => {
+  const { host, general } = stage.server;
+  await share(host, general.id, [await aPhoto('lake.jpg'), await aPhoto('ridge.jpg')]);
+  const newest = await share(host, general.id, [await aPhoto('oops.jpg')]);
+  const phone = await stage.phoneOf(host);
+  await tab(phone, 'Media').tap();
+  await phone.button('Photo, lake.jpg, You').tap();
+  await expectPictureIn(phone.labelled('Photo, lake.jpg'));
+  await host.delete(`/messages/${newest.id}`);
+  await phone.page.getByLabel('Photo, oops.jpg, You').waitFor({ state: 'detached' });
+
+  await swipeToNext(phone);
+
+  await expectShown(phone.labelled('Photo, ridge.jpg'));
 });

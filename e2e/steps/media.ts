@@ -26,3 +26,11 @@ export async function expectPictureIn(control: Locator): Promise<void> {
     .last()
     .waitForFunction((image: HTMLImageElement) => image.naturalWidth > 0);
 }
+
+/** Drags the viewer's picture off to the left, which brings the next one. */
+export async function swipeToNext({ page }: Phone): Promise<void> {
+  await page.mouse.move(370, 420);
+  await page.mouse.down();
+  await page.mouse.move(20, 420, { steps: 10 });
+  await page.mouse.up();
+}

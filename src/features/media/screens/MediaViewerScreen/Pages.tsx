@@ -1,5 +1,13 @@
 import type { MediaItem } from '@porchlight/contract';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -32,12 +40,15 @@ export function Pages({ items, shown, video, onShow, onTap }: PagesProps): React
     galleryIndex.current = index;
   }, [index]);
 
-  function followSwipe(reached: number): void {
+  // The gallery keeps its first listener, or calls each new one at once, so it gets a stable one.
+  const [reached, setReached] = useState(index);
+  const followSwipe = useEffectEvent(() => {
     const item = items[reached];
     if (!item || reached === galleryIndex.current) return;
     galleryIndex.current = reached;
     onShow(item);
-  }
+  });
+  useEffect(() => followSwipe(), [reached]);
 
   function closeIfDown(direction: string): void {
     if (direction === 'down' && gallery.current?.getState().scale === 1) navigation.goBack();
@@ -64,7 +75,7 @@ export function Pages({ items, shown, video, onShow, onTap }: PagesProps): React
         windowSize={3}
         gap={GAP}
         tapOnEdgeToItem={false}
-        onIndexChange={followSwipe}
+        onIndexChange={setReached}
         onTap={onTap}
         onSwipe={closeIfDown}
       />
