@@ -41,7 +41,9 @@ async function keep(file: File): Promise<PickedFile> {
   return keepAsFile();
 }
 
-async function choose(options: Partial<HTMLInputElement>): Promise<PickedFile[]> {
+type Choice = Partial<Pick<HTMLInputElement, 'accept' | 'capture' | 'multiple'>>;
+
+async function choose(options: Choice): Promise<PickedFile[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file' }, options);
   await new Promise((done) => Object.assign(input, { onchange: done, oncancel: done }).click());
   return Promise.all(Array.from(input.files ?? [], keep));
