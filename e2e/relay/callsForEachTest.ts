@@ -16,22 +16,23 @@ export class Calls {
   // Set before each test.
   browser!: Browser;
   server!: TestServer;
-  page!: Page;
+  private page: Page | null = null;
 
-  callerOf(member: TestMember, route?: Route): Promise<CallerHandle> {
-    return addCaller(this.page, member, this.server.general.id, route);
+  async callerOf(member: TestMember, route?: Route): Promise<CallerHandle> {
+    return addCaller(await this.openPage(), member, this.server.general.id, route);
   }
 
   /** A new member, once they are in the call. They sing this tone, or with null only listen. */
   async join(username: string, tone: number | null, route?: Route): Promise<CallerHandle> {
     const caller = await this.callerOf(await this.server.join(username), route);
-    await joinVoice(this.page, caller, tone);
+    await joinVoice(await this.openPage(), caller, tone);
     return caller;
   }
 
   /** Waits until the caller hears exactly these tones, lowest first. */
   async expectTones(caller: CallerHandle, tones: number[]): Promise<void> {
-    await this.page.waitForFunction(({ self, wanted }) => self.tones().join() === wanted.join(), {
+    const page = await this.openPage();
+    await page.waitForFunction(({ self, wanted }) => self.tones().join() === wanted.join(), {
       self: caller,
       wanted: tones,
     });
@@ -39,7 +40,8 @@ export class Calls {
 
   /** Waits until the caller sees the known screen at full size, with its small text intact. */
   async expectReadableScreen(caller: CallerHandle): Promise<void> {
-    await this.page.waitForFunction(
+    const page = await this.openPage();
+    await page.waitForFunction(
       ({ self, readable }) => {
         const { width, height, textLikeness } = self.picture();
         return width === 1920 && height === 1080 && textLikeness > readable;
@@ -54,6 +56,13 @@ export class Calls {
     if (pid === null) throw new Error('The relay is not running.');
     process.kill(pid, 'SIGKILL');
   }
+
+  /** A test's callers share one page, which opens with the first of them. */
+  private async openPage(): Promise<Page> {
+    if (!this.page || this.page.isClosed())
+      this.page = await openCallPage(this.browser, this.server.url);
+    return this.page;
+  }
 }
 
 export function callsForEachTest(): Calls {
@@ -63,7 +72,6 @@ export function callsForEachTest(): Calls {
   });
   beforeEach(async () => {
     calls.server = await startTestServer();
-    calls.page = await openCallPage(calls.browser, calls.server.url);
   });
   afterEach(async () => {
     await Promise.all(calls.browser.contexts().map((context) => context.close()));

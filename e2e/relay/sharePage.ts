@@ -2,11 +2,15 @@ import type { Browser, Page } from 'playwright-core';
 import { pickKnownScreen } from '../../dev/testing/calls/callers';
 import { TEST_PASSWORD } from '../../dev/testing/server';
 
-/** The server's /share page on a computer whose screen shows the known picture. */
-export async function openSharePage(browser: Browser, serverUrl: string): Promise<Page> {
+/** The server's /share page on a computer. */
+export async function openSharePage(
+  browser: Browser,
+  serverUrl: string,
+  pickScreen: (page: Page) => Promise<void> = pickKnownScreen,
+): Promise<Page> {
   // The permission lets Chromium reach a relay on the loopback address.
   const page = await browser.newPage({ permissions: ['microphone'] });
-  await pickKnownScreen(page);
+  await pickScreen(page);
   await page.goto(`${serverUrl}/share`);
   return page;
 }

@@ -49,3 +49,11 @@ export async function pickKnownScreen(page: Page): Promise<void> {
       Promise.resolve(new MediaStream([window.callTools.createScreenTrack()]));
   });
 }
+
+/** The same, with a screen that costs nothing to encode, for tests in which nobody looks at it. */
+export async function pickBlankScreen(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getDisplayMedia = () =>
+      Promise.resolve(document.createElement('canvas').captureStream());
+  });
+}

@@ -45,11 +45,13 @@ export function createScreenTrack(): MediaStreamTrack {
   return track;
 }
 
+let expected: Uint8ClampedArray | null = null;
+
 /** The share of the still text's ink that a video shows in the right pixels: 1 is a perfect copy. */
 export function textLikenessOf(video: HTMLVideoElement): number {
   const shown = createCanvas();
   shown.drawImage(video, 0, 0, WIDTH, HEIGHT);
-  const expected = paintText().getImageData(0, 0, STILL_WIDTH, HEIGHT).data;
+  expected ??= paintText().getImageData(0, 0, STILL_WIDTH, HEIGHT).data;
   const actual = shown.getImageData(0, 0, STILL_WIDTH, HEIGHT).data;
 
   let inBoth = 0;
