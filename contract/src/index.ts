@@ -22,5 +22,6 @@ export * from './polls';
 export * from './presence';
 export * from './search';
 export * from './server';
+export * from './TaskQueue';
 export * from './values';
 export * from './voice';
