@@ -18,16 +18,13 @@ async function changeMessages(
 ): Promise<void> {
   const { transaction } = write;
   const first = await write.takeNumbers(await transaction.$count(messages, which));
-  const numbered = transaction
-    .select({ id: messages.id, place: sql`row_number() over () - 1`.as('place') })
-    .from(messages)
-    .where(which)
-    .as('numbered');
+  const seqs = transaction.select({ seq: messages.seq }).from(messages).where(which);
+  // `width_bucket` gives a value's place in a sorted array, from 1. It saves a join of the table.
+  const place = sql`width_bucket(${messages.seq}, array${seqs.orderBy(messages.seq)})`;
   await transaction
     .update(messages)
-    .set({ ...change, version: sql`${first} + ${numbered.place}` })
-    .from(numbered)
-    .where(eq(messages.id, numbered.id));
+    .set({ ...change, version: sql`${first}::bigint + ${place} - 1` })
+    .where(which);
 }
 
 async function emptyOwnMessages(write: Write, userId: string): Promise<void> {
