@@ -1,7 +1,6 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../dev/testing/app/forms';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { App } from '../../../core/App';
+import { renderApp, renderScreens } from '../../../../dev/testing/app/renderApp';
 
 const newAndroid = { permission: 'unasked', canStayConnected: true } as const;
 const OFFER = 'Hear from your friends?';
@@ -32,7 +31,7 @@ test('a declined offer asks the system for nothing, and is not made again', asyn
   screen.unmount();
   await phone.restart();
   await phone.untilLoaded();
-  render(<App runtime={phone.runtime} />);
+  renderScreens(phone);
 
   await screen.findByText('General');
   expect(screen.queryByText(OFFER)).toBeNull();

@@ -1,11 +1,10 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../dev/testing/app/forms';
 import { expectNotifications, push } from '../../../../dev/testing/app/notifications';
 import { aKnock, knockFrame } from '../../../../dev/testing/app/people';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderApp, renderScreens } from '../../../../dev/testing/app/renderApp';
 import { startPhone, type TestPhone } from '../../../../dev/testing/app/TestPhone';
 import { general, maya, sam } from '../../../../dev/testing/fixtures';
-import { App } from '../../../core/App';
 import { notificationIdOf } from './notificationOf';
 
 const MENTION_ID = notificationIdOf({ kind: 'mention', topicId: general.id });
@@ -35,7 +34,7 @@ test('a tap that starts the app opens the conversation too', async () => {
   const phone = await startPhone();
 
   await Promise.all([phone.restart(), phone.device.notifier.press(MENTION_ID)]);
-  render(<App runtime={phone.runtime} />);
+  renderScreens(phone);
 
   expect(await findGeneral()).toBeOnTheScreen();
 });

@@ -1,9 +1,8 @@
-import type { Cancel } from '@porchlight/contract';
+import { TaskQueue, type Cancel } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
 import { createStore } from 'zustand';
 import type { StayConnected } from '../../../shared/device/notifications';
 import type { Client, Service } from '../../../shared/services';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import type { Preferences } from './Preferences';
 
 const STORAGE_KEY = 'notificationSetup';

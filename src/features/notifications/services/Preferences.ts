@@ -1,13 +1,13 @@
-import type {
-  Cancel,
-  ChangeNotificationPrefsRequest,
-  NotificationChoices,
-  NotificationPrefs,
+import {
+  TaskQueue,
+  type Cancel,
+  type ChangeNotificationPrefsRequest,
+  type NotificationChoices,
+  type NotificationPrefs,
 } from '@porchlight/contract';
 import { createStore } from 'zustand';
 import type { PushGateway } from '../../../shared/device/notifications';
 import { savedKey, type Client, type Service } from '../../../shared/services';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 
 const PATH = '/notification-prefs';
 const SAVED_KEY = savedKey('notificationChoices');

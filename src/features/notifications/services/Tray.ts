@@ -1,8 +1,7 @@
-import { PUSH_KINDS, type Cancel, type Push } from '@porchlight/contract';
+import { PUSH_KINDS, TaskQueue, type Cancel, type Push } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
 import type { Notifier, PushGateway } from '../../../shared/device/notifications';
 import type { Client, Service } from '../../../shared/services';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import type { Knocks } from '../../knocks';
 import type { Attention } from './Attention';
 import { notificationIdOf, notificationOf } from './notificationOf';
