@@ -7,9 +7,8 @@ import notifee, {
   type Event,
   type NotificationAndroid,
 } from '@notifee/react-native';
-import type { Cancel } from '@porchlight/contract';
+import { TaskQueue, type Cancel } from '@porchlight/contract';
 import { Platform } from 'react-native';
-import { TaskQueue } from '../shared/utils/TaskQueue';
 
 export const SERVICE_NOTIFICATION_ID = 'service';
 /** iOS takes its buttons from a category. Only knocks have any there, so one is enough. */

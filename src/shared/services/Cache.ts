@@ -1,7 +1,6 @@
-import { SECOND, type Cancel } from '@porchlight/contract';
+import { SECOND, TaskQueue, type Cancel } from '@porchlight/contract';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Device } from '../device/Device';
-import { TaskQueue } from '../utils/TaskQueue';
 
 const KEY_PREFIX = 'cache/';
 const CURSOR_KEY = 'cursor';

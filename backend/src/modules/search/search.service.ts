@@ -2,6 +2,7 @@ import {
   SEARCH_LIMITS,
   searchWordsOf,
   SECOND,
+  TaskQueue,
   type SearchPage,
   type SearchQuery,
 } from '@porchlight/contract';
@@ -11,7 +12,6 @@ import { errorCodeOf } from '../../db/errors';
 import { messages } from '../../db/schema/messages';
 import { Refusal } from '../../errors';
 import type { Needs } from '../../services';
-import { Turns } from '../attachments/Turns';
 import { loadMessages } from '../messages/loadMessages';
 import type { Viewer } from '../sessions/sessions.service';
 import { findMatches } from './findMatches';
@@ -40,7 +40,7 @@ function refuseIfTooSlow(error: unknown): never {
 }
 
 export class SearchService {
-  private readonly turns = new Turns();
+  private readonly turns = new TaskQueue();
 
   constructor(private readonly needs: Needs<'conversationDirectory' | 'database' | 'messages'>) {}
 
@@ -49,7 +49,7 @@ export class SearchService {
    * phone abandons its search when more is typed, and that one gives up its turn.
    */
   page(viewer: Viewer, query: SearchQuery, isAbandoned: () => boolean): Promise<SearchPage> {
-    return this.turns.take(async () =>
+    return this.turns.run(async () =>
       isAbandoned()
         ? { messages: [], hasMore: false }
         : this.readPage(viewer, query).catch(refuseIfTooSlow),

@@ -1,9 +1,8 @@
-import type { Server, Session, SignedIn } from '@porchlight/contract';
+import { TaskQueue, type Server, type Session, type SignedIn } from '@porchlight/contract';
 import { createStore } from 'zustand';
 import type { Device } from '../../../shared/device/Device';
 import { createClient, type Client, type SessionEnd } from '../../../shared/services';
 import { createServiceContext } from '../../../shared/utils/createServiceContext';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import { OpenedLinks } from './OpenedLinks';
 
 const ACCOUNT_KEY = 'account';

@@ -1,9 +1,8 @@
-import { MEDIA_LIMITS, SECOND, type Cancel } from '@porchlight/contract';
+import { MEDIA_LIMITS, SECOND, TaskQueue, type Cancel } from '@porchlight/contract';
 import { createStore } from 'zustand';
 import type { Device } from '../../../shared/device/Device';
 import { removeLocalFiles, type LocalFile } from '../../../shared/device/files';
 import type { Reading } from '../../../shared/device/sound';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import { loudnessOf, resample } from '../../media';
 
 /** Anything shorter was a tap. */

@@ -1,8 +1,7 @@
-import type { Cancel } from '@porchlight/contract';
+import { TaskQueue, type Cancel } from '@porchlight/contract';
 import { createStore } from 'zustand';
 import type { Player } from '../../../shared/device/sound';
 import type { Service } from '../../../shared/services';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import type { History } from '../../history';
 import type { ShownAttachment } from '../../outbox';
 import type { CachedFiles } from './CachedFiles';

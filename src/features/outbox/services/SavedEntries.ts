@@ -1,7 +1,7 @@
+import { TaskQueue } from '@porchlight/contract';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Storage } from '../../../shared/device/storage';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import type { Entry } from './entries';
 
 const KEY_PREFIX = 'outbox/';

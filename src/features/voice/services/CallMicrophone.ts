@@ -1,6 +1,6 @@
+import { TaskQueue } from '@porchlight/contract';
 import type { MediaTrack, Microphone } from '../../../shared/device/calls';
 import type { Device } from '../../../shared/device/Device';
-import { TaskQueue } from '../../../shared/utils/TaskQueue';
 import type { MicrophoneState } from './callState';
 
 /** One call's microphone. It opens at most once, and never stays open after `close`. */

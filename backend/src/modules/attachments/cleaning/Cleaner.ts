@@ -1,6 +1,6 @@
+import { TaskQueue } from '@porchlight/contract';
 import { isDiskFull } from '../../../db/errors';
 import type { Upload } from '../http/receiveUpload';
-import { Turns } from '../Turns';
 import type { Cleaned, StillPurpose } from './Cleaned';
 
 const UNKNOWN_MIME = 'application/octet-stream';
@@ -31,8 +31,8 @@ function asPlainFile(path: string, mime: string): Cleaned {
  */
 export class Cleaner {
   /** One picture and one recording at a time, so that memory does not grow with the uploads. */
-  private readonly pictureTurns = new Turns();
-  private readonly recordingTurns = new Turns();
+  private readonly pictureTurns = new TaskQueue();
+  private readonly recordingTurns = new TaskQueue();
 
   /** Whatever cannot be shown comes back as a plain file, untouched. */
   async clean(upload: Upload, { isVoice }: { isVoice: boolean }): Promise<Cleaned> {
@@ -49,22 +49,22 @@ export class Cleaner {
   async still(source: string, purpose: StillPurpose): Promise<string | null> {
     if (!PICTURE_MIME.test(await mimeOf(source))) return null;
     const { writeStill } = await import('./pictures');
-    return this.pictureTurns.take(() => writeStill(source, purpose)).catch(asUnreadable);
+    return this.pictureTurns.run(() => writeStill(source, purpose)).catch(asUnreadable);
   }
 
   private async photo(path: string, mime: string): Promise<Cleaned | null> {
     const { cleanPhoto } = await import('./pictures');
-    return this.pictureTurns.take(() => cleanPhoto(path, mime)).catch(asUnreadable);
+    return this.pictureTurns.run(() => cleanPhoto(path, mime)).catch(asUnreadable);
   }
 
   private async voiceClip(path: string): Promise<Cleaned | null> {
     const { cleanVoiceClip } = await import('./recordings');
-    return this.recordingTurns.take(() => cleanVoiceClip(path)).catch(asUnreadable);
+    return this.recordingTurns.run(() => cleanVoiceClip(path)).catch(asUnreadable);
   }
 
   private async video({ path, posterPath }: Upload): Promise<Cleaned | null> {
     const { cleanVideo } = await import('./recordings');
-    const video = await this.recordingTurns.take(() => cleanVideo(path)).catch(asUnreadable);
+    const video = await this.recordingTurns.run(() => cleanVideo(path)).catch(asUnreadable);
     if (!video || !posterPath) return video;
     return { ...video, thumbnailPath: await this.still(posterPath, 'thumbnail') };
   }

@@ -1,6 +1,6 @@
+import { TaskQueue } from '@porchlight/contract';
 import { open, type FileHandle } from 'node:fs/promises';
 import { setTimeout as rest } from 'node:timers/promises';
-import { Turns } from '../Turns';
 
 export const STEP_BYTES = 256 * 1024;
 const REST_MILLISECONDS = 4;
@@ -11,7 +11,7 @@ const MOST_STEPS_AHEAD = 16;
 export type WriteChunk = (data: Uint8Array, position?: number) => Promise<void>;
 
 /** These turns share out the real disk, so they span the process and follow no `Clock`. */
-const diskTurns = new Turns();
+const diskTurns = new TaskQueue();
 
 /** A disk that is filling up takes part of a write, and reports its error on the rest. */
 async function writeWhole(file: FileHandle, data: Uint8Array, position?: number): Promise<void> {
@@ -64,7 +64,7 @@ export async function writeSteadily(
       if (bytesInStep < STEP_BYTES) return;
       bytesInStep = 0;
       await flusher.afterStep();
-      await diskTurns.take(() => rest(REST_MILLISECONDS));
+      await diskTurns.run(() => rest(REST_MILLISECONDS));
     });
     await flusher.finish();
   } finally {
