@@ -11,13 +11,13 @@ interface SoundFields {
   payload?: string;
 }
 
-/** One of a microphone's 20 ms packets. */
+/** One of a microphone's 40 ms packets. */
 export function soundPacket({ sequence = 1, level = -20, payload = 'opus' }: SoundFields): Buffer {
   const header = new RtpHeader({
     ssrc: CLIENT_SSRC,
     payloadType: 111,
     sequenceNumber: sequence,
-    timestamp: sequence * 960,
+    timestamp: sequence * 1920,
     extensions: [{ id: AUDIO_LEVEL_EXTENSION_ID, payload: serializeAudioLevelIndication(-level) }],
   });
   return new RtpPacket(header, Buffer.from(payload)).serialize();

@@ -3,6 +3,7 @@ import { Audio, Video, type Direction } from 'node-datachannel';
 import { RTP_EXTENSION_URI } from 'werift-rtp';
 import {
   AUDIO_LEVEL_EXTENSION_ID,
+  PACKET_DURATION,
   SCREEN_SSRC,
   ssrcOfSlot,
   VOICE_SLOT_COUNT,
@@ -19,6 +20,7 @@ type Media = Audio | Video;
 function opus(mid: string, direction: Direction): Audio {
   const audio = new Audio(mid, direction);
   audio.addOpusCodec(OPUS_PAYLOAD_TYPE, OPUS_PARAMETERS);
+  audio.parseSdpLine(`a=ptime:${PACKET_DURATION}`);
   audio.parseSdpLine(
     `a=extmap:${AUDIO_LEVEL_EXTENSION_ID} ${RTP_EXTENSION_URI.audioLevelIndication}`,
   );

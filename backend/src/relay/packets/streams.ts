@@ -13,6 +13,12 @@ export function ssrcOfSlot(slot: number): number {
 
 export const AUDIO_LEVEL_EXTENSION_ID = 1;
 
+/**
+ * Milliseconds of sound in a packet. The relay's work and a phone's overhead go by the packet, so
+ * twice the usual 20 nearly halves both, for 20 ms more delay.
+ */
+export const PACKET_DURATION = 40;
+
 /** RTP timestamp units in a millisecond. */
 export const OPUS_TICKS = 48;
 export const VIDEO_TICKS = 90;

@@ -11,15 +11,15 @@ beforeEach(() => {
 });
 
 function pass(turn: Turn, sequence: number, now = 0) {
-  return stream.renumber(turn, { sequence, timestamp: sequence * 960, marker: false }, now);
+  return stream.renumber(turn, { sequence, timestamp: sequence * 1920, marker: false }, now);
 }
 
 test("a new speaker's packets follow on from the last speaker's", () => {
   const last = pass(maya, 5000)!;
 
-  expect(pass(theo, 17, 20)).toEqual({
+  expect(pass(theo, 17, 40)).toEqual({
     sequence: last.sequence + 1,
-    timestamp: last.timestamp + 960,
+    timestamp: last.timestamp + 1920,
     marker: true,
   });
 });

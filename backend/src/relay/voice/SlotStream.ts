@@ -1,8 +1,7 @@
 import { sequenceDistance, wrapSequence, type Numbering } from '../packets/rtp';
-import { OPUS_TICKS } from '../packets/streams';
+import { OPUS_TICKS, PACKET_DURATION } from '../packets/streams';
 import type { Turn } from './SpeakerSlots';
 
-const PACKET_DURATION = 20;
 /** Further out of order than this, a packet is too late to play, and SRTP may refuse to send it. */
 const MAX_LATENESS = 100;
 

@@ -4,8 +4,8 @@ import { SILENCE } from '../packets/rtp';
 const SPEECH_THRESHOLD = -45;
 /** Bridges the gaps between words. */
 export const SPEECH_HOLD = 400;
-/** Each 20 ms packet moves the loudness this share of the way to its own level. */
-const SMOOTHING = 0.1;
+/** Each packet moves the loudness this share of the way to its own level. */
+const SMOOTHING = 0.2;
 
 /** Follows one microphone, from the levels that its packets carry. */
 export class SpeechDetector {
