@@ -61,7 +61,7 @@ export class SendingService {
   /** The phone chooses the id, so sending again is safe: it answers with the stored message. */
   async send({ userId }: Viewer, conversationId: string, wanted: NewMessage): Promise<Sent> {
     const { conversationDirectory, writer } = this.needs;
-    const send = { ...wanted, conversationId, senderId: userId };
+    const send = { conversationId, senderId: userId, ...wanted };
     if (isPlain(send, conversationDirectory.seenBy(userId, conversationId))) {
       const message = await writer.send(toDraft(send, []));
       if (message) return { message, isNew: true };

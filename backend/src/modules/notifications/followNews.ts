@@ -19,11 +19,15 @@ export function followNews(
 
   function tellOfMessage({ id, kind, senderId, conversationId, body, createdAt }: Message): void {
     if (kind === 'system' || senderId === null) return;
+    // Written out in full: this is read for every member, and V8 reads a spread copy slowly.
     tell({
-      ...doneBy(senderId, conversationId),
       kind: conversationDirectory.isRoom(conversationId) ? 'room' : 'dm',
+      topicId: conversationId,
       messageId: id,
+      senderId,
+      actorId: senderId,
       happenedAt: Date.parse(createdAt),
+      isVisibleTo: conversationDirectory.audienceOf(conversationId),
       mentionedUsernames: new Set(findMentions(body).map(({ username }) => username)),
     });
   }

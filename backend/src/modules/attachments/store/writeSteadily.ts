@@ -1,6 +1,6 @@
-import { TaskQueue } from '@porchlight/contract';
 import { open, type FileHandle } from 'node:fs/promises';
 import { setTimeout as rest } from 'node:timers/promises';
+import { TaskQueue } from '@porchlight/contract';
 
 export const STEP_BYTES = 256 * 1024;
 const REST_MILLISECONDS = 4;
