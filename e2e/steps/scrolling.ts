@@ -4,7 +4,7 @@ import type { Phone } from '../harness/Phone';
 const DRAG_STEPS = 10;
 const FRAMES_AT_REST = 20;
 
-/** Moves a finger from the middle of `target`, and lifts it. */
+/** Moves a finger from the middle of `target`, rests it, and lifts it. */
 export async function drag(
   phone: Phone,
   target: Locator,
@@ -22,6 +22,8 @@ export async function drag(
     const touchPoints = [{ x: from.x + by.x * share, y: from.y + by.y * share }];
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  // A finger that lifts while moving starts a fling, and Chromium spends the next tap on ending it.
+  await restingTop(phone.page.locator('body'));
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
