@@ -9,6 +9,9 @@ import { containsEvery, hasPiecesOf } from './matching';
  */
 export const NEWEST_TO_READ = 5000;
 
+/** Reading this many stretches more takes about as long as fetching all that the index lists. */
+const STRETCHES_WORTH_READING = 5;
+
 interface Wanted {
   scope: SQL | undefined;
   words: string[];
@@ -58,7 +61,8 @@ function askIndex(queries: Queries, { scope, words, count }: Wanted): Found {
 
 /**
  * The newest matches. The index knows no order, so it is slow for a common word, and reading is
- * slow for a rare one. PostgreSQL cannot tell which a word is, so this reads a little first.
+ * slow for a rare one. PostgreSQL cannot tell which a word is, so this reads a stretch first,
+ * and reads on while matches come often enough to fill the page soon.
  */
 export async function findMatches(queries: Queries, wanted: Wanted): Found {
   const recent = await readNewest(queries, wanted);
@@ -66,5 +70,6 @@ export async function findMatches(queries: Queries, wanted: Wanted): Found {
   const lastSeq = count > 0 ? await lastSeqRead(queries, wanted) : undefined;
   if (lastSeq === undefined) return recent;
   const scope = and(wanted.scope, lt(messages.seq, lastSeq));
-  return [...recent, ...(await askIndex(queries, { ...wanted, scope, count }))];
+  const findRest = recent.length * STRETCHES_WORTH_READING >= count ? findMatches : askIndex;
+  return [...recent, ...(await findRest(queries, { ...wanted, scope, count }))];
 }

@@ -4,8 +4,8 @@ import { messages } from '../../db/schema/messages';
 /** As `search_pieces` cuts them in the database. */
 const PIECE_LENGTH = 3;
 
-/** Nearly every message has these, so the index would only list them all. */
-const LONE_LETTER = /^[a-z]$/;
+/** These are parts of so many words that listing their messages costs more than it narrows. */
+const EVERYWHERE = /^([a-z]|an|as|at|be|de|en|es|he|in|is|it|la|le|me|no|on|or|se|so|te|to|we)$/;
 
 /** The rule for a match. Both the text and the words are folded. */
 export function containsEvery(searchText: SQLWrapper, words: string[]): SQL | undefined {
@@ -28,7 +28,7 @@ function termsOf(word: string): string[] {
 
 /** What the index can answer. It holds for every match, and for a few other messages too. */
 export function hasPiecesOf(words: string[]): SQL {
-  const telling = words.filter((word) => !LONE_LETTER.test(word));
+  const telling = words.filter((word) => !EVERYWHERE.test(word));
   const terms = new Set((telling.length > 0 ? telling : words).flatMap(termsOf));
   // The index leaves out empty texts, so PostgreSQL uses it only for a query that does too.
   return sql`${messages.searchText} <> ''

@@ -76,10 +76,13 @@ test('a system message is not found', async () => {
   expect(await textsFound(server.host, { q: 'joined' })).toEqual([]);
 });
 
-test('pages hold each match once, also where reading ends and the index takes over', async () => {
+test.each([
+  ['the index takes over', 2],
+  ['the next one begins', 10],
+])('pages hold each match once, also where a stretch of reading ends and %s', async (_, within) => {
   const texts = Array.from({ length: 2 * SEARCH_LIMITS.page }, (_, index) => `pizza ${index}`);
   for (const text of texts) await say(text);
-  await buryHistory(server, NEWEST_TO_READ - 10);
+  await buryHistory(server, NEWEST_TO_READ - within);
 
   const first = await search(server.host, { q: 'pizza' });
   const second = await search(server.host, { q: 'pizza', before: first.messages.at(-1)?.id });
