@@ -39,7 +39,6 @@ export const createConversationSchema = z.discriminatedUnion(
   ],
   'The kind is "room" or "dm".',
 );
-export type CreateConversationRequest = z.infer<typeof createConversationSchema>;
 
 export const updateRoomSchema = z.object({
   name: roomNameSchema.optional(),

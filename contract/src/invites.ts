@@ -33,7 +33,6 @@ export const createInviteSchema = z.object({
 export type CreateInviteRequest = z.infer<typeof createInviteSchema>;
 
 export const inviteCheckSchema = z.object({ server: serverSchema });
-export type InviteCheck = z.infer<typeof inviteCheckSchema>;
 
 /** Drops spaces and every kind of dash, since keyboards turn a hyphen into longer ones. */
 export function normalizeInviteCode(typed: string): string {

@@ -12,13 +12,13 @@ import { MediaScreen } from '../../features/media';
 import { SearchScreen } from '../../features/search';
 import { SettingsScreen } from '../../features/settings';
 import { MiniBar } from '../../features/voice';
-import { TabBar, tabIcon, type IconName } from '../../shared/components';
+import { TabBar, iconPair, type IconName } from '../../shared/components';
 import type { TabRoutes } from '../../shared/navigation/routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function tab(title: string, openIcon: IconName, idleIcon: IconName): BottomTabNavigationOptions {
-  return { title, tabBarIcon: tabIcon(openIcon, idleIcon) };
+  return { title, tabBarIcon: iconPair(openIcon, idleIcon) };
 }
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {

@@ -9,7 +9,6 @@ export {
 } from './hooks/useConversations';
 export {
   conversationsQuery,
-  findConversation,
   noteMessages,
   noteRead,
   receiveConversation,

@@ -8,4 +8,4 @@ export {
   useNameOf,
   useSenderName,
 } from './hooks/useMembers';
-export { findMember, membersQuery, receiveMember } from './services/membersCache';
+export { membersQuery, receiveMember } from './services/membersCache';

@@ -1,37 +1,35 @@
-export { Avatar, type AvatarProps } from './avatars/Avatar';
-export { avatarColorsFor, initialOf } from './avatars/avatarLook';
+export { Avatar } from './avatars/Avatar';
+export { avatarColorsFor } from './avatars/avatarLook';
 export { AvatarPair, AvatarStack } from './avatars/AvatarStack';
 export { RoomTile } from './avatars/RoomTile';
 
 export { Icon, type IconName } from './basics/Icon';
 export { Logo } from './basics/Logo';
-export { Picture, type PictureAddress } from './basics/Picture';
-export { Span, Text, type TextProps, type Tone } from './basics/Text';
+export { Picture } from './basics/Picture';
+export { Span, Text } from './basics/Text';
 export { Touchable, type TouchableProps } from './basics/Touchable';
 
-export { Button, type ButtonProps } from './controls/Button';
+export { Button } from './controls/Button';
 export { Chip } from './controls/Chip';
 export { CHOICE_PICTURE_SIZE, ChoiceChip } from './controls/ChoiceChip';
 export { IconButton, type IconButtonProps } from './controls/IconButton';
 export { SegmentedControl } from './controls/SegmentedControl';
-export { Switch } from './controls/Switch';
 
 export { BareInput } from './fields/BareInput';
 export { FieldError } from './fields/FieldError';
 export { FormField } from './fields/FormField';
 export { PasswordField } from './fields/PasswordField';
 export { SearchField } from './fields/SearchField';
-export { TextField, type TextFieldProps } from './fields/TextField';
 
 export { FormScreen } from './layout/FormScreen';
 export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
-export { TabBar, tabIcon, useTabBarClearance } from './layout/TabBar';
+export { iconPair, TabBar, useTabBarClearance } from './layout/TabBar';
 export { TabHeader } from './layout/TabHeader';
 
 export { Card } from './lists/Card';
 export { CheckMark } from './lists/CheckMark';
-export { ListGroup, Separator } from './lists/ListGroup';
+export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
 export { SectionLabel } from './lists/SectionLabel';
 export { SwitchRow } from './lists/SwitchRow';

@@ -6,7 +6,6 @@ import type { Answer } from '../services/ApiError';
  * the app. The system may empty `downloads`, and never touches `outgoing`.
  */
 export const FOLDERS = ['outgoing', 'downloads'] as const;
-export type Folder = (typeof FOLDERS)[number];
 
 /** A picked or recorded file in `outgoing`. Drafts and the outbox save this as it is. */
 export interface LocalFile extends Omit<Attachment, 'messageId' | 'storageKey' | 'thumbnailKey'> {

@@ -1,4 +1,4 @@
-export { ApiError, isRefusal, readAnswer, refusalOf, type Answer } from './ApiError';
+export { ApiError, isRefusal, refusalOf, type Answer } from './ApiError';
 export { savedKey, type Query } from './Cache';
 export {
   ClientProvider,

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+const HEIGHT = 24;
 const LOWEST_BAR = 4;
 
 interface WaveformProps {
@@ -9,13 +10,12 @@ interface WaveformProps {
   bars: number[];
   /** The share of the bars that is lit. */
   played?: number;
-  height?: number;
 }
 
 /** Spreads its bars over the width that it is given. */
-export function Waveform({ bars, played = 1, height = 24 }: WaveformProps): ReactElement {
+export function Waveform({ bars, played = 1 }: WaveformProps): ReactElement {
   return (
-    <View className="flex-row items-center justify-between gap-px" style={{ height }}>
+    <View className="flex-row items-center justify-between gap-px" style={{ height: HEIGHT }}>
       {bars.map((bar, index) => (
         <View
           key={index}
@@ -23,7 +23,7 @@ export function Waveform({ bars, played = 1, height = 24 }: WaveformProps): Reac
             'w-[3px] shrink rounded-full',
             index < played * bars.length ? 'bg-action' : 'bg-idle',
           )}
-          style={{ height: Math.max(LOWEST_BAR, (height * bar) / 100) }}
+          style={{ height: Math.max(LOWEST_BAR, (HEIGHT * bar) / 100) }}
         />
       ))}
     </View>

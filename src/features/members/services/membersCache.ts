@@ -11,11 +11,6 @@ export function membersQuery({ api }: Client): Query<User[]> {
   };
 }
 
-/** For services. Screens use `useMember`. */
-export function findMember({ cache }: Client, userId: string): User | undefined {
-  return cache.queries.getQueryData<User[]>(MEMBERS_KEY)?.find(({ id }) => id === userId);
-}
-
 export function receiveMember({ cache }: Client, member: User): void {
   cache.queries.setQueryData<User[]>(MEMBERS_KEY, (members) => members && upsert(members, member));
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { typeScale } from '../../theme/tokens';
 import { Span } from '../basics/Text';
-import { avatarColorsFor, initialOf } from './avatarLook';
+import { avatarColorsFor, firstLetterOf } from './avatarLook';
 
 const LETTER_SHARE = 0.4;
 
@@ -25,7 +25,7 @@ export function Avatar({ userId, name, size = 44, children }: AvatarProps): Reac
       style={{ width: size, height: size, backgroundColor: fill }}
     >
       <Span weight="display" allowFontScaling={false} style={{ color: letter, fontSize }}>
-        {initialOf(name)}
+        {firstLetterOf(name)}
       </Span>
       {children ? <View className="absolute inset-0">{children}</View> : null}
     </View>

@@ -1,5 +1,5 @@
 import { avatarColors } from '../../theme/tokens';
-import { avatarColorsFor, initialOf } from './avatarLook';
+import { avatarColorsFor, firstLetterOf } from './avatarLook';
 
 describe('an initial', () => {
   it.each([
@@ -13,7 +13,7 @@ describe('an initial', () => {
     ['two flags', '🇬🇭🇬🇧 Kofi', '🇬🇭'],
     ['nothing visible', '\u200B ', '?'],
   ])('is one whole character for %s', (_case, name, initial) => {
-    expect(initialOf(name)).toBe(initial);
+    expect(firstLetterOf(name)).toBe(initial);
   });
 });
 

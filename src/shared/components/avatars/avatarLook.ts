@@ -6,7 +6,7 @@ const FIRST_CHARACTER =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^\s\p{Cf}\p{M}](?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\S)*/u;
 
 /** The first character of a name as a reader sees it, in capitals where the script has them. */
-export function initialOf(name: string): string {
+export function firstLetterOf(name: string): string {
   const character = FIRST_CHARACTER.exec(name)?.[0] ?? '?';
   const capital = character.toUpperCase();
   // "ß" would become two letters.

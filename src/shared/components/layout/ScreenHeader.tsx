@@ -13,8 +13,6 @@ interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
   leading?: keyof typeof LEADING_ICONS;
-  /** Without it, the leading button goes back one screen. */
-  onBack?: () => void;
   trailing?: ReactNode;
 }
 
@@ -22,7 +20,6 @@ export function ScreenHeader({
   title,
   subtitle,
   leading = 'back',
-  onBack,
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +29,7 @@ export function ScreenHeader({
       <IconButton
         icon={LEADING_ICONS[leading]}
         label={t(`common.${leading}`)}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <View className="flex-1 pr-2">
         {title ? (

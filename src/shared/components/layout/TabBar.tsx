@@ -99,7 +99,7 @@ function Tab({ name, options, isFocused, onPress }: TabProps): ReactElement {
 }
 
 /** A route's `tabBarIcon`: one icon while its tab is open, and another while it is not. */
-export function tabIcon(open: IconName, idle: IconName): BottomTabNavigationOptions['tabBarIcon'] {
+export function iconPair(open: IconName, idle: IconName): BottomTabNavigationOptions['tabBarIcon'] {
   return ({ focused, size }) => (
     <Icon name={focused ? open : idle} size={size} tone={focused ? 'action' : 'idle'} />
   );

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '../basics/Icon';
 import { CheckMark } from '../lists/CheckMark';
 import { ListRow } from '../lists/ListRow';
 import { useSheets } from './OverlayProvider';
@@ -12,7 +11,6 @@ export interface PickerOption<Value> {
   value: Value;
   label: string;
   subtitle?: string;
-  icon?: IconName;
   leading?: ReactNode;
 }
 

@@ -26,7 +26,7 @@ export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement
   const [hasControls, setHasControls] = useState(true);
   const shown = items.find(({ id }) => id === shownId);
   const video = useVideo(shown);
-  useCloseWhen(shown === undefined);
+  useCloseWhenGone(shown === undefined);
 
   function show(item: MediaItem): void {
     setShownId(item.id);
@@ -55,7 +55,7 @@ export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement
   );
 }
 
-function useCloseWhen(isGone: boolean): void {
+function useCloseWhenGone(isGone: boolean): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
