@@ -3,7 +3,8 @@ import { setTimeout as rest } from 'node:timers/promises';
 import { TaskQueue } from '@porchlight/contract';
 
 export const STEP_BYTES = 256 * 1024;
-const REST_MILLISECONDS = 4;
+/** It holds all uploads together to about 25 MB a second, which is more than a phone sends. */
+const REST_MILLISECONDS = 10;
 /** How far writing may run ahead of a flush, so that a slow disk gets fewer and larger ones. */
 const MOST_STEPS_AHEAD = 16;
 
