@@ -7,7 +7,12 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/cli.ts', 'src/relay/child.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/cli.ts',
+    'src/relay/child.ts',
+    'src/modules/attachments/cleaning/videoWorker.ts',
+  ],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -3,14 +3,19 @@ import { join } from 'node:path';
 import cors from 'cors';
 import { build } from 'esbuild';
 import { Router } from 'express';
+import type { Program } from '../backend/src/Program';
 import { RelayProcess, type RelayProcessOptions } from '../backend/src/relay/RelayProcess';
 
 const BACKEND = join(__dirname, '../backend');
 
+function programFromSource(path: string): Program {
+  return { modulePath: join(BACKEND, path), execArgv: ['--require', require.resolve('tsx/cjs')] };
+}
+
+export const videoWorker = programFromSource('src/modules/attachments/cleaning/videoWorker.ts');
+
 export function relayFromSource(options: Omit<RelayProcessOptions, 'program'>): RelayProcess {
-  const modulePath = join(BACKEND, 'src/relay/child.ts');
-  const execArgv = ['--require', require.resolve('tsx/cjs')];
-  return new RelayProcess({ ...options, program: { modulePath, execArgv } });
+  return new RelayProcess({ ...options, program: programFromSource('src/relay/child.ts') });
 }
 
 export async function bundleForBrowser(entryPoint: string): Promise<string> {

@@ -3,7 +3,7 @@ import { systemClock } from '@porchlight/contract';
 import { createConsoleLogger } from '../backend/src/config/logger';
 import { HostError } from '../backend/src/errors';
 import { startServer } from '../backend/src/server';
-import { developmentRoutes, relayFromSource } from './fromSource';
+import { developmentRoutes, relayFromSource, videoWorker } from './fromSource';
 import { startLivePreview } from './preview/server/livePreview';
 import { startPhoneMetro } from './runner/phoneMetro';
 import { ensureSampleData } from './runner/sampleData';
@@ -26,6 +26,7 @@ async function start(): Promise<void> {
   const server = await startServer({
     ...basics,
     relay: relayFromSource(basics),
+    videoWorker,
     beforeRoutes: developmentRoutes(previewOrigins),
     onFatal: exitWith,
   });

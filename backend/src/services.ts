@@ -28,6 +28,7 @@ import { SearchService } from './modules/search/search.service';
 import { describeServer, loadServerState } from './modules/server/server.service';
 import { SessionsService } from './modules/sessions/sessions.service';
 import { VoiceService } from './modules/voice/voice.service';
+import type { Program } from './Program';
 import { Hub } from './realtime/Hub';
 import type { Relay } from './relay/relay';
 import { Writer } from './writer/Writer';
@@ -39,6 +40,7 @@ export interface Foundation {
   database: Database;
   logger: Logger;
   relay: Relay;
+  videoWorker: Program;
   /** Runs before every route. Development uses it to let the browser preview in. */
   beforeRoutes?: RequestHandler;
 }

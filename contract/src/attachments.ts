@@ -1,15 +1,6 @@
 import { z } from 'zod';
-import { LIMITS } from './limits';
+import { LIMITS, LONGEST_VOICE_SECONDS, MEDIA_LIMITS } from './limits';
 import { idSchema, wholeNumberSchema } from './values';
-
-export const MEGABYTE = 1024 * 1024;
-
-export const MEDIA_LIMITS = {
-  fileBytes: 100 * MEGABYTE,
-  photoEdge: 2048,
-  voiceSeconds: 300,
-  waveformBars: 256,
-} as const;
 
 export const attachmentTypeSchema = z.enum(
   ['photo', 'video', 'file', 'voice'],
@@ -46,8 +37,6 @@ function readJson(text: unknown): unknown {
   }
 }
 
-/** A recorder that is stopped at the limit runs a little past it. */
-export const LONGEST_VOICE_SECONDS = MEDIA_LIMITS.voiceSeconds + 5;
 const DURATION = `A voice message lasts up to ${MEDIA_LIMITS.voiceSeconds} seconds.`;
 
 /** The text fields of `POST /attachments`, which go before the `poster` and `file` parts. */

@@ -17,3 +17,15 @@ export const LIMITS = {
   attachmentsPerMessage: 10,
   page: { default: 50, max: 100 },
 } as const;
+
+export const MEGABYTE = 1024 * 1024;
+
+export const MEDIA_LIMITS = {
+  fileBytes: 100 * MEGABYTE,
+  photoEdge: 2048,
+  voiceSeconds: 300,
+  waveformBars: 256,
+} as const;
+
+/** A recorder that is stopped at the limit runs a little past it. */
+export const LONGEST_VOICE_SECONDS = MEDIA_LIMITS.voiceSeconds + 5;

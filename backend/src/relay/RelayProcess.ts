@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { SECOND, type Cancel, type Clock } from '@porchlight/contract';
 import type { Config } from '../config/config';
+import type { Program } from '../Program';
 import { PORT_UNAVAILABLE, type Relay, type RelayCommand, type RelayEvent } from './relay';
 
 export const IDLE_LIFETIME = 30 * SECOND;
@@ -9,14 +10,8 @@ export const REPLY_TIMEOUT = 20 * SECOND;
 /** Packets are short-lived, so a larger young generation would only hold more garbage. */
 const SMALL_HEAP = '--max-semi-space-size=2';
 
-/** How to run `child.ts`: its bundle, or its source with a loader. */
-export interface RelayProgram {
-  modulePath: string;
-  execArgv: string[];
-}
-
 export interface RelayProcessOptions {
-  program: RelayProgram;
+  program: Program;
   config: Pick<Config, 'callDomain' | 'callPort'>;
   clock: Clock;
   logger: { warn: (message: string) => void };

@@ -11,7 +11,7 @@ import { onlyRow } from '../../../backend/src/db/database';
 import type { RelayProcess } from '../../../backend/src/relay/RelayProcess';
 import { startServer, type RunningServer, type ServerOptions } from '../../../backend/src/server';
 import { databaseUrl } from '../../database';
-import { developmentRoutes, relayFromSource } from '../../fromSource';
+import { developmentRoutes, relayFromSource, videoWorker } from '../../fromSource';
 import { freePort } from '../freePort';
 import { bodyOf, TestCaller, TestMember } from './TestMember';
 
@@ -74,6 +74,7 @@ export class TestServer<ServerClock extends Clock = Clock> {
       config: this.config,
       logger,
       relay: this.relayProcess,
+      videoWorker,
       beforeRoutes: developmentRoutes(this.options.allowedOrigins),
       onFatal: (error) => this.logLines.push(error.message),
       ...this.options,

@@ -3,6 +3,7 @@ import { AvatarsService } from '../avatars/avatars.service';
 import { MediaService } from '../media/media.service';
 import { AttachmentsService } from './attachments.service';
 import { Cleaner } from './cleaning/Cleaner';
+import { VideoThread } from './cleaning/VideoThread';
 import { FileStore } from './store/FileStore';
 import { UploadArea } from './store/UploadArea';
 import { sweepUnclaimed } from './sweepUnclaimed';
@@ -26,12 +27,17 @@ export async function createFileServices(
     | 'events'
     | 'logger'
     | 'memberDirectory'
+    | 'videoWorker'
     | 'writer'
   >,
 ): Promise<FileServices> {
   const uploadArea = new UploadArea(core);
   await uploadArea.open();
-  const storage = { cleaner: new Cleaner(), fileStore: new FileStore(core), uploadArea };
+  const storage = {
+    cleaner: new Cleaner(new VideoThread(core)),
+    fileStore: new FileStore(core),
+    uploadArea,
+  };
   sweepUnclaimed(core);
   return {
     ...storage,

@@ -2,6 +2,7 @@ import { TaskQueue } from '@porchlight/contract';
 import { isDiskFull } from '../../../db/errors';
 import type { Upload } from '../http/receiveUpload';
 import type { Cleaned, StillPurpose } from './Cleaned';
+import type { VideoThread } from './VideoThread';
 
 const UNKNOWN_MIME = 'application/octet-stream';
 const PICTURE_MIME = /^image\/(jpeg|png|webp|gif)$/;
@@ -34,6 +35,8 @@ export class Cleaner {
   private readonly pictureTurns = new TaskQueue();
   private readonly recordingTurns = new TaskQueue();
 
+  constructor(private readonly videoThread: VideoThread) {}
+
   /** Whatever cannot be shown comes back as a plain file, untouched. */
   async clean(upload: Upload, { isVoice }: { isVoice: boolean }): Promise<Cleaned> {
     const { path } = upload;
@@ -63,8 +66,9 @@ export class Cleaner {
   }
 
   private async video({ path, posterPath }: Upload): Promise<Cleaned | null> {
-    const { cleanVideo } = await import('./recordings');
-    const video = await this.recordingTurns.run(() => cleanVideo(path)).catch(asUnreadable);
+    const video = await this.recordingTurns
+      .run(() => this.videoThread.clean(path))
+      .catch(asUnreadable);
     if (!video || !posterPath) return video;
     return { ...video, thumbnailPath: await this.still(posterPath, 'thumbnail') };
   }

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import type { Needs } from '../../../services';
+import type { Cleaned } from './Cleaned';
+
+/** Packets are short-lived, so a larger young generation would only hold more garbage. */
+const SMALL_HEAP = { maxYoungGenerationSizeMb: 3 };
+
+/** Copying a video keeps the garbage collector busy, so it has a thread whose pauses stop no chat. */
+export class VideoThread {
+  private worker: Worker | null = null;
+
+  constructor(private readonly needs: Needs<'events' | 'videoWorker'>) {
+    needs.events.on('stopping', async () => {
+      await this.worker?.terminate();
+    });
+  }
+
+  /** It takes one video at a time. */
+  async clean(path: string): Promise<Cleaned | null> {
+    this.worker ??= this.start();
+    this.worker.postMessage(path);
+    const answers: unknown[] = await once(this.worker, 'message');
+    return answers[0] as Cleaned | null;
+  }
+
+  private start(): Worker {
+    const { modulePath, execArgv } = this.needs.videoWorker;
+    return new Worker(modulePath, { execArgv, resourceLimits: SMALL_HEAP }).on('error', () => {
+      this.worker = null;
+    });
+  }
+}
