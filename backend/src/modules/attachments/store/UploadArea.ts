@@ -1,4 +1,5 @@
-import { mkdir, mkdtemp, rm, statfs } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MEGABYTE } from '@porchlight/contract';
 import { HostError, Refusal } from '../../../errors';
@@ -34,16 +35,12 @@ export class UploadArea {
   }
 
   /** Gives `work` an empty folder, if the disk has room for an upload of this size. */
-  async withFolder<Result>(uploadBytes: number, work: Work<Result>): Promise<Result> {
+  withFolder<Result>(uploadBytes: number, work: Work<Result>): Promise<Result> {
     // The upload and its cleaned copy lie side by side for a moment.
     const neededBytes = 2 * uploadBytes;
-    await this.promiseRoom(neededBytes);
-    const result = this.runInFolder(work);
+    const result = this.runInFolder(neededBytes, work);
     this.underWay.add(result);
-    return result.finally(() => {
-      this.underWay.delete(result);
-      this.promisedBytes -= neededBytes;
-    });
+    return result.finally(() => this.underWay.delete(result));
   }
 
   private async promiseRoom(bytes: number): Promise<void> {
@@ -55,9 +52,16 @@ export class UploadArea {
     this.promisedBytes += bytes;
   }
 
-  private async runInFolder<Result>(work: Work<Result>): Promise<Result> {
-    const folder = await mkdtemp(join(this.root, 'upload-'));
-    // A cut-off upload may be creating its file just as the folder goes, hence the retries.
-    return work(folder).finally(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }));
+  private async runInFolder<Result>(bytes: number, work: Work<Result>): Promise<Result> {
+    const folder = join(this.root, randomUUID());
+    await this.promiseRoom(bytes);
+    try {
+      await mkdir(folder);
+      return await work(folder);
+    } finally {
+      this.promisedBytes -= bytes;
+      // A cut-off upload may be creating its file just as the folder goes, hence the retries.
+      await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+    }
   }
 }
