@@ -1,6 +1,7 @@
 import { RtcpPacketConverter, RtcpSenderInfo, RtcpSrPacket, type RtcpRrPacket } from 'werift-rtp';
 import { CLIENT_SSRC, soundPacket } from '../../../../dev/testing/calls/packets';
 import { ReceptionReporter, REPORT_INTERVAL } from './ReceptionReporter';
+import { PACKET_DURATION } from './streams';
 import { OPUS_TICKS } from './streams';
 
 let reporter: ReceptionReporter;
@@ -10,7 +11,8 @@ beforeEach(() => {
 });
 
 function receive(...sequences: number[]) {
-  for (const sequence of sequences) reporter.noteRtp(soundPacket({ sequence }), sequence * 20);
+  for (const sequence of sequences)
+    reporter.noteRtp(soundPacket({ sequence }), sequence * PACKET_DURATION);
 }
 
 function reportAt(now: number) {
