@@ -3,8 +3,8 @@ import { Worker } from 'node:worker_threads';
 import type { Needs } from '../../../services';
 import type { Cleaned } from './Cleaned';
 
-/** Packets are short-lived, so a larger young generation would only hold more garbage. */
-const SMALL_HEAP = { maxYoungGenerationSizeMb: 3 };
+/** Packets are short-lived, so a larger heap would only hold more garbage. */
+const SMALL_HEAP = { maxYoungGenerationSizeMb: 1, maxOldGenerationSizeMb: 256 };
 
 /** Copying a video keeps the garbage collector busy, so it has a thread whose pauses stop no chat. */
 export class VideoThread {
