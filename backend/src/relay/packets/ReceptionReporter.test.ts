@@ -1,8 +1,7 @@
 import { RtcpPacketConverter, RtcpSenderInfo, RtcpSrPacket, type RtcpRrPacket } from 'werift-rtp';
 import { CLIENT_SSRC, soundPacket } from '../../../../dev/testing/calls/packets';
 import { ReceptionReporter, REPORT_INTERVAL } from './ReceptionReporter';
-import { PACKET_DURATION } from './streams';
-import { OPUS_TICKS } from './streams';
+import { PACKET_DURATION, OPUS_TICKS } from './streams';
 
 let reporter: ReceptionReporter;
 
