@@ -15,7 +15,7 @@ export const AUDIO_LEVEL_EXTENSION_ID = 1;
 
 /**
  * Milliseconds of sound in a packet. The relay's work and a phone's overhead go by the packet, so
- * twice the usual 20 nearly halves both, for 20 ms more delay.
+ * twice the usual 20 cuts both, for 20 ms more delay.
  */
 export const PACKET_DURATION = 40;
 
