@@ -5,7 +5,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { colors } from '../../theme/tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
@@ -13,6 +13,8 @@ import { Touchable } from '../basics/Touchable';
 
 const ICON_SIZE = 24;
 const GAP = 16;
+/** On a phone this wide the labels fill their tabs, so they grow only as far as a phone is wider. */
+const NARROWEST_PHONE = 320;
 
 interface TabBarProps extends BottomTabBarProps {
   /** Floats above the bar on every tab: the call's mini bar. */
@@ -71,6 +73,7 @@ interface TabProps {
 }
 
 function Tab({ name, options, isFocused, onPress }: TabProps): ReactElement {
+  const { width } = useWindowDimensions();
   const label = options?.title ?? name;
   const tone = isFocused ? 'action' : 'idle';
   return (
@@ -89,8 +92,7 @@ function Tab({ name, options, isFocused, onPress }: TabProps): ReactElement {
         weight={isFocused ? 'medium' : 'regular'}
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.25}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={Math.max(1, width / NARROWEST_PHONE)}
       >
         {label}
       </Text>

@@ -2,6 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../basics/Text';
 
+/** Any larger, and a narrow phone would cut a group's name as short as "Elm Street". */
+const TITLE_GROWTH = 1.2;
+
 interface TabHeaderProps {
   title: string;
   leading?: ReactNode;
@@ -13,7 +16,13 @@ export function TabHeader({ title, leading, trailing }: TabHeaderProps): ReactEl
   return (
     <View className="min-h-16 flex-row items-center gap-2.5 px-5 py-2">
       {leading}
-      <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TITLE_GROWTH}
+        className="flex-1"
+      >
         {title}
       </Text>
       {trailing ? <View className="max-w-[50%]">{trailing}</View> : null}
