@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readJson } from './json';
 import { LIMITS, LONGEST_VOICE_SECONDS, MEDIA_LIMITS } from './limits';
 import { idSchema, wholeNumberSchema } from './values';
 
@@ -29,14 +30,6 @@ export interface Attachment {
 const WAVEFORM = `A waveform is a JSON list of up to ${MEDIA_LIMITS.waveformBars} numbers from 0 to 100.`;
 const loudnessSchema = z.number(WAVEFORM).min(0, WAVEFORM).max(100, WAVEFORM).transform(Math.round);
 
-function readJson(text: unknown): unknown {
-  try {
-    return JSON.parse(String(text));
-  } catch {
-    return null;
-  }
-}
-
 const DURATION = `A voice message lasts up to ${MEDIA_LIMITS.voiceSeconds} seconds.`;
 
 /** The text fields of `POST /attachments`, which go before the `poster` and `file` parts. */
@@ -53,10 +46,9 @@ export const uploadFieldsSchema = z.object({
     .max(LONGEST_VOICE_SECONDS, DURATION)
     .optional(),
   waveform: z
-    .preprocess(
-      readJson,
-      z.array(loudnessSchema, WAVEFORM).max(MEDIA_LIMITS.waveformBars, WAVEFORM),
-    )
+    .string(WAVEFORM)
+    .transform(readJson)
+    .pipe(z.array(loudnessSchema, WAVEFORM).max(MEDIA_LIMITS.waveformBars, WAVEFORM))
     .optional(),
 });
 export type UploadFields = z.output<typeof uploadFieldsSchema>;

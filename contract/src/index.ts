@@ -11,6 +11,7 @@ export * from './fileNames';
 export * from './folding';
 export * from './frames';
 export * from './invites';
+export * from './json';
 export * from './knocks';
 export * from './limits';
 export * from './links';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Attachment } from './attachments';
 import { DAY, LIMITS } from './limits';
-import { newPollSchema, type Poll } from './polls';
+import { newPollSchema, type NewPoll, type Poll } from './polls';
 import { idSchema, textSchema, wholeNumberSchema } from './values';
 
 export type MessageKind = 'text' | 'attachment' | 'voice' | 'poll' | 'system';
@@ -111,6 +111,15 @@ export function isWithinEditWindow(message: Pick<Message, 'createdAt'>, now: num
 export function hasRoomForReaction({ reactions }: Message, emoji: string): boolean {
   const isThere = reactions.some((reaction) => reaction.emoji === emoji);
   return isThere || reactions.length < LIMITS.reactionsPerMessage;
+}
+
+export function messageKindOf(
+  poll: NewPoll | null,
+  attachments: Pick<Attachment, 'type'>[],
+): MessageKind {
+  if (poll) return 'poll';
+  if (attachments.length === 0) return 'text';
+  return attachments.every(({ type }) => type === 'voice') ? 'voice' : 'attachment';
 }
 
 export function quoteOf({ id, senderId, body, deleted }: Message): Quote {

@@ -1,4 +1,10 @@
-import { refusalSchema, SECOND, type ErrorCode, type RefusalBody } from '@porchlight/contract';
+import {
+  readJson,
+  refusalSchema,
+  SECOND,
+  type ErrorCode,
+  type RefusalBody,
+} from '@porchlight/contract';
 
 /** A request that did not succeed. Only one with a `refusal` is our server's own word. */
 export class ApiError extends Error {
@@ -34,14 +40,6 @@ export interface Answer {
   status: number;
   text: string;
   retryAfterSeconds?: number;
-}
-
-function readJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** The body of a successful answer from our server. A web page with status 200 is not one. */

@@ -1,9 +1,9 @@
 import {
+  messageKindOf,
   toTime,
   type Attachment,
   type Conversation,
   type Message,
-  type MessageKind,
   type Reaction,
 } from '@porchlight/contract';
 import type { LocalFile } from '../../../shared/device/files';
@@ -109,18 +109,12 @@ export function showMessage(message: ShownMessage, entries: Entry[], userId: str
 /** By entry, so that a pending message is the same object from one render to the next. */
 const unsentMessages = new WeakMap<Entry, ShownMessage>();
 
-function kindOf(send: Send): MessageKind {
-  const files = filesOf(send);
-  if (files.length === 0) return send.poll ? 'poll' : 'text';
-  return files.every(({ type }) => type === 'voice') ? 'voice' : 'attachment';
-}
-
 function toUnsentMessage(send: Entry & Send, userId: string): ShownMessage {
   const message = unsentMessages.get(send) ?? {
     id: send.messageId,
     conversationId: send.conversationId,
     senderId: userId,
-    kind: kindOf(send),
+    kind: messageKindOf(send.poll, filesOf(send)),
     body: send.body,
     createdAt: toTime(send.queuedAt),
     editedAt: null,
