@@ -1,4 +1,5 @@
 import notifee, {
+  AndroidDefaults,
   AndroidForegroundServiceType,
   AndroidImportance,
   AndroidVisibility,
@@ -74,14 +75,13 @@ function setIosButtons(buttons: NoticeButton[]): Promise<void> {
 export class NotificationCenter {
   private readonly listeners = new Set<PressListener>();
   private readonly holds = new Map<ServiceHolder, ServiceNotice>();
-  /** notifee builds a notification on another thread, so a stop could overtake its start. */
+  /** notifee builds a notification on another thread, so one change could overtake another. */
   private readonly serviceChanges = new TaskQueue();
+  private endService: (() => void) | null = null;
 
   /** Call it as the bundle loads: Android may start the app, with no screen, only to run these. */
   register(): void {
-    // The service lasts while this task does. A running task also keeps JavaScript's timers going
-    // in the background, which lets a locked phone reconnect.
-    notifee.registerForegroundService(() => new Promise(() => undefined));
+    notifee.registerForegroundService(() => this.runService());
     notifee.onBackgroundEvent((event) => this.receive(event));
     notifee.onForegroundEvent((event) => void this.receive(event));
     if (Platform.OS === 'android') void this.receiveLaunchPress();
@@ -149,17 +149,32 @@ export class NotificationCenter {
     if (this.holds.delete(holder)) await this.serviceChanges.run(() => this.updateService());
   }
 
-  private updateService(): Promise<void> {
+  /**
+   * The service lasts while this task does, and so do JavaScript's timers in the background.
+   * `stopForegroundService` would leave the timers running, and would also take down a start that
+   * follows it closely, as on moving to another call.
+   */
+  private runService(): Promise<void> {
+    return new Promise((resolve) => {
+      this.endService = resolve;
+      // The task begins a moment after the service, which may have been released by then.
+      if (this.holds.size === 0) resolve();
+    });
+  }
+
+  private async updateService(): Promise<void> {
     const notices = SERVICE_HOLDERS.flatMap((holder) => this.holds.get(holder) ?? []);
     const [foremost] = notices;
-    if (!foremost) return notifee.stopForegroundService();
+    if (!foremost) return this.endService?.();
     const types = notices.flatMap((notice) => notice.types);
-    return this.show(SERVICE_NOTIFICATION_ID, foremost, {
+    await this.show(SERVICE_NOTIFICATION_ID, foremost, {
       asForegroundService: true,
       foregroundServiceTypes: types.map((type) => SERVICE_TYPES[type]),
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
+      // Or Android 7 would add the default sound and vibration. notifee refuses an empty list.
+      defaults: [AndroidDefaults.LIGHTS],
       visibility: AndroidVisibility.PUBLIC,
     });
   }

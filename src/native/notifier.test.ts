@@ -8,6 +8,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { runServiceTask } from '../../dev/testing/runServiceTask';
 import { NotificationCenter, SERVICE_NOTIFICATION_ID } from './NotificationCenter';
 import { createNotifier, createStayConnected } from './notifier';
 
@@ -43,10 +44,15 @@ it('asks for no badge permission', async () => {
   expect(notifee.requestPermission).toHaveBeenCalledWith({ badge: false });
 });
 
-it('shows with the lantern, on a channel that has no badge', async () => {
+it('shows on a channel that has no badge', async () => {
   await startOn('android').notifier.show(knock);
 
   expect(notifee.createChannel).toHaveBeenCalledWith(expect.objectContaining({ badge: false }));
+});
+
+it('shows under the lantern', async () => {
+  await startOn('android').notifier.show(knock);
+
   expect(lastShown().android?.smallIcon).toBe('ic_notification');
 });
 
@@ -136,17 +142,23 @@ it('passes over an old tap that comes back from the recent apps', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-it('stays connected through a special-use service, until it is stopped', async () => {
-  const { stayConnected } = startOn('android');
+it('stays connected through a special-use service', async () => {
+  await startOn('android').stayConnected!.start(text);
 
-  await stayConnected!.start(text);
   expect(lastShown().android).toMatchObject({
     asForegroundService: true,
     foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE],
   });
+});
+
+it('stops the service when Stay connected is turned off', async () => {
+  const { stayConnected } = startOn('android');
+  await stayConnected!.start(text);
+  const task = runServiceTask();
 
   await stayConnected!.stop();
-  expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+
+  expect(await task.hasEnded()).toBe(true);
 });
 
 it('cannot stay connected on iOS', () => {

@@ -1,30 +1,17 @@
-import notifee, { AndroidForegroundServiceType, EventType } from '@notifee/react-native';
+import notifee, {
+  AndroidDefaults,
+  AndroidForegroundServiceType,
+  EventType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { aCallNotice } from '../../../dev/testing/calls/aCallNotice';
+import { runServiceTask } from '../../../dev/testing/runServiceTask';
 import { NotificationCenter } from '../NotificationCenter';
 import { CallService } from './CallService';
 
-jest.mock('@notifee/react-native', () => ({
-  __esModule: true,
-  AndroidForegroundServiceType: {
-    FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: 2,
-    FOREGROUND_SERVICE_TYPE_MICROPHONE: 128,
-    FOREGROUND_SERVICE_TYPE_SPECIAL_USE: 2 ** 30,
-  },
-  AndroidImportance: {},
-  AndroidVisibility: {},
-  EventType: { PRESS: 1, ACTION_PRESS: 2 },
-  default: {
-    registerForegroundService: jest.fn(),
-    stopForegroundService: jest.fn(),
-    onBackgroundEvent: jest.fn(),
-    onForegroundEvent: jest.fn(),
-    createChannel: jest.fn(),
-    displayNotification: jest.fn(),
-    getInitialNotification: () => Promise.resolve(null),
-    setNotificationCategories: jest.fn(),
-  },
-}));
+jest.mock('@notifee/react-native', () =>
+  jest.requireActual<object>('@notifee/react-native/jest-mock'),
+);
 
 const {
   FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: PLAYBACK,
@@ -89,12 +76,37 @@ it('claims only playback for a member who only listens', async () => {
 
 it('stops the service when the call ends', async () => {
   service.show(aCallNotice());
-  await shown();
+  const task = runServiceTask();
 
+  service.hide();
+
+  expect(await task.hasEnded()).toBe(true);
+});
+
+it('stops the service for a call that ended before Android ran its task', async () => {
+  service.show(aCallNotice());
+  await shown();
   service.hide();
   await shown();
 
-  expect(jest.mocked(notifee).stopForegroundService.mock.calls).toHaveLength(1);
+  expect(await runServiceTask().hasEnded()).toBe(true);
+});
+
+it('keeps the service for a call that follows another', async () => {
+  service.show(aCallNotice());
+  const firstTask = runServiceTask();
+  service.hide();
+  await firstTask.hasEnded();
+
+  service.show(aCallNotice({ title: 'Trips' }));
+
+  expect(await runServiceTask().hasEnded()).toBe(false);
+});
+
+it('makes no sound on Android 7, which has no channels', async () => {
+  service.show(aCallNotice());
+
+  expect((await shown()).android?.defaults).toEqual([AndroidDefaults.LIGHTS]);
 });
 
 it('keeps a room’s name from being read as HTML', async () => {
@@ -131,5 +143,14 @@ it('hands the service back to Stay connected', async () => {
 
   const android = { foregroundServiceTypes: [SPECIAL_USE] };
   expect(await shown()).toMatchObject({ title: 'Connected', android });
-  expect(jest.mocked(notifee).stopForegroundService.mock.calls).toEqual([]);
+});
+
+it('leaves the service running for Stay connected', async () => {
+  service.show(aCallNotice());
+  const task = runServiceTask();
+  await stayConnected();
+
+  service.hide();
+
+  expect(await task.hasEnded()).toBe(false);
 });
