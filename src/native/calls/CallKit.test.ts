@@ -83,12 +83,27 @@ it('leaves when iOS drops all of the app’s calls', () => {
   expect(commands).toEqual(['leave']);
 });
 
-it('shows the app’s mute, and does not take the echo for a command', () => {
+it('shows the app’s mute', () => {
   callKit.show(aCallNotice({ isMuted: true }));
-  report('DidPerformSetMutedCallAction', { callUUID, muted: true });
 
   expect(native.setMutedCall.mock.calls).toEqual([[callUUID, true]]);
+});
+
+it('does not take the echo of the app’s mute for a command', () => {
+  callKit.show(aCallNotice({ isMuted: true }));
+
+  report('DidPerformSetMutedCallAction', { callUUID, muted: true });
+
   expect(commands).toEqual([]);
+});
+
+it('puts the lock screen’s mute back for a member who only listens', () => {
+  callKit.show(aCallNotice({ hasMicrophone: false, isMuted: true }));
+  native.setMutedCall.mockClear();
+
+  report('DidPerformSetMutedCallAction', { callUUID, muted: false });
+
+  expect(native.setMutedCall.mock.calls).toEqual([[callUUID, true]]);
 });
 
 it('does not let the end of one call end the next', () => {

@@ -36,7 +36,7 @@ const NO_TELEPHONE_FEATURES = {
 /** The ongoing call on iOS. Nothing waits for CallKit, so a call that it refuses still goes on. */
 export class CallKit implements OngoingCall {
   private readonly commands = new Listeners<CallCommand>();
-  private call: { id: string; title: string; isMuted: boolean } | null = null;
+  private call: (CallNotice & { id: string }) | null = null;
 
   constructor() {
     void CallKeep.setup(SETTINGS);
@@ -48,10 +48,7 @@ export class CallKit implements OngoingCall {
       RTCAudioSession.audioSessionDidDeactivate(),
     );
     CallKeep.addEventListener('didPerformSetMutedCallAction', ({ callUUID, muted }) => {
-      // CallKit also reports the changes that the app itself asked for.
-      if (callUUID !== this.call?.id || muted === this.call.isMuted) return;
-      this.call.isMuted = muted;
-      this.commands.emit(muted ? 'mute' : 'unmute');
+      if (callUUID === this.call?.id) this.followMute(muted);
     });
     CallKeep.addEventListener('endCall', ({ callUUID }) => {
       if (callUUID === this.call?.id) this.followEnd();
@@ -59,14 +56,12 @@ export class CallKit implements OngoingCall {
     CallKeep.addEventListener('didResetProvider', () => this.followEnd());
   }
 
-  show({ title, isMuted }: CallNotice): void {
-    if (!this.call) {
-      this.call = { id: createId(), title, isMuted };
-      CallKeep.startCall(this.call.id, title, title, 'generic');
-    } else if (isMuted !== this.call.isMuted) {
-      this.call.isMuted = isMuted;
-      CallKeep.setMutedCall(this.call.id, isMuted);
-    }
+  show(notice: CallNotice): void {
+    const before = this.call;
+    const id = before?.id ?? createId();
+    this.call = { ...notice, id };
+    if (!before) CallKeep.startCall(id, notice.title, notice.title, 'generic');
+    else if (notice.isMuted !== before.isMuted) CallKeep.setMutedCall(id, notice.isMuted);
   }
 
   hide(): void {
@@ -76,6 +71,15 @@ export class CallKit implements OngoingCall {
 
   onCommand(listener: (command: CallCommand) => void): Cancel {
     return this.commands.add(listener);
+  }
+
+  private followMute(isMuted: boolean): void {
+    // CallKit also reports the changes that the app itself asked for.
+    if (!this.call || isMuted === this.call.isMuted) return;
+    // Its button cannot be hidden from a member who only listens, so it springs back.
+    if (!this.call.hasMicrophone) return CallKeep.setMutedCall(this.call.id, this.call.isMuted);
+    this.call.isMuted = isMuted;
+    this.commands.emit(isMuted ? 'mute' : 'unmute');
   }
 
   private followEnd(): void {

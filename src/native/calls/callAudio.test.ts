@@ -35,10 +35,16 @@ it('gives the route back to the system when the speaker goes off', () => {
   expect(mockPhone.speaker).toBeNull();
 });
 
-it('lets the display sleep in a call, and blanks it at the ear', () => {
+it('lets the display sleep in a call', () => {
   startCall();
 
-  expect(mockPhone).toMatchObject({ isDisplayKeptOn: false, blanksAtEar: true });
+  expect(mockPhone.isDisplayKeptOn).toBe(false);
+});
+
+it('blanks the display at the ear', () => {
+  startCall();
+
+  expect(mockPhone.blanksAtEar).toBe(true);
 });
 
 it('does not blank the display while the speaker is on', () => {
@@ -74,6 +80,17 @@ it('takes the sound and the speaker back after the library has stopped by itself
   audio.restore();
 
   expect(mockPhone).toMatchObject({ isInCall: true, speaker: true });
+});
+
+it('does not take the last call’s speaker back for one that is still connecting', () => {
+  const { audio } = startCall();
+  audio.setSpeaker(true);
+  audio.stop();
+  audio.start();
+
+  audio.restore();
+
+  expect(mockPhone.speaker).toBeNull();
 });
 
 it('takes nothing back once the call has ended', () => {

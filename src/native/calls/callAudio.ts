@@ -43,6 +43,7 @@ export function createCallAudio(): Pick<CallClient, 'audio' | 'keepDisplayOn'> {
 
   function stop(): void {
     isStarted = false;
+    isSpeakerOn = false;
     InCallManager.stop();
   }
 
