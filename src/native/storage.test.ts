@@ -55,13 +55,18 @@ it('does not let a slow write outlast clearing', async () => {
   expect(await storage.keys()).toEqual([]);
 });
 
-it('reports a failed write to its caller and carries on with the next', async () => {
+it('reports a failed write to its caller', async () => {
   const { storage, database } = setUp();
   database.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
 
-  const failed = storage.write('draft', 'first');
-  void storage.write('draft', 'second');
+  await expect(storage.write('draft', 'hello')).rejects.toThrow('The disk is full.');
+});
 
-  await expect(failed).rejects.toThrow('The disk is full.');
+it('carries on after a failed write', async () => {
+  const { storage, database } = setUp();
+  database.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+
+  await Promise.allSettled([storage.write('draft', 'first'), storage.write('draft', 'second')]);
+
   expect(await storage.read('draft')).toBe('second');
 });

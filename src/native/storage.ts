@@ -1,22 +1,17 @@
+import { TaskQueue } from '@porchlight/contract';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Storage } from '../shared/device/storage';
 
 export function createStorage(): Storage {
   const database = createAsyncStorage('porchlight');
-  let previous: Promise<unknown> = Promise.resolve();
-
   // AsyncStorage runs each call in a coroutine of its own, so a later one can overtake an earlier.
-  function inTurn<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = previous.then(operation, operation);
-    previous = result;
-    return result;
-  }
+  const queue = new TaskQueue();
 
   return {
-    read: (key) => inTurn(() => database.getItem(key)),
-    write: (key, value) => inTurn(() => database.setItem(key, value)),
-    remove: (key) => inTurn(() => database.removeItem(key)),
-    keys: () => inTurn(() => database.getAllKeys()),
-    clear: () => inTurn(() => database.clear()),
+    read: (key) => queue.run(() => database.getItem(key)),
+    write: (key, value) => queue.run(() => database.setItem(key, value)),
+    remove: (key) => queue.run(() => database.removeItem(key)),
+    keys: () => queue.run(() => database.getAllKeys()),
+    clear: () => queue.run(() => database.clear()),
   };
 }
