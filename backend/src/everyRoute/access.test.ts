@@ -1,6 +1,7 @@
 import type { Application, Router } from 'express';
 import {
   EXAMPLES,
+  ROUTE_NAMES,
   sendExample,
   setScene,
   type RouteName,
@@ -33,6 +34,7 @@ const WHO_MAY: Record<RouteName, Outcomes> = {
   'POST /sessions': anyone(201),
   'POST /sessions/refresh': anyone(200),
   'GET /password-resets/:code': anyone(200),
+  'POST /password-resets/:code': anyone(201),
   'GET /reset/:code': anyone(200),
 
   'POST /conversations/:id/messages': members(201),
@@ -40,6 +42,7 @@ const WHO_MAY: Record<RouteName, Outcomes> = {
   'POST /conversations/:id/messages (a file)': members(201),
   'GET /conversations/:id/messages': members(200),
   'PATCH /messages/:id': members(200),
+  'DELETE /messages/:id': members(200),
   'GET /changes': members(200),
   'PUT /messages/:id/reactions/:emoji': members(200),
   'DELETE /messages/:id/reactions/:emoji': members(200),
@@ -54,8 +57,13 @@ const WHO_MAY: Record<RouteName, Outcomes> = {
   'POST /attachments': members(201),
   'GET /attachments/:id': members(200),
   'GET /media': members(200),
+  'POST /account/avatar': members(200),
+  'DELETE /account/avatar': members(200),
   'GET /avatars/:id': members(200),
   'PATCH /account': members(200),
+  'PUT /account/password': members(204),
+  'DELETE /account': { ...members(204), host: '409 last_host' },
+  'DELETE /sessions/current': members(204),
   'GET /members': members(200),
   'GET /presence': members(200),
   'PUT /status': members(200),
@@ -67,19 +75,10 @@ const WHO_MAY: Record<RouteName, Outcomes> = {
   'POST /conversations (a room)': hosts(201),
   'PATCH /conversations/:id': hosts(200),
   'PATCH /members/:id': hosts(200),
+  'DELETE /members/:id': hosts(204),
   'GET /invites': hosts(200),
   'POST /invites': hosts(201),
   'DELETE /invites/:code': hosts(204),
-
-  // The rows are tried in order, and these end something that others need.
-  'POST /password-resets/:code': anyone(201),
-  'DELETE /messages/:id': members(200),
-  'POST /account/avatar': members(200),
-  'DELETE /account/avatar': members(200),
-  'DELETE /members/:id': hosts(204),
-  'DELETE /sessions/current': members(204),
-  'PUT /account/password': members(204),
-  'DELETE /account': { ...members(204), host: '409 last_host' },
 };
 
 let app: Application;
@@ -100,7 +99,7 @@ function routesOf(router: Router): string[] {
 /** Another phone tries signing out, so that the caller can go on. */
 async function tryEveryRoute(scene: Scene, caller: TestCaller, otherPhone = caller) {
   const outcomes: Record<string, string> = {};
-  for (const route of Object.keys(WHO_MAY) as RouteName[]) {
+  for (const route of ROUTE_NAMES) {
     const sender = route === 'DELETE /sessions/current' ? otherPhone : caller;
     outcomes[route] = await outcomeOf(sendExample(sender, route, EXAMPLES[route](scene)));
   }

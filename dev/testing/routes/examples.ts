@@ -22,7 +22,7 @@ const about = (id: string, body?: Values): Example => ({
   ...(body && { body }),
 });
 
-/** For every route, a request that succeeds for whoever may make it. */
+/** For every route, a request that succeeds for whoever may make it. One scene serves them all. */
 export const EXAMPLES = {
   'GET /server': nothing,
   'GET /health': nothing,
@@ -37,7 +37,6 @@ export const EXAMPLES = {
     body: { refreshToken: friend.session.refreshToken },
   }),
   'GET /password-resets/:code': theReset,
-  'POST /password-resets/:code': (scene) => ({ ...theReset(scene), body: { password } }),
   'GET /reset/:code': theReset,
 
   'POST /conversations/:id/messages': ({ roomId }) =>
@@ -51,7 +50,6 @@ export const EXAMPLES = {
     query: { limit: 5, around: messageId },
   }),
   'PATCH /messages/:id': ({ messageId }) => about(messageId, { body: 'Tacos tonight' }),
-  'DELETE /messages/:id': ({ messageId }) => about(messageId),
   'GET /changes': ({ cursor }) => ({ query: { since: cursor } }),
   'PUT /messages/:id/reactions/:emoji': theReaction,
   'DELETE /messages/:id/reactions/:emoji': theReaction,
@@ -69,8 +67,11 @@ export const EXAMPLES = {
 
   'GET /conversations': nothing,
   'POST /conversations': ({ friend }) => ({ body: { kind: 'dm', memberIds: [friend.id] } }),
-  'POST /conversations (a room)': () => ({ body: { kind: 'room', name: 'Games' } }),
-  'PATCH /conversations/:id': ({ roomId }) => about(roomId, { name: 'Porch', archived: false }),
+  'POST /conversations (a room)': ({ inviteCode }) => ({
+    body: { kind: 'room', name: `Games ${inviteCode}` },
+  }),
+  'PATCH /conversations/:id': ({ roomId, inviteCode }) =>
+    about(roomId, { name: `Porch ${inviteCode}`, archived: false }),
   'PUT /conversations/:id/read': ({ roomId, messageId }) => about(roomId, { messageId }),
   'POST /conversations/:id/call-token': ({ roomId }) => about(roomId),
   'GET /calls': nothing,
@@ -83,17 +84,11 @@ export const EXAMPLES = {
   'GET /media': ({ roomId }) => ({
     query: { type: 'photo', conversationId: roomId, cursor: '999', limit: 5 },
   }),
-  'POST /account/avatar': ({ photo }) => ({ form: {}, file: photo.data }),
-  'DELETE /account/avatar': nothing,
   'GET /avatars/:id': ({ avatarKey }) => about(avatarKey),
 
   'PATCH /account': () => ({ body: { displayName: 'Noor' } }),
-  'PUT /account/password': () => ({ body: { currentPassword: password, newPassword: password } }),
-  'DELETE /account': () => ({ body: { password } }),
-  'DELETE /sessions/current': nothing,
   'GET /members': nothing,
   'PATCH /members/:id': ({ friend }) => about(friend.id, { role: 'host' }),
-  'DELETE /members/:id': ({ friend }) => about(friend.id),
   'GET /invites': nothing,
   'POST /invites': () => ({ body: { expiresInDays: 7, maxUses: 1 } }),
   'DELETE /invites/:code': theInvite,
@@ -106,6 +101,16 @@ export const EXAMPLES = {
   'PATCH /notification-prefs': () => ({
     body: { ...DEFAULT_NOTIFICATION_CHOICES, pushToken: 'phone' },
   }),
+
+  // These come last, because they end something that the others need.
+  'POST /password-resets/:code': (scene) => ({ ...theReset(scene), body: { password } }),
+  'DELETE /messages/:id': ({ messageId }) => about(messageId),
+  'POST /account/avatar': ({ photo }) => ({ form: {}, file: photo.data }),
+  'DELETE /account/avatar': nothing,
+  'DELETE /members/:id': ({ friend }) => about(friend.id),
+  'DELETE /sessions/current': nothing,
+  'PUT /account/password': () => ({ body: { currentPassword: password, newPassword: password } }),
+  'DELETE /account': () => ({ body: { password } }),
 } satisfies Record<string, (scene: Scene) => Example>;
 
 /** A method and a path, and after them perhaps a note in brackets. */

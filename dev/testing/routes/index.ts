@@ -1,4 +1,4 @@
 export { EXAMPLES, ROUTE_NAMES, type Example, type RouteName } from './examples';
-export { setScene, type Scene } from './scene';
+export { setScene, type Scene, type SceneServer } from './scene';
 export { sendExample } from './sendExample';
 export { SEARCH, spoil, wrongValues } from './spoil';

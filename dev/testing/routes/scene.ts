@@ -20,12 +20,17 @@ export interface Scene {
   photo: TestFile;
 }
 
-function resetCodeFor({ clock, config }: TestServer, { id }: TestMember): Promise<string> {
+export interface SceneServer extends Pick<TestServer, 'clock' | 'invite' | 'join'> {
+  config: { databaseUrl: string };
+  general: { id: string };
+}
+
+function resetCodeFor({ clock, config }: SceneServer, { id }: TestMember): Promise<string> {
   const database = openDatabase(config.databaseUrl);
   return issueResetCode(database, id, clock.now()).finally(() => database.$client.end());
 }
 
-export async function setScene(server: TestServer, actor: TestMember): Promise<Scene> {
+export async function setScene(server: SceneServer, actor: TestMember): Promise<Scene> {
   const roomId = server.general.id;
   const friend = await server.join(`friend_of_${actor.user.username}`);
   const photo = await drawPhoto();
