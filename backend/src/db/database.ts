@@ -1,13 +1,12 @@
 import { MINUTE, SECOND } from '@porchlight/contract';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool, type ClientConfig, type PoolClient } from 'pg';
-import { messageSchema } from './relations';
 
 /** The pool, or one connection inside a transaction. */
-export type Queries = NodePgDatabase<typeof messageSchema> & { $client: Pool | PoolClient };
-export type Database = NodePgDatabase<typeof messageSchema> & { $client: Pool };
+export type Queries = NodePgDatabase & { $client: Pool | PoolClient };
+export type Database = NodePgDatabase & { $client: Pool };
 
-const DRIZZLE_OPTIONS = { schema: messageSchema, casing: 'snake_case' } as const;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function connectionOptions(databaseUrl: string): ClientConfig {
   return {

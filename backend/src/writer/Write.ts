@@ -4,7 +4,7 @@ import { onlyRow, type Queries } from '../db/database';
 import { messages } from '../db/schema/messages';
 import { serverState } from '../db/schema/server';
 import { Refusal } from '../errors';
-import { loadMessages } from '../modules/messages/loadMessages';
+import { findMessage } from '../modules/messages/loadMessages';
 import type { Broadcaster } from './Broadcaster';
 import { insertMessages, type Draft } from './insertMessages';
 
@@ -57,8 +57,8 @@ export class Write {
   }
 
   private async publish(type: MessageFrameType, messageId: string): Promise<Message> {
-    const where = eq(messages.id, messageId);
-    const message = onlyRow(await loadMessages(this.transaction, { where }));
+    const message = await findMessage(this.transaction, messageId);
+    if (!message) throw new Error('A message that was just written is missing.');
     this.afterCommit(() => this.broadcaster.announce(type, message));
     return message;
   }

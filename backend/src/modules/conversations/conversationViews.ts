@@ -3,7 +3,7 @@ import { and, desc, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
 import { conversations, readMarkers } from '../../db/schema/conversations';
 import { messages } from '../../db/schema/messages';
-import { loadMessages } from '../messages/loadMessages';
+import { findMessages } from '../messages/loadMessages';
 import type { ConversationRecord } from './ConversationDirectory';
 
 /** The newest message that somebody wrote in each conversation that has one. */
@@ -25,7 +25,7 @@ export async function loadLastMessages(
     .crossJoinLateral(newest)
     .where(inArray(conversations.id, conversationIds));
   const ids = rows.map((row) => row.id);
-  return loadMessages(queries, { where: inArray(messages.id, ids) });
+  return findMessages(queries, ids);
 }
 
 type Viewpoint = (record: ConversationRecord, userId: string) => Conversation;

@@ -6,13 +6,13 @@ import {
   type SearchPage,
   type SearchQuery,
 } from '@porchlight/contract';
-import { and, desc, eq, inArray, isNotNull, lt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, ne, type SQL } from 'drizzle-orm';
 import { inTransaction } from '../../db/database';
 import { errorCodeOf } from '../../db/errors';
 import { messages } from '../../db/schema/messages';
 import { Refusal } from '../../errors';
 import type { Needs } from '../../services';
-import { loadMessages } from '../messages/loadMessages';
+import { findMessages } from '../messages/loadMessages';
 import type { Viewer } from '../sessions/sessions.service';
 import { findMatches } from './findMatches';
 
@@ -63,8 +63,7 @@ export class SearchService {
     const found = await inTransaction(this.needs.database, async (transaction) => {
       await transaction.execute(TRANSACTION_SETTINGS);
       const ids = (await findMatches(transaction, wanted)).map(({ id }) => id);
-      const where = inArray(messages.id, ids);
-      return loadMessages(transaction, { where, orderBy: desc(messages.seq) });
+      return findMessages(transaction, ids);
     });
     return { messages: found.slice(0, page), hasMore: found.length > page };
   }
