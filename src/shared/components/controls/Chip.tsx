@@ -6,6 +6,9 @@ import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable, type TouchableProps } from '../basics/Touchable';
 
+/** A chip has one line and shares it with others, so larger text would only be cut. */
+const LABEL_GROWTH = 1.4;
+
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   selected?: boolean;
@@ -46,7 +49,14 @@ export function Chip({
       >
         {leading}
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="small" weight="medium" tone={tone} numberOfLines={1} className="shrink">
+        <Text
+          variant="small"
+          weight="medium"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={LABEL_GROWTH}
+          className="shrink"
+        >
           {label}
         </Text>
         {dropdown && <Icon name="chevron-down" size={14} tone={tone} />}

@@ -1,8 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
+
+/** Any larger, and three labels would not fit across a narrow phone. */
+const LABEL_GROWTH = 1.4;
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the whole control for a screen reader. */
@@ -20,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <View
       role="tablist"
@@ -35,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="flex-1 py-1"
+            className={clsx('py-1', isCramped ? 'shrink grow' : 'flex-1')}
           >
             <View
               className={clsx(
@@ -48,7 +53,7 @@ export function SegmentedControl<Value extends string>({
                 weight="medium"
                 tone={isSelected ? 'on-action' : 'primary'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={LABEL_GROWTH}
               >
                 {option.label}
               </Text>

@@ -25,7 +25,7 @@ export function TabHeader({ title, leading, trailing }: TabHeaderProps): ReactEl
       >
         {title}
       </Text>
-      {trailing ? <View className="max-w-[50%]">{trailing}</View> : null}
+      {trailing ? <View className="max-w-[58%]">{trailing}</View> : null}
     </View>
   );
 }

@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text, type Tone } from '../basics/Text';
 
@@ -12,7 +14,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Centred in the space that it is given. It scrolls when large text outgrows that space. */
+/** Centred in the space that it is given. Large text takes the icon's room, and then scrolls. */
 export function EmptyState({
   icon,
   iconTone = 'action',
@@ -20,15 +22,21 @@ export function EmptyState({
   body,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-2.5 px-10 py-6"
+      contentContainerClassName={clsx(
+        'grow items-center justify-center gap-2.5',
+        isCramped ? 'px-5 py-3' : 'px-10 py-6',
+      )}
     >
-      <View className="size-20 items-center justify-center rounded-full bg-field">
-        <Icon name={icon} size={36} tone={iconTone} />
-      </View>
+      {!isCramped && (
+        <View className="size-20 items-center justify-center rounded-full bg-field">
+          <Icon name={icon} size={36} tone={iconTone} />
+        </View>
+      )}
       <Text role="heading" variant="heading" className="max-w-full text-center">
         {title}
       </Text>
