@@ -9,11 +9,12 @@ export const downloadFile = jest.fn();
 export const mkdir = (): Promise<void> => Promise.resolve();
 export const exists = (path: string): Promise<boolean> => Promise.resolve(sizes.has(path));
 
-export function stat(path: string): Promise<{ size: number }> {
+/** A path that ends in a slash is a folder's. */
+export function stat(path: string): Promise<{ size: number; isFile: () => boolean }> {
   const size = sizes.get(path);
   return size === undefined
     ? Promise.reject(new Error(`ENOENT: ${path}`))
-    : Promise.resolve({ size });
+    : Promise.resolve({ size, isFile: () => !path.endsWith('/') });
 }
 
 export async function unlink(path: string): Promise<void> {

@@ -12,8 +12,13 @@ export function fullPathFromUri(uri: string): string {
   return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
 }
 
-/** Makes the folders that a file at this path needs. They stay out of iCloud's backups. */
+/** With its dot, or empty if the name has none. */
+export function extensionOf(name: string): string {
+  return /\.\w{1,10}$/.exec(name)?.[0] ?? '';
+}
+
+/** Makes the folders that a file at this path needs. */
 export function makeFoldersFor(path: string): Promise<void> {
   const folder = path.slice(0, path.lastIndexOf('/'));
-  return mkdir(fullPathOf(folder), { NSURLIsExcludedFromBackupKey: true });
+  return mkdir(fullPathOf(folder));
 }

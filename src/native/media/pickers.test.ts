@@ -7,7 +7,10 @@ import { pickers } from './pickers';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../../dev/testing/nativeFileSystem'),
 );
-jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
 jest.mock('react-native-create-thumbnail', () => ({ createThumbnail: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
@@ -16,7 +19,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: (error: object) => 'code' in error,
 }));
 
-const { launchImageLibrary } = jest.requireMock('react-native-image-picker');
+const { launchCamera, launchImageLibrary } = jest.requireMock('react-native-image-picker');
 const { createThumbnail } = jest.requireMock('react-native-create-thumbnail');
 const { pick, keepLocalCopy } = jest.requireMock('@react-native-documents/picker');
 
@@ -29,87 +32,173 @@ function pickFromLibrary(asset: object = {}, bytes = 1000) {
   return pickers.fromLibrary({ limit: 10 });
 }
 
-it.each([
-  ['ios', 0.8],
-  ['android', 1],
-] as const)('on %s, asks for 2,048 px at a quality of %d', async (system, quality) => {
-  jest.replaceProperty(Platform, 'OS', system);
+function pickFromFiles(document: object, copy = '/tmp/copy') {
+  sizes.set(copy, 1000);
+  pick.mockResolvedValue([document]);
+  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: `file://${copy}` }]);
+  return pickers.fromFiles();
+}
 
-  await pickFromLibrary();
+describe('from the library', () => {
+  it.each([
+    ['ios', 0.8],
+    ['android', 1],
+  ] as const)('on %s, asks for 2,048 px at a quality of %d', async (system, quality) => {
+    jest.replaceProperty(Platform, 'OS', system);
 
-  expect(launchImageLibrary.mock.lastCall).toMatchObject([
-    { maxWidth: 2048, maxHeight: 2048, quality },
-  ]);
-});
+    await pickFromLibrary();
 
-it('moves a picked file into the app’s own folder, and gives a relative path', async () => {
-  const [file] = (await pickFromLibrary()).filter(isKept);
-
-  expect(file).toMatchObject({ fileName: '湖.mov', path: `outgoing/${file!.id}.mov`, bytes: 1000 });
-  expect([...sizes.keys()]).toEqual([`/documents/${file!.path}`]);
-});
-
-it('knows a video by its duration, and takes its shape from its poster', async () => {
-  sizes.set('/tmp/still.jpg', 10);
-  createThumbnail.mockResolvedValue({ path: 'file:///tmp/still.jpg', width: 720, height: 1280 });
-
-  const picked = await pickFromLibrary({
-    type: 'image/jpeg',
-    duration: 8,
-    width: 1920,
-    height: 1080,
+    expect(launchImageLibrary.mock.lastCall).toMatchObject([
+      { maxWidth: 2048, maxHeight: 2048, quality },
+    ]);
   });
 
-  expect(picked).toMatchObject([{ type: 'video', width: 720, posterPath: expect.any(String) }]);
+  it('describes a file by its name, its size and a relative path', async () => {
+    const [file] = (await pickFromLibrary()).filter(isKept);
+
+    expect(file).toMatchObject({
+      fileName: '湖.mov',
+      path: `outgoing/${file!.id}.mov`,
+      bytes: 1000,
+    });
+  });
+
+  it('moves a file into the app’s own folder', async () => {
+    const [file] = (await pickFromLibrary()).filter(isKept);
+
+    expect([...sizes.keys()]).toEqual([`/documents/${file!.path}`]);
+  });
+
+  it.each([
+    ['IMG.png', { fileName: 'CAFE1234-42AB-4C1D-9E2F-0123456789AB.png' }],
+    [
+      'VID.mp4',
+      {
+        fileName: 'rn_image_picker_lib_temp_cafe1234-42ab-4c1d-9e2f-0123456789ab.mp4',
+        duration: 8,
+      },
+    ],
+  ])('says %s in place of a name that the picker made up', async (fileName, asset) => {
+    expect(await pickFromLibrary(asset)).toMatchObject([{ fileName }]);
+  });
+
+  it('knows a video by its duration, whatever its MIME type', async () => {
+    const picked = await pickFromLibrary({ type: 'image/jpeg', duration: 8 });
+
+    expect(picked).toMatchObject([{ type: 'video' }]);
+  });
+
+  it('refuses a file over 100 MB by name', async () => {
+    const picked = await pickFromLibrary({}, MEDIA_LIMITS.fileBytes + 1);
+
+    expect(picked).toEqual([{ fileName: '湖.mov', refusal: 'tooLarge' }]);
+  });
+
+  it('removes the picker’s copy of a file over 100 MB', async () => {
+    await pickFromLibrary({}, MEDIA_LIMITS.fileBytes + 1);
+
+    expect(sizes.size).toBe(0);
+  });
 });
 
-it.each([
-  ['ios', /^\/documents\/outgoing\//],
-  ['android', /^file:\/\/\/documents\/outgoing\//],
-] as const)('on %s, names the video as the poster’s maker reads it', async (system, form) => {
-  jest.replaceProperty(Platform, 'OS', system);
+describe('a video’s poster', () => {
+  it('gives the video its shape', async () => {
+    sizes.set('/tmp/still.jpg', 10);
+    createThumbnail.mockResolvedValue({ path: 'file:///tmp/still.jpg', width: 720, height: 1280 });
 
-  await pickFromLibrary({ duration: 8 });
+    const picked = await pickFromLibrary({ duration: 8, width: 1920, height: 1080 });
 
-  expect(createThumbnail.mock.lastCall).toMatchObject([{ url: expect.stringMatching(form) }]);
+    expect(picked).toMatchObject([{ width: 720, height: 1280, posterPath: expect.any(String) }]);
+  });
+
+  it.each([
+    [2160, 3840, { maxWidth: 720, maxHeight: 1280 }],
+    [0, 0, { maxWidth: 1280, maxHeight: 1280 }],
+  ])('of %d × %d px is asked for within %j', async (width, height, bounds) => {
+    await pickFromLibrary({ duration: 8, width, height });
+
+    expect(createThumbnail.mock.lastCall).toMatchObject([bounds]);
+  });
+
+  it.each([
+    ['ios', 'path', /^\/documents\/outgoing\//],
+    ['android', 'URI', /^file:\/\/\/documents\/outgoing\//],
+  ] as const)('on %s, is asked for by the video’s %s', async (system, _name, form) => {
+    jest.replaceProperty(Platform, 'OS', system);
+
+    await pickFromLibrary({ duration: 8 });
+
+    expect(createThumbnail.mock.lastCall).toMatchObject([{ url: expect.stringMatching(form) }]);
+  });
+
+  it('is left out if the phone cannot decode the video', async () => {
+    createThumbnail.mockRejectedValue(new Error('No decoder'));
+
+    expect(await pickFromLibrary({ duration: 8 })).toMatchObject([
+      { type: 'video', posterPath: null },
+    ]);
+  });
 });
 
-it.each([
-  ['ios', 1],
-  ['android', 0],
-] as const)('on %s, asks for %d posters of a video from the files', async (system, count) => {
-  jest.replaceProperty(Platform, 'OS', system);
-  sizes.set('/tmp/old.avi', 1000);
-  pick.mockResolvedValue([{ name: 'old.avi', type: 'video/avi' }]);
-  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///tmp/old.avi' }]);
+describe('from the camera', () => {
+  it('stops filming before the video is too large to send', async () => {
+    launchCamera.mockResolvedValue({ didCancel: true });
 
-  expect(await pickers.fromFiles()).toMatchObject([{ fileName: 'old.avi', bytes: 1000 }]);
-  expect(createThumbnail).toHaveBeenCalledTimes(count);
+    await pickers.fromCamera('video');
+
+    expect(launchCamera.mock.lastCall).toMatchObject([{ mediaType: 'video', durationLimit: 30 }]);
+  });
+
+  it('fails on a phone with no camera', async () => {
+    launchCamera.mockResolvedValue({ errorCode: 'camera_unavailable' });
+
+    await expect(pickers.fromCamera('photo')).rejects.toThrow('camera_unavailable');
+  });
 });
 
-it('keeps a video that no poster can be made of', async () => {
-  createThumbnail.mockRejectedValue(new Error('No decoder'));
+describe('from the files', () => {
+  it.each([
+    ['ios', 1],
+    ['android', 0],
+  ] as const)('on %s, asks for %d posters of a video', async (system, count) => {
+    jest.replaceProperty(Platform, 'OS', system);
 
-  expect(await pickFromLibrary({ duration: 8 })).toMatchObject([
-    { type: 'video', posterPath: null },
-  ]);
-});
+    await pickFromFiles({ name: 'old.avi', type: 'video/avi' });
 
-it('refuses a file over 100 MB, and removes the picker’s copy', async () => {
-  const picked = await pickFromLibrary({}, MEDIA_LIMITS.fileBytes + 1);
+    expect(createThumbnail).toHaveBeenCalledTimes(count);
+  });
 
-  expect([picked, sizes.size]).toEqual([[{ fileName: '湖.mov', refusal: 'tooLarge' }], 0]);
-});
+  it('keeps a document under its own name', async () => {
+    const picked = await pickFromFiles({ name: 'Список.pdf', type: 'application/pdf' });
 
-it('refuses a document over 100 MB without copying it', async () => {
-  pick.mockResolvedValue([{ name: 'Backup.zip', size: MEDIA_LIMITS.fileBytes + 1 }]);
+    expect(picked).toMatchObject([{ type: 'file', fileName: 'Список.pdf', bytes: 1000 }]);
+  });
 
-  expect(await pickers.fromFiles()).toEqual([{ fileName: 'Backup.zip', refusal: 'tooLarge' }]);
-  expect(keepLocalCopy).not.toHaveBeenCalled();
-});
+  it.each([
+    ['has a slash', 'Rota 1/2.pdf', '2.pdf'],
+    ['is over 255 bytes', `${'湖'.repeat(100)}.pdf`, `${'湖'.repeat(56)}.pdf`],
+  ])('copies a document whose name %s under one that the disk takes', async (_, name, fileName) => {
+    await pickFromFiles({ name });
 
-it('gives nothing when the member backs out of the file picker', async () => {
-  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+    expect(keepLocalCopy.mock.lastCall).toMatchObject([{ files: [{ fileName }] }]);
+  });
 
-  expect(await pickers.fromFiles()).toEqual([]);
+  it('refuses a document that is really a folder', async () => {
+    const picked = await pickFromFiles({}, '/tmp/Song.band/');
+
+    expect(picked).toMatchObject([{ refusal: 'unreadable' }]);
+  });
+
+  it('refuses a document over 100 MB without copying it', async () => {
+    const picked = await pickFromFiles({ name: 'Backup.zip', size: MEDIA_LIMITS.fileBytes + 1 });
+
+    expect(picked).toEqual([{ fileName: 'Backup.zip', refusal: 'tooLarge' }]);
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  it('gives nothing when the member backs out', async () => {
+    pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    expect(await pickers.fromFiles()).toEqual([]);
+  });
 });

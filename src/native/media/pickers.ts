@@ -1,4 +1,4 @@
-import { MEDIA_LIMITS } from '@porchlight/contract';
+import { cleanFileName, MEDIA_LIMITS } from '@porchlight/contract';
 import { keepLocalCopy, pick, type DocumentPickerResponse } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import {
@@ -11,9 +11,15 @@ import {
 } from 'react-native-image-picker';
 import type { PickedFile, Pickers } from '../../shared/device/pickers';
 import { keepFile } from './keepFile';
+import { extensionOf } from './paths';
 import { unlessCancelled } from './unlessCancelled';
 
 const UNKNOWN_MIME = 'application/octet-stream';
+/** A camera can fill 100 MB in 40 seconds, and a refused video has no copy in the library. */
+const LONGEST_FILMING_SECONDS = 30;
+/** Sixty characters of any script fit in the 255 bytes that a phone allows. */
+const LONGEST_COPY_NAME = 60;
+const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 function optionsFor(mediaType: MediaType): OptionsCommon {
   return {
@@ -27,12 +33,18 @@ function optionsFor(mediaType: MediaType): OptionsCommon {
   };
 }
 
+/** The picker names a new shot, and any photo on iOS, with a UUID, which searches would match. */
+function nameOf(kind: 'photo' | 'video', given: string): string {
+  if (given && !UUID.test(given)) return given;
+  return `${kind === 'photo' ? 'IMG' : 'VID'}${extensionOf(given)}`;
+}
+
 function keepAsset({ uri = '', fileName, type, duration, ...size }: Asset): Promise<PickedFile> {
   // The MIME type can be wrong, but only a video has a duration.
   const kind = duration === undefined ? 'photo' : 'video';
   return keepFile(uri, {
     type: kind,
-    fileName: fileName ?? kind,
+    fileName: nameOf(kind, fileName ?? ''),
     mime: type ?? UNKNOWN_MIME,
     width: size.width ?? null,
     height: size.height ?? null,
@@ -52,7 +64,8 @@ async function keepDocument(picked: DocumentPickerResponse): Promise<PickedFile>
   if ((picked.size ?? 0) > MEDIA_LIMITS.fileBytes) return { fileName, refusal: 'tooLarge' };
 
   const [copy] = await keepLocalCopy({
-    files: [{ uri: picked.uri, fileName }],
+    // A cloud drive's name can hold a slash, or be too long for the phone's disk.
+    files: [{ uri: picked.uri, fileName: cleanFileName(fileName, LONGEST_COPY_NAME) }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') return { fileName, refusal: 'unreadable' };
@@ -68,7 +81,13 @@ export const pickers: Pickers = {
     const options = optionsFor(photosOnly ? 'photo' : 'mixed');
     return launchImageLibrary({ ...options, selectionLimit: limit }).then(keepAssets);
   },
-  fromCamera: (type) => launchCamera(optionsFor(type)).then(keepAssets),
+  fromCamera: (type) =>
+    launchCamera({
+      ...optionsFor(type),
+      durationLimit: LONGEST_FILMING_SECONDS,
+      // The picker's default is a sheet, where a swipe down throws the shot away.
+      presentationStyle: 'fullScreen',
+    }).then(keepAssets),
   fromFiles: async () => {
     const documents = await unlessCancelled(pick({ allowMultiSelection: true }));
     return Promise.all((documents ?? []).map(keepDocument));
