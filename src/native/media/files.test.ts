@@ -22,10 +22,16 @@ it('puts a finished download in the cache folder', async () => {
   expect([...sizes.keys()]).toEqual(['/caches/downloads/a/lake.jpg']);
 });
 
-it('hands on an HTTP error, and keeps no file of it', async () => {
+it('hands on an HTTP error', async () => {
   const answer = await downloadEndingIn(async () => ({ statusCode: 401, body: '{}' }));
 
-  expect([answer, sizes.size]).toEqual([{ status: 401, text: '{}' }, 0]);
+  expect(answer).toEqual({ status: 401, text: '{}' });
+});
+
+it('keeps no file of an HTTP error', async () => {
+  await downloadEndingIn(async () => ({ statusCode: 401, body: '{}' }));
+
+  expect(sizes.size).toBe(0);
 });
 
 it('keeps no part of a download that was cut off', async () => {

@@ -14,15 +14,21 @@ const mockSound = {
   stopRecorder: jest.fn(),
 };
 
-it('reports in seconds, and leaves its clip in the app’s own folder', async () => {
-  const recorder = createRecorder();
+it('reports its readings in seconds', async () => {
   const onReading = jest.fn();
-  await recorder.start(onReading);
+  await createRecorder().start(onReading);
 
   mockSound.addRecordBackListener.mock.lastCall[0]({ currentPosition: 1500, currentMetering: -20 });
-  const clip = await recorder.stop();
 
   expect(onReading).toHaveBeenCalledWith({ seconds: 1.5, decibels: -20 });
+});
+
+it('leaves its clip in the app’s own folder', async () => {
+  const recorder = createRecorder();
+  await recorder.start(jest.fn());
+
+  const clip = await recorder.stop();
+
   expect(clip).toMatchObject({ type: 'voice', path: `outgoing/${clip.id}.m4a`, bytes: 500 });
 });
 
