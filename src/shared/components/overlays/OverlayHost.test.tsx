@@ -74,8 +74,19 @@ describe('a sheet', () => {
     await animate(() => sheets.open(<Text>Theo</Text>));
     const modal = within(screen.UNSAFE_getByType(Modal));
     expect(modal.getByText('Maya knocked')).toBeOnTheScreen();
+  });
+
+  it('leaves the banner behind when it closes', async () => {
+    const { sheets } = renderHost();
+    await animate(() => sheets.open(<Text>Theo</Text>));
     await press('Dismiss');
     expect(screen.getByText('Maya knocked')).toBeOnTheScreen();
+  });
+
+  it('stays upright over an upright screen, however an iPhone is held', async () => {
+    const { sheets } = renderHost();
+    await animate(() => sheets.open(<Text>Theo</Text>));
+    expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toEqual(['portrait']);
   });
 });
 
@@ -91,8 +102,10 @@ describe('a question', () => {
     await press(button);
     expect(onAnswer).toHaveBeenCalledWith(expected);
   });
+});
 
-  it('gives the option that was picked', async () => {
+describe('a list of options', () => {
+  async function askForExpiry() {
     const { pickOption } = renderHost();
     const onAnswer = jest.fn();
     const options = [
@@ -100,7 +113,16 @@ describe('a question', () => {
       { value: 7, label: 'A week' },
     ];
     await animate(() => pickOption({ title: 'Expires', options, selected: 7 }).then(onAnswer));
+    return onAnswer;
+  }
+
+  it('ticks the current one', async () => {
+    await askForExpiry();
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('A week');
+  });
+
+  it('gives the one that was picked', async () => {
+    const onAnswer = await askForExpiry();
     await press('A day');
     expect(onAnswer).toHaveBeenCalledWith(1);
   });

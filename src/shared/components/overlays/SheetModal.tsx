@@ -36,6 +36,8 @@ export function SheetModal({
       isVisible={isVisible}
       style={FILL_SCREEN}
       statusBarTranslucent
+      // Left to itself, iOS would turn the sheet sideways over a screen that stays upright.
+      supportedOrientations={[frame.width > frame.height ? 'landscape' : 'portrait']}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       // The library's own backdrop is a button with no label. The panel brings a labelled one.

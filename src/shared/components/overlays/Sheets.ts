@@ -1,7 +1,7 @@
 import type { Cancel } from '@porchlight/contract';
 import type { ReactNode } from 'react';
 
-export interface SheetOptions {
+interface SheetOptions {
   /** The content scrolls by itself, so the sheet is tall and adds no scrolling or side padding. */
   hasOwnList?: boolean;
   /** Called once, when this sheet has left the screen or another has taken its place. */
