@@ -30,6 +30,7 @@ function keyOf({ conversationId, aroundId }: Place): QueryKey {
 /** The messages that the phone holds. Every new or changed one comes in through `receive`. */
 export class History {
   private readonly arrivals = new Listeners<Message[]>();
+  private readonly pages = new Listeners<Message[]>();
   private readonly resets = new Listeners<void>();
   /** Also of messages that no timeline holds, so that a late copy cannot put back an old quote. */
   private readonly versions = new Map<string, number>();
@@ -67,6 +68,11 @@ export class History {
   /** After a reset, such copies may have missed changes. */
   onReset(listener: () => void): Cancel {
     return this.resets.add(listener);
+  }
+
+  /** Messages that were fetched, which do not pass through `receive`. */
+  onPage(listener: (messages: Message[]) => void): Cancel {
+    return this.pages.add(listener);
   }
 
   query(place: Place): Query<Timeline> {
@@ -137,6 +143,7 @@ export class History {
     );
     const path = `/conversations/${conversationId}/messages`;
     const page = await this.client.api.get<MessagePage>(path, query).finally(stopListening);
+    this.pages.emit(withChanges(page, missed).messages);
     return { page, missed };
   }
 }

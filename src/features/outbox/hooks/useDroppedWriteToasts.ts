@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../shared/components';
-import { describeFailure } from '../services/describeFailure';
+import { describeFailure } from '../services/failures';
 import { useOutbox } from '../services/Outbox';
 
 export function useDroppedWriteToasts(): void {

@@ -81,17 +81,29 @@ test('a stuck send holds up its own conversation and no other', async () => {
   expect(tries()).toMatchObject([{ body: 'hello' }, { body: 'hi' }]);
 });
 
-test('a send fails after 24 hours and not before, and Retry sends it', async () => {
-  const { phone, outbox, waits } = await startWithoutSocket();
+async function startWithExpiredSend() {
+  const { phone, outbox, waits, tries } = await startWithoutSocket();
   await outbox.add(sendOf(hello));
   phone.device.clock.shift(DAY - 3 * SECOND);
-
   await waits.expectAndPass(2, 4);
   await waitFor(() => expect(phone.entries).toMatchObject([{ failure: { cause: 'expired' } }]));
+  return { phone, outbox, tries };
+}
 
+test('a send is still tried in the last second of its 24 hours, and then fails', async () => {
+  const { tries } = await startWithExpiredSend();
+
+  expect(tries()).toHaveLength(2);
+});
+
+test('Retry sends what failed after 24 hours', async () => {
+  const { phone, outbox, tries } = await startWithExpiredSend();
   phone.server.answer('post', SEND, () => hello);
+
   await outbox.retry(phone.entries[0]!);
+
   await phone.untilSent();
+  expect(tries()).toHaveLength(3);
 });
 
 test('a send that is a day old when the app opens is not sent unasked', async () => {

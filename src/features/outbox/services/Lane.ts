@@ -1,8 +1,8 @@
 import { DAY, type Cancel } from '@porchlight/contract';
 import { ApiError, type Client } from '../../../shared/services';
 import { retryDelay } from '../../../shared/utils/retryDelay';
-import { lastingFailureOf } from './deliver';
 import type { Entry, Failure } from './entries';
+import { lastingFailureOf } from './failures';
 import type { SavedEntries } from './SavedEntries';
 
 const GIVE_UP_AFTER = DAY;
@@ -28,7 +28,8 @@ export class Lane {
   /** The connection came back while a request was out, so that request's failure says nothing. */
   private wasHurried = false;
   private failures = 0;
-  private cancelWait: Cancel | null = null;
+  /** It holds the lane only while the entry that failed is next, as that one may be deleted. */
+  private wait: { entryNumber: number; cancel: Cancel } | null = null;
 
   constructor(
     private readonly needs: LaneNeeds,
@@ -37,7 +38,7 @@ export class Lane {
 
   /** Starts working, unless it is at it already or is waiting to try again. */
   resume(): void {
-    if (!this.isWorking && !this.cancelWait) void this.workThrough();
+    if (!this.isWorking) void this.workThrough();
   }
 
   /** Tries at once, and starts the waits over from the shortest. */
@@ -54,14 +55,16 @@ export class Lane {
   }
 
   private get next(): Entry | undefined {
-    return this.isStopped || this.cancelWait ? undefined : this.work.next(this.needs.entries.all);
+    const entry = this.work.next(this.needs.entries.all);
+    return this.isStopped || entry?.number === this.wait?.entryNumber ? undefined : entry;
   }
 
   private async workThrough(): Promise<void> {
     this.isWorking = true;
     for (let entry = this.next; entry; entry = this.next) {
       this.wasHurried = false;
-      await this.step(entry).catch((error: unknown) => this.waitAfter(error));
+      this.stopWaiting();
+      await this.step(entry).catch((error: unknown) => this.waitAfter(entry, error));
       this.work.afterStep();
     }
     this.isWorking = false;
@@ -82,19 +85,20 @@ export class Lane {
     }
   }
 
-  private waitAfter(error: unknown): void {
+  private waitAfter(entry: Entry, error: unknown): void {
     if (this.wasHurried || this.isStopped) return;
     this.failures += 1;
     const askedWait = error instanceof ApiError ? error.retryAfter : 0;
-    const wait = Math.max(retryDelay(this.failures), askedWait);
-    this.cancelWait = this.needs.client.device.clock.after(wait, () => {
+    const delay = Math.max(retryDelay(this.failures), askedWait);
+    const cancel = this.needs.client.device.clock.after(delay, () => {
       this.stopWaiting();
       this.resume();
     });
+    this.wait = { entryNumber: entry.number, cancel };
   }
 
   private stopWaiting(): void {
-    this.cancelWait?.();
-    this.cancelWait = null;
+    this.wait?.cancel();
+    this.wait = null;
   }
 }

@@ -143,19 +143,38 @@ test('deleted text leaves the quote in a reply that is still queued', async () =
   await waitFor(async () => expect(await savedText(phone.device)).not.toContain(secret.body));
 });
 
-test('an edit goes out once its failed send turns out to have landed', async () => {
-  const phone = await startPhone();
-  const waits = watchWaits(phone);
-  phone.server.answer('patch', '/messages/:id', ({ body }) => changed(hello, body));
-  await phone.services.outbox.add(sendOf(hello));
-  await waits.expectBegun(2);
-  phone.device.clock.shift(DAY);
-  await phone.advance(2000);
-  await phone.services.outbox.add(editOf(hello, 'hello!'));
-  expect(phone.entries).toMatchObject([{ failure: { cause: 'expired' } }, { kind: 'edit' }]);
+describe('an edit goes out once its failed send turns out to have landed', () => {
+  async function startWithEditBehindFailedSend() {
+    const phone = await startPhone();
+    const waits = watchWaits(phone);
+    phone.server.answer('patch', '/messages/:id', ({ body }) => changed(hello, body));
+    await phone.services.outbox.add(sendOf(hello));
+    await waits.expectBegun(2);
+    phone.device.clock.shift(DAY);
+    await phone.advance(2000);
+    await phone.services.outbox.add(editOf(hello, 'hello!'));
+    expect(phone.entries).toMatchObject([{ failure: { cause: 'expired' } }, { kind: 'edit' }]);
+    return phone;
+  }
 
-  phone.server.announce(hello);
+  test('as a frame shows', async () => {
+    const phone = await startWithEditBehindFailedSend();
 
-  await phone.untilSent();
-  expect(phone.server.bodiesSent('patch', hello.id)).toEqual([{ body: 'hello!' }]);
+    phone.server.announce(hello);
+
+    await phone.untilSent();
+    expect(phone.server.bodiesSent('patch', hello.id)).toEqual([{ body: 'hello!' }]);
+  });
+
+  test('as a page shows that was fetched afresh', async () => {
+    const phone = await startWithEditBehindFailedSend();
+    const page = { messages: [hello], hasOlder: false, hasNewer: false };
+    phone.server.answer('get', '/conversations/:id/messages', () => page);
+    phone.server.answer('get', '/changes', () => refuse('cursor_gone'));
+
+    phone.server.socket.play({ type: 'catch-up' });
+
+    await phone.untilSent();
+    expect(phone.server.bodiesSent('patch', hello.id)).toEqual([{ body: 'hello!' }]);
+  });
 });

@@ -42,6 +42,8 @@ export class Outbox implements Service {
       // Going to the background counts too: it is the last chance before the phone pauses the app.
       device.lifecycle.onChange(() => this.hurry()),
       this.history.onReceive((messages) => void this.onReceive(messages)),
+      // A phone that fetches afresh skips the change that would tell it that a send has landed.
+      this.history.onPage((messages) => void this.onReceive(messages)),
     ];
     this.hurry();
   }

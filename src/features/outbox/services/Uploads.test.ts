@@ -26,18 +26,30 @@ async function startWithFiles() {
   return { phone, outbox: phone.services.outbox, upload, files, sends, untilUploads };
 }
 
-test('files go up under their own names, then the message, and then the copies go', async () => {
-  const { phone, outbox, upload, files, sends } = await startWithFiles();
-  upload.release({});
+async function sendWithFiles() {
+  const started = await startWithFiles();
+  started.upload.release({});
+  await started.outbox.add(sendOf(lake, started.files));
+  await started.phone.untilSent();
+  return started;
+}
 
-  await outbox.add(sendOf(lake, files));
-  await phone.untilSent();
+test('files go up under their own names', async () => {
+  const { phone } = await sendWithFiles();
 
-  expect(phone.device.files.uploads.map(({ fields }) => fields.fileName)).toEqual([
-    'a.jpg',
-    '湖.jpg',
-  ]);
+  const names = phone.device.files.uploads.map(({ fields }) => fields.fileName);
+  expect(names).toEqual(['a.jpg', '湖.jpg']);
+});
+
+test('a message claims its files in their order', async () => {
+  const { files, sends } = await sendWithFiles();
+
   expect(sends()).toMatchObject([{ attachmentIds: files.map(({ id }) => id) }]);
+});
+
+test('the phone’s copies go once their message is sent', async () => {
+  const { phone } = await sendWithFiles();
+
   expect(phone.device.files.paths).toEqual([]);
 });
 
@@ -51,17 +63,25 @@ test('progress counts all of a message’s files by their size', async () => {
   expect(outbox.uploads.percents.getState()[lake.id]).toBe(37);
 });
 
-test('text passes an upload, and an edit of its caption goes out with it', async () => {
-  const { phone, outbox, upload, files, sends } = await startWithFiles();
+test('text passes an upload', async () => {
+  const { outbox, files, sends } = await startWithFiles();
   await outbox.add(sendOf(lake, files));
-  await outbox.add(editOf(lake, 'The pond'));
-  await outbox.add(sendOf(aMessage('Coming')));
-  await waitFor(() => expect(sends()).toHaveLength(1));
 
+  await outbox.add(sendOf(aMessage('Coming')));
+
+  await waitFor(() => expect(sends()).toMatchObject([{ body: 'Coming' }]));
+});
+
+test('a caption that is edited during its upload goes out as edited', async () => {
+  const { phone, outbox, upload, files, sends, untilUploads } = await startWithFiles();
+  await outbox.add(sendOf(lake, files));
+  await untilUploads(1);
+
+  await outbox.add(editOf(lake, 'The pond'));
   upload.release({});
   await phone.untilSent();
 
-  expect(sends()).toMatchObject([{ body: 'Coming' }, { body: 'The pond' }]);
+  expect(sends()).toMatchObject([{ body: 'The pond' }]);
 });
 
 test('a reply waits for the upload that it quotes', async () => {
@@ -89,6 +109,20 @@ test('deleting a message stops its upload, and the next one starts at once', asy
   expect(phone.device.files.uploads[0]!.signal.aborted).toBe(true);
   expect(phone.device.files.paths).toEqual([next.path]);
   expect(sends()).toEqual([]);
+});
+
+test('a new upload does not sit out the wait of one that was cancelled', async () => {
+  const { phone, outbox, files, untilUploads } = await startWithFiles();
+  const waits = watchWaits(phone);
+  phone.server.answerWithPage('post', '/attachments', 502);
+  await outbox.add(sendOf(lake, files));
+  await waits.expectBegun(2);
+  await outbox.add(deleteOf(lake));
+
+  await outbox.add(sendOf(aMessage('Next'), [phone.device.files.add('next.jpg')]));
+
+  await untilUploads(2);
+  expect(phone.device.files.uploads[1]!.file.fileName).toBe('next.jpg');
 });
 
 test('a killed app goes on without repeating the files that had gone up', async () => {

@@ -1,7 +1,8 @@
 import { isRefusal } from '../../../shared/services';
 import type { History } from '../../history';
-import { deliver, isMoot } from './deliver';
+import { deliver } from './deliver';
 import type { Entry } from './entries';
+import { isMoot } from './failures';
 import type { LaneNeeds } from './Lane';
 import { markAttempted, remove, setUploaded } from './queue';
 

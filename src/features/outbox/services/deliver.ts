@@ -1,8 +1,8 @@
 import type { Message, SendMessageRequest } from '@porchlight/contract';
-import { ApiError, isRefusal, refusalOf, type Client } from '../../../shared/services';
+import { refusalOf, type Client } from '../../../shared/services';
 import { noteRead } from '../../conversations';
 import type { History } from '../../history';
-import type { Failure, Send, Write } from './entries';
+import type { Send, Write } from './entries';
 
 async function send(client: Client, write: Send): Promise<Message> {
   const { conversationId, messageId: id, body, replyTo, poll } = write;
@@ -42,17 +42,4 @@ export async function deliver(client: Client, history: History, write: Write): P
   const { conversationId, messageId, readAt } = write;
   await client.api.put(`/conversations/${conversationId}/read`, { messageId });
   noteRead(client, conversationId, readAt);
-}
-
-/** A change that is made, or whose message is gone, leaves nothing to do or to tell the member. */
-export function isMoot(write: Write, error: unknown): boolean {
-  return write.kind !== 'send' && isRefusal(error, 'not_found', 'deleted', 'already_counted');
-}
-
-/** The failure, if this error is one that waiting cannot heal. */
-export function lastingFailureOf(error: unknown): Failure | null {
-  if (!(error instanceof ApiError)) return null;
-  if (!error.refusal) return error.status === 413 ? { cause: 'tooLarge' } : null;
-  if (isRefusal(error, 'unauthorized', 'too_often', 'unavailable', 'internal')) return null;
-  return { cause: 'refused', reason: error.refusal.message };
 }

@@ -99,10 +99,12 @@ test('a queued read marker clears the bold', () => {
   expect(hasNewMessages(showConversation(bold, [anEntry(readUpTo(theirs))], sam.id))).toBe(false);
 });
 
-test('a queued send is the preview, and makes nothing bold however wrong the clock', () => {
-  const entry = { ...anEntry(sendOf(mine)), queuedAt: Date.parse('2099-01-01') };
-  const shown = showConversation(general, [entry], sam.id);
+test('a queued send is the preview', () => {
+  expect(showConversation(general, [anEntry(sendOf(mine))], sam.id).lastMessage?.body).toBe('yes');
+});
 
-  expect(shown.lastMessage?.body).toBe('yes');
-  expect(hasNewMessages(shown)).toBe(false);
+test('a queued send makes nothing bold, however wrong the clock', () => {
+  const entry = { ...anEntry(sendOf(mine)), queuedAt: Date.parse('2099-01-01') };
+
+  expect(hasNewMessages(showConversation(general, [entry], sam.id))).toBe(false);
 });

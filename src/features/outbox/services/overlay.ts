@@ -58,10 +58,13 @@ function withVote(message: ShownMessage, userId: string, optionIndexes: number[]
 }
 
 function emptied(message: ShownMessage): ShownMessage {
-  const parts = { body: '', replyToId: null, replyTo: null, reactions: [], attachments: [] };
   return {
     ...message,
-    ...parts,
+    body: '',
+    replyToId: null,
+    replyTo: null,
+    reactions: [],
+    attachments: [],
     poll: null,
     editedAt: null,
     deleted: true,
@@ -71,7 +74,8 @@ function emptied(message: ShownMessage): ShownMessage {
 
 function withEntry(message: ShownMessage, entry: Entry, userId: string): ShownMessage {
   if (message.deleted) return message;
-  const marked = entry.failure ? { failedEntry: entry, ...message } : message;
+  const isFirstFailure = entry.failure && !message.failedEntry;
+  const marked = isFirstFailure ? { ...message, failedEntry: entry } : message;
   switch (entry.kind) {
     case 'edit':
       return { ...marked, body: entry.body, editedAt: toTime(entry.queuedAt) };
@@ -94,8 +98,9 @@ function withQuotedEntry(reply: ShownMessage, entry: Entry): ShownMessage {
   const { replyTo } = reply;
   if (!replyTo || replyTo.deleted || entry.failure) return reply;
   if (entry.kind === 'edit') return { ...reply, replyTo: { ...replyTo, body: entry.body } };
-  if (entry.kind === 'delete')
+  if (entry.kind === 'delete') {
     return { ...reply, replyTo: { ...replyTo, body: '', deleted: true } };
+  }
   return reply;
 }
 
@@ -150,12 +155,12 @@ export function showTimeline(timeline: Timeline, entries: Entry[], userId: strin
   return [...drawn, ...unsent].map((message) => showMessage(message, changes, userId));
 }
 
+/** `entries` are those of this conversation. */
 export function showConversation(
   conversation: Conversation,
-  allEntries: Entry[],
+  entries: Entry[],
   userId: string,
 ): Conversation {
-  const entries = allEntries.filter((entry) => entry.conversationId === conversation.id);
   if (entries.length === 0) return conversation;
 
   const readTimes = entries.filter((entry) => entry.kind === 'read').map(({ readAt }) => readAt);

@@ -69,12 +69,15 @@ describe('adding', () => {
     expect(add([thumbsUp, party], takenBack)).toEqual([party, takenBack]);
   });
 
-  test('a read marker replaces an earlier one, and never a later one', () => {
-    const earlier = anEntry(readUpTo(hello));
-    const later = anEntry(readUpTo(reply));
+  const earlierRead = anEntry(readUpTo(hello));
+  const laterRead = anEntry(readUpTo(reply));
 
-    expect(add([earlier], later)).toEqual([later]);
-    expect(add([later], earlier)).toContain(later);
+  test('a read marker replaces an earlier one', () => {
+    expect(add([earlierRead], laterRead)).toEqual([laterRead]);
+  });
+
+  test('a read marker never replaces a later one', () => {
+    expect(add([laterRead], earlierRead)).toContain(laterRead);
   });
 });
 
