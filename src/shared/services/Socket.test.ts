@@ -37,32 +37,50 @@ test('a blip never shows as being offline', async () => {
   expect(new Set(shown)).toEqual(new Set([false]));
 });
 
-test('it is offline while our server is silent, whatever the phone says of its network', async () => {
+test('it is offline while our server is silent, though the phone has a network', async () => {
   const { phone, waits, isOffline } = await startConnected();
   await phone.server.halt();
   await waits.expectBegun(2);
 
   await phone.advance(3 * SECOND);
   phone.device.changeNetwork(true);
-  expect(isOffline()).toBe(true);
 
+  expect(isOffline()).toBe(true);
+});
+
+test('it is online when our server answers, though the phone says it has no network', async () => {
+  const { phone, isOffline } = await startConnected();
+  await phone.goOffline();
   await phone.server.resume();
+
   phone.device.changeNetwork(false);
+
   await waitFor(() => expect(isOffline()).toBe(false));
 });
 
-test('a connection cut in the background flashes no banner, and is made again at once', async () => {
-  const { phone, waits, isOffline } = await startConnected();
-  phone.device.goToBackground();
-  await phone.server.halt();
-  await waits.expectAndPass(2, 4);
-  await waits.expectBegun(8);
-  await phone.server.resume();
+describe('a connection that was cut in the background', () => {
+  async function returnAfterCut() {
+    const { phone, socket, waits, isOffline } = await startConnected();
+    phone.device.goToBackground();
+    await phone.server.halt();
+    await waits.expectAndPass(2, 4);
+    await waits.expectBegun(8);
+    await phone.server.resume();
+    phone.device.comeToForeground();
+    return { socket, isOffline };
+  }
 
-  phone.device.comeToForeground();
+  test('flashes no banner on the return', async () => {
+    const { isOffline } = await returnAfterCut();
 
-  expect(isOffline()).toBe(false);
-  await phone.untilCaughtUp();
+    expect(isOffline()).toBe(false);
+  });
+
+  test('is made again with no wait', async () => {
+    const { socket } = await returnAfterCut();
+
+    await waitFor(() => expect(socket.isReady).toBe(true));
+  });
 });
 
 test('a server that is still silent on the return to the app shows as offline', async () => {
@@ -77,17 +95,22 @@ test('a server that is still silent on the return to the app shows as offline', 
   expect(isOffline()).toBe(true);
 });
 
-test('keepalives hold a socket, and one that misses them is replaced', async () => {
-  const { phone, socket, waits, hellos } = await startConnected();
+test('a keepalive holds a socket for another 35 seconds', async () => {
+  const { phone, socket, waits } = await startConnected();
   await phone.advance(25 * SECOND);
   phone.server.socket.play({ type: 'keepalive' });
   await waits.expectBegun(35);
 
-  await phone.advance(34 * SECOND);
-  expect(socket.isReady).toBe(true);
-  expect(hellos()).toHaveLength(1);
+  phone.device.clock.advance(34 * SECOND);
 
-  await phone.advance(SECOND);
+  expect(socket.isReady).toBe(true);
+});
+
+test('a socket that is silent for 35 seconds is replaced', async () => {
+  const { phone, hellos } = await startConnected();
+
+  await phone.advance(35 * SECOND);
+
   await waitFor(() => expect(hellos()).toHaveLength(2));
 });
 

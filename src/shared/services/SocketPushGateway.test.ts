@@ -33,22 +33,37 @@ test('after a drop it asks for what came after its last push', async () => {
   await expectAskedAfter(phone, 7);
 });
 
-test('its token and its place survive a restart', async () => {
+test('its token survives a restart', async () => {
   const { phone, token } = await gatewayAfterOnePush();
 
   await phone.restart();
 
   expect(await new SocketPushGateway(phone.services.client).register()).toBe(token);
+});
+
+test('after a restart it asks for what came after its last push', async () => {
+  const { phone } = await gatewayAfterOnePush();
+  await phone.restart();
+
+  await new SocketPushGateway(phone.services.client).register();
+
   await expectAskedAfter(phone, 7);
 });
 
-test('unregistering stops pushes and forgets the token', async () => {
-  const { phone, gateway, handler, token } = await gatewayAfterOnePush();
+test('unregistering stops pushes', async () => {
+  const { phone, gateway, handler } = await gatewayAfterOnePush();
 
   await gateway.unregister();
   phone.server.socket.play({ type: 'push', push });
   await new Promise((resolve) => phone.services.client.socket.on('push', resolve));
 
   expect(handler).toHaveBeenCalledTimes(1);
+});
+
+test('unregistering forgets the token', async () => {
+  const { gateway, token } = await gatewayAfterOnePush();
+
+  await gateway.unregister();
+
   expect(await gateway.register()).not.toBe(token);
 });

@@ -17,8 +17,12 @@ describe('a button', () => {
     expect(pressSave({ disabled: true })).not.toHaveBeenCalled();
   });
 
-  it('is busy while loading, and cannot submit twice', () => {
+  it('cannot submit again while loading', () => {
     expect(pressSave({ loading: true })).not.toHaveBeenCalled();
+  });
+
+  it('tells a screen reader that it is loading', () => {
+    render(<Button label="Save" loading />);
     expect(screen.getByRole('button')).toBeBusy();
   });
 });

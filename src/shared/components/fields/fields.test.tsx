@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, PasswordField, SearchField } from '..';
@@ -19,20 +19,22 @@ function PasswordForm({ onSave = jest.fn() }) {
 
 const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
+const save = () => act(async () => press('Save'));
+
 describe('a field in a form', () => {
   it('hands what was typed to the form', async () => {
     const onSave = jest.fn();
     renderWithKit(<PasswordForm onSave={onSave} />);
     fireEvent.changeText(screen.getByLabelText('Password'), 'lake on saturday');
-    press('Save');
-    await waitFor(() => expect(onSave).toHaveBeenCalledWith({ password: 'lake on saturday' }));
+    await save();
+    expect(onSave).toHaveBeenCalledWith({ password: 'lake on saturday' });
   });
 
   it('shows its error in place of its hint', async () => {
     renderWithKit(<PasswordForm />);
     expect(screen.getByText('Ten or more.')).toBeOnTheScreen();
-    press('Save');
-    expect(await screen.findByRole('alert')).toHaveTextContent('Too short.');
+    await save();
+    expect(screen.getByRole('alert')).toHaveTextContent('Too short.');
     expect(screen.queryByText('Ten or more.')).toBeNull();
   });
 
