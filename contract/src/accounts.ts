@@ -26,11 +26,11 @@ export interface SignedIn {
 
 const { min, max } = LIMITS.password;
 
-export const newPasswordSchema = storableTextSchema
+const newPasswordSchema = storableTextSchema
   .refine((password) => textLength(password) >= min, `Use at least ${min} characters.`)
   .refine((password) => textLength(password) <= max, `Use at most ${max} characters.`);
 
-export const typedPasswordSchema = storableTextSchema.min(1, 'Enter your password.');
+const typedPasswordSchema = storableTextSchema.min(1, 'Enter your password.');
 
 export const inviteCodeSchema = storableTextSchema.transform(normalizeInviteCode);
 

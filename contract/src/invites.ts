@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { serverSchema } from './server';
 import { visibleText, wholeNumberSchema } from './values';
 
 export const INVITE_CODE_LENGTH = 12;
@@ -31,8 +30,6 @@ export const createInviteSchema = z.object({
   maxUses: wholeNumberSchema(LIMITS.inviteUses),
 });
 export type CreateInviteRequest = z.infer<typeof createInviteSchema>;
-
-export const inviteCheckSchema = z.object({ server: serverSchema });
 
 /** Drops spaces and every kind of dash, since keyboards turn a hyphen into longer ones. */
 export function normalizeInviteCode(typed: string): string {

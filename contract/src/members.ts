@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { lineSchema } from './values';
 
-export const roleSchema = z.enum(['host', 'member'], 'A role is "host" or "member".');
+const roleSchema = z.enum(['host', 'member'], 'A role is "host" or "member".');
 export type Role = z.infer<typeof roleSchema>;
 
 export interface User {

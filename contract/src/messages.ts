@@ -101,7 +101,7 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const changesQuerySchema = z.object({ since: z.string('Give the cursor to start from.') });
 
-export const EDIT_WINDOW = DAY;
+const EDIT_WINDOW = DAY;
 
 export function isWithinEditWindow(message: Pick<Message, 'createdAt'>, now: number): boolean {
   return now - Date.parse(message.createdAt) <= EDIT_WINDOW;

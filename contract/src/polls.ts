@@ -7,7 +7,7 @@ export const POLL_LIMITS = {
   options: { min: 2, max: 10 },
 } as const;
 
-export interface Vote {
+interface Vote {
   userId: string;
   optionIndexes: number[];
 }

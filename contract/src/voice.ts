@@ -53,7 +53,7 @@ export interface CallToken {
  * - `watch` receives the shared screen. Keep one only while the session has a `sharerId` and this
  *   client's `voice` is connected, and make a new one when either comes back.
  */
-export const callRoleSchema = z.enum(['voice', 'share', 'watch']);
+const callRoleSchema = z.enum(['voice', 'share', 'watch']);
 export type CallRole = z.infer<typeof callRoleSchema>;
 
 export type CallCloseReason =

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useClient, type Client } from '../services/client';
 
-export interface LoadAttempt {
+interface LoadAttempt {
   /** For the view's `key`, so that each attempt starts afresh. */
   number: number;
   /** It stays the same through an attempt, so that a renewal restarts no video. */

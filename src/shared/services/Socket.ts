@@ -19,7 +19,7 @@ const SILENCE_LIMIT = KEEPALIVE_INTERVAL + 10 * SECOND;
 /** Long enough for the first retry, so that a blip never shows as being offline. */
 const OFFLINE_GRACE = retryDelay(1) + SECOND;
 
-export interface SocketState {
+interface SocketState {
   isReady: boolean;
   /** Our server has not answered for a while, whatever the phone says about its network. */
   isOffline: boolean;

@@ -6,7 +6,7 @@ import { avatarColorsFor, firstLetterOf } from './avatarLook';
 
 const LETTER_SHARE = 0.4;
 
-export interface AvatarProps {
+interface AvatarProps {
   userId: string;
   name: string;
   size?: number;

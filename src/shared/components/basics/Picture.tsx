@@ -4,7 +4,7 @@ import { useLoadAttempt } from '../../hooks/useLoadAttempt';
 import { remoteOf, useClient } from '../../services';
 
 /** A route on the server, such as `/avatars/<key>`, or a file on the phone. */
-export type PictureAddress = { route: string } | { path: string };
+type PictureAddress = { route: string } | { path: string };
 
 interface PictureProps {
   address: PictureAddress;

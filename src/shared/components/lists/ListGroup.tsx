@@ -15,14 +15,10 @@ export function ListGroup({ children, className }: ListGroupProps): ReactElement
     <Card padded={false} className={clsx('px-4', className)}>
       {Children.map(rows, (row, index) => (
         <>
-          {index > 0 && <Separator />}
+          {index > 0 && <View className="h-px bg-card-outline" />}
           {row}
         </>
       ))}
     </Card>
   );
-}
-
-export function Separator(): ReactElement {
-  return <View className="h-px bg-card-outline" />;
 }
