@@ -13,7 +13,7 @@ const RETRY_DELAY = 2 * SECOND;
 /** A closing page has no time to refresh before it signs out, so its token must always be good. */
 const REFRESH_INTERVAL = 20 * MINUTE;
 
-export interface SocketListeners {
+interface SocketListeners {
   onFrame: (frame: ServerFrame) => void;
   onDown: () => void;
   onSessionEnded: (message: string) => void;

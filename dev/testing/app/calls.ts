@@ -1,4 +1,10 @@
-import type { CallRole, ServerFrame, User, VoiceSession } from '@porchlight/contract';
+import type {
+  CallCloseReason,
+  CallRole,
+  ServerFrame,
+  User,
+  VoiceSession,
+} from '@porchlight/contract';
 import { act, waitFor } from '@testing-library/react-native';
 import type { MediaTrack } from '../../../src/shared/device/calls';
 import type { FakePeer } from '../../standIns/FakePeer';
@@ -9,6 +15,8 @@ import type { TestPhone } from './TestPhone';
 export interface TestConnection {
   connectionId: string;
   peer: FakePeer<MediaTrack>;
+  /** The server ends it. */
+  close: (reason: CallCloseReason) => Promise<void>;
 }
 
 export function aSession(people: User[], fields: Partial<VoiceSession> = {}): VoiceSession {
@@ -39,12 +47,17 @@ export function announceCall(
   return deliver(phone, { type: 'voice.session', session: aSession(people, fields) });
 }
 
+export function announceSpeakers(phone: TestPhone, people: User[]): Promise<void> {
+  const speakingIds = people.map(({ id }) => id);
+  return deliver(phone, { type: 'voice.speaking', conversationId: general.id, speakingIds });
+}
+
 export function giveCallTokens({ server }: TestPhone): void {
   server.answer('post', '/conversations/:id/call-token', () => ({ token: 'token' }));
 }
 
 /** The ids of the connections that the app has asked for, oldest first. */
-export function connectionsAskedFor({ server }: TestPhone, role: CallRole): string[] {
+function connectionsAskedFor({ server }: TestPhone, role: CallRole): string[] {
   return server.socket.received.flatMap((frame) =>
     frame.type === 'call.connect' && frame.role === role ? [frame.connectionId] : [],
   );
@@ -70,7 +83,11 @@ export async function acceptConnection(
   const peer = phone.device.calls.peers.at(-1);
   if (!peer) throw new Error('The app made no connection.');
   await act(() => Promise.resolve(peer.become('connected')));
-  return { connectionId, peer };
+  return {
+    connectionId,
+    peer,
+    close: (reason) => deliver(phone, { type: 'call.closed', connectionId, reason }),
+  };
 }
 
 export async function untilSentFrame({ server }: TestPhone, fields: object): Promise<void> {

@@ -1,18 +1,15 @@
-import { createFakeRelay } from '../../../../dev/standIns/fakeRelay';
-import { callsSeenBy, callTokenFor, dial, joinCall } from '../../../../dev/testing/calls/TestCall';
-import { serverForEachTest, TEST_PASSWORD, type TestMember } from '../../../../dev/testing/server';
+import { generalCallForEachTest } from '../../../../dev/testing/calls/generalCallForEachTest';
+import { callsSeenBy, callTokenFor, joinCall } from '../../../../dev/testing/calls/TestCall';
+import { TEST_PASSWORD, type TestMember } from '../../../../dev/testing/server';
 
-const relay = createFakeRelay();
-const server = serverForEachTest({ relay });
+const { server, relay, dial, enter, speak } = generalCallForEachTest();
 let maya: TestMember;
-let roomId: string;
 
 beforeEach(async () => {
   maya = await server.join('maya');
-  roomId = server.general.id;
 });
 
-const archive = () => server.host.patch(`/conversations/${roomId}`, { archived: true });
+const archive = () => server.host.patch(`/conversations/${server.general.id}`, { archived: true });
 
 test.each([
   ['signing out', () => maya.delete('/sessions/current')],
@@ -20,7 +17,7 @@ test.each([
   ['deleting the account', () => maya.delete('/account', { password: TEST_PASSWORD })],
   ['archiving the room', archive],
 ])('%s ends the sound at once', async (_cause, act) => {
-  await joinCall(maya, roomId);
+  await enter(maya);
 
   await act();
 
@@ -30,8 +27,8 @@ test.each([
 
 test("signing out on a computer leaves the member's phone in the call", async () => {
   const computer = await server.signIn(maya);
-  await joinCall(maya, roomId);
-  await joinCall(computer, roomId, { role: 'share' });
+  await enter(maya);
+  await enter(computer, { role: 'share' });
 
   await computer.delete('/sessions/current');
 
@@ -41,16 +38,16 @@ test("signing out on a computer leaves the member's phone in the call", async ()
 test('an archived room gives no call token', async () => {
   await archive();
 
-  const { status, body } = await maya.post(`/conversations/${roomId}/call-token`);
+  const { status, body } = await maya.post(`/conversations/${server.general.id}/call-token`);
 
   expect([status, body.error.code]).toEqual([409, 'read_only']);
 });
 
 test('a token from before the room was archived opens nothing', async () => {
-  const token = await callTokenFor(maya, roomId);
+  const token = await callTokenFor(maya, server.general.id);
   await archive();
 
-  expect(await (await dial(maya, roomId, { token })).closeReason()).toBe('ended');
+  expect(await (await dial(maya, { token })).closeReason()).toBe('ended');
 });
 
 describe("a DM's call", () => {
@@ -84,7 +81,7 @@ describe("a DM's call", () => {
     const outside = await server.host.connect();
 
     const call = await joinCall(maya, dmId);
-    relay.emit({ type: 'speaking', connectionId: await call.relayId(), speaking: true });
+    await speak(call);
     await joinCall(theo, dmId, { role: 'share' });
     await call.leave();
 

@@ -1,21 +1,18 @@
 import { SECOND } from '@porchlight/contract';
-import { createFakeRelay } from '../../../../dev/standIns/fakeRelay';
-import { callsSeenBy, dial, joinCall } from '../../../../dev/testing/calls/TestCall';
-import { serverForEachTest, type TestMember } from '../../../../dev/testing/server';
+import { generalCallForEachTest } from '../../../../dev/testing/calls/generalCallForEachTest';
+import { callsSeenBy } from '../../../../dev/testing/calls/TestCall';
+import type { TestMember } from '../../../../dev/testing/server';
 import { SEAT_HELD_FOR } from './Usher';
 
-const relay = createFakeRelay();
-const server = serverForEachTest({ relay });
+const { server, relay, dial, enter, lose } = generalCallForEachTest();
 let maya: TestMember;
-let roomId: string;
 
 beforeEach(async () => {
   maya = await server.join('maya');
-  roomId = server.general.id;
 });
 
 test('a dropped socket leaves the call as it was', async () => {
-  const call = await joinCall(maya, roomId);
+  const call = await enter(maya);
 
   await call.socket.close();
   await server.advance(120 * SECOND);
@@ -25,7 +22,7 @@ test('a dropped socket leaves the call as it was', async () => {
 });
 
 test("a session's new socket controls the connection that its old one made", async () => {
-  const call = await joinCall(maya, roomId);
+  const call = await enter(maya);
   await call.socket.close();
 
   await call.leave(await maya.connect());
@@ -34,10 +31,10 @@ test("a session's new socket controls the connection that its old one made", asy
 });
 
 test('nobody else notices a member changing networks', async () => {
-  await joinCall(maya, roomId);
+  await enter(maya);
   const onlooker = await server.host.connect();
 
-  await joinCall(maya, roomId, { resuming: true });
+  await enter(maya, { resuming: true });
   await server.advance(SEAT_HELD_FOR);
 
   expect(await onlooker.received('voice.session')).toEqual([]);
@@ -45,27 +42,27 @@ test('nobody else notices a member changing networks', async () => {
 });
 
 test('a member leaves within 15 s of the relay finding their connection dead', async () => {
-  const call = await joinCall(maya, roomId);
+  const call = await enter(maya);
 
-  relay.emit({ type: 'lost', connectionId: await call.relayId() });
+  await lose(call);
   await server.advance(15 * SECOND);
 
   expect(await callsSeenBy(server.host)).toEqual([]);
 });
 
 test('trying again without getting through does not keep the place', async () => {
-  await joinCall(maya, roomId);
+  await enter(maya);
   relay.crash();
   await server.advance(SEAT_HELD_FOR - SECOND);
 
-  await dial(maya, roomId, { resuming: true });
+  await dial(maya, { resuming: true });
   await server.advance(SECOND);
 
   expect(await callsSeenBy(server.host)).toEqual([]);
 });
 
 test('a crash of the relay tells each client to connect again', async () => {
-  const calls = [await joinCall(maya, roomId), await joinCall(server.host, roomId)];
+  const calls = [await enter(maya), await enter(server.host)];
 
   relay.crash();
 
@@ -73,21 +70,21 @@ test('a crash of the relay tells each client to connect again', async () => {
 });
 
 test('a call is the same after its members come back from a crash of the relay', async () => {
-  await joinCall(maya, roomId);
-  await joinCall(server.host, roomId);
+  await enter(maya);
+  await enter(server.host);
   const before = await callsSeenBy(maya);
 
   relay.crash();
   await server.advance(5 * SECOND);
-  await joinCall(server.host, roomId, { resuming: true });
-  await joinCall(maya, roomId, { resuming: true });
+  await enter(server.host, { resuming: true });
+  await enter(maya, { resuming: true });
   await server.advance(SEAT_HELD_FOR);
 
   expect(await callsSeenBy(maya)).toEqual(before);
 });
 
 test('a restarted server tells a client that its connection is gone', async () => {
-  const call = await joinCall(maya, roomId);
+  const call = await enter(maya);
   await server.restart();
   const socket = await maya.connect();
 
@@ -97,18 +94,18 @@ test('a restarted server tells a client that its connection is gone', async () =
 });
 
 test('a member resumes their call on a restarted server', async () => {
-  await joinCall(maya, roomId);
+  await enter(maya);
   await server.restart();
 
-  await joinCall(maya, roomId, { resuming: true });
+  await enter(maya, { resuming: true });
 
   expect(await callsSeenBy(maya)).toMatchObject([{ participantIds: [maya.id] }]);
 });
 
 test('joining from a second phone moves the member there', async () => {
-  const first = await joinCall(maya, roomId);
+  const first = await enter(maya);
 
-  const second = await joinCall(await server.signIn(maya), roomId);
+  const second = await enter(await server.signIn(maya));
 
   expect(await first.closeReason()).toBe('moved');
   expect([...relay.connections.keys()]).toEqual([await second.relayId()]);
@@ -116,10 +113,10 @@ test('joining from a second phone moves the member there', async () => {
 });
 
 test('a phone that missed being moved does not come back by itself', async () => {
-  await joinCall(maya, roomId);
-  await (await joinCall(await server.signIn(maya), roomId)).leave();
+  await enter(maya);
+  await (await enter(await server.signIn(maya))).leave();
 
-  const call = await dial(maya, roomId, { resuming: true });
+  const call = await dial(maya, { resuming: true });
 
   expect(await call.closeReason()).toBe('moved');
 });

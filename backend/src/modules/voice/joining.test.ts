@@ -1,25 +1,22 @@
-import { createFakeRelay } from '../../../../dev/standIns/fakeRelay';
-import { callsSeenBy, callTokenFor, dial, joinCall } from '../../../../dev/testing/calls/TestCall';
-import { serverForEachTest, type TestMember } from '../../../../dev/testing/server';
+import { generalCallForEachTest } from '../../../../dev/testing/calls/generalCallForEachTest';
+import { callsSeenBy, callTokenFor, joinCall } from '../../../../dev/testing/calls/TestCall';
+import type { TestMember } from '../../../../dev/testing/server';
 import { CALL_TOKEN_LIFETIME } from './CallTokens';
 
-const relay = createFakeRelay();
-const server = serverForEachTest({ relay });
+const { server, dial, enter, speak } = generalCallForEachTest();
 let maya: TestMember;
-let roomId: string;
 
 beforeEach(async () => {
   maya = await server.join('maya');
-  roomId = server.general.id;
 });
 
 test('a call lists its participants in the order in which they came', async () => {
-  await joinCall(maya, roomId);
-  await joinCall(server.host, roomId, { muted: true });
+  await enter(maya);
+  await enter(server.host, { muted: true });
 
   expect(await callsSeenBy(maya)).toEqual([
     {
-      conversationId: roomId,
+      conversationId: server.general.id,
       participantIds: [maya.id, server.host.id],
       mutedIds: [server.host.id],
       sharerId: null,
@@ -31,20 +28,20 @@ test('a call lists its participants in the order in which they came', async () =
 test('someone outside the call is told when it starts and when it ends', async () => {
   const socket = await server.host.connect();
 
-  await (await joinCall(maya, roomId)).leave();
+  await (await enter(maya)).leave();
 
   const frames = await socket.received('voice.session');
   expect(frames.map(({ session }) => session.participantIds)).toEqual([[maya.id], []]);
 });
 
 test('a join that has not connected shows to nobody', async () => {
-  await dial(maya, roomId);
+  await dial(maya);
 
   expect(await callsSeenBy(server.host)).toEqual([]);
 });
 
 test('muting shows to the others', async () => {
-  const call = await joinCall(maya, roomId);
+  const call = await enter(maya);
 
   await call.sendState(true);
 
@@ -53,18 +50,18 @@ test('muting shows to the others', async () => {
 
 test('only those in the call are told who is speaking', async () => {
   const outside = await server.host.connect();
-  const call = await joinCall(maya, roomId);
+  const call = await enter(maya);
 
-  relay.emit({ type: 'speaking', connectionId: await call.relayId(), speaking: true });
+  await speak(call);
 
   expect((await call.socket.next('voice.speaking')).speakingIds).toEqual([maya.id]);
   expect(await outside.received('voice.speaking')).toEqual([]);
 });
 
 test('someone who leaves in mid-sentence stops showing as speaking', async () => {
-  const listener = await joinCall(server.host, roomId);
-  const call = await joinCall(maya, roomId);
-  relay.emit({ type: 'speaking', connectionId: await call.relayId(), speaking: true });
+  const listener = await enter(server.host);
+  const call = await enter(maya);
+  await speak(call);
 
   await call.leave();
 
@@ -74,7 +71,7 @@ test('someone who leaves in mid-sentence stops showing as speaking', async () =>
 
 test('joining another call leaves the first', async () => {
   const trips = await server.host.createRoom('Trips');
-  await joinCall(maya, roomId);
+  await enter(maya);
 
   await joinCall(maya, trips.id);
 
@@ -82,7 +79,7 @@ test('joining another call leaves the first', async () => {
 });
 
 test("nobody can end another member's connection", async () => {
-  const call = await joinCall(maya, roomId);
+  const call = await enter(maya);
 
   await call.leave(await server.host.connect());
 
@@ -91,23 +88,23 @@ test("nobody can end another member's connection", async () => {
 
 describe('a call token', () => {
   test('works once', async () => {
-    const token = await callTokenFor(maya, roomId);
-    await joinCall(maya, roomId, { token });
+    const token = await callTokenFor(maya, server.general.id);
+    await enter(maya, { token });
 
-    expect(await (await dial(maya, roomId, { token })).closeReason()).toBe('lost');
+    expect(await (await dial(maya, { token })).closeReason()).toBe('lost');
   });
 
   test('expires', async () => {
-    const token = await callTokenFor(maya, roomId);
+    const token = await callTokenFor(maya, server.general.id);
     await server.advance(CALL_TOKEN_LIFETIME);
 
-    expect(await (await dial(maya, roomId, { token })).closeReason()).toBe('lost');
+    expect(await (await dial(maya, { token })).closeReason()).toBe('lost');
   });
 
   test('is no good to another member', async () => {
-    const token = await callTokenFor(maya, roomId);
+    const token = await callTokenFor(maya, server.general.id);
 
-    expect(await (await dial(server.host, roomId, { token })).closeReason()).toBe('lost');
+    expect(await (await dial(server.host, { token })).closeReason()).toBe('lost');
   });
 });
 
@@ -115,15 +112,17 @@ describe('a call of 25', () => {
   let earlyToken: string;
 
   beforeEach(async () => {
-    earlyToken = await callTokenFor(server.host, roomId);
-    await joinCall(maya, roomId);
+    earlyToken = await callTokenFor(server.host, server.general.id);
+    await enter(maya);
     for (let count = 2; count <= 25; count += 1) {
-      await joinCall(await server.join(`friend${count}`), roomId);
+      await enter(await server.join(`friend${count}`));
     }
   });
 
   test('refuses the next person, and says why', async () => {
-    const { status, body } = await server.host.post(`/conversations/${roomId}/call-token`);
+    const { status, body } = await server.host.post(
+      `/conversations/${server.general.id}/call-token`,
+    );
 
     expect(status).toBe(409);
     expect(body.error).toEqual({
@@ -133,13 +132,13 @@ describe('a call of 25', () => {
   });
 
   test('refuses someone who got a token before it filled', async () => {
-    const call = await dial(server.host, roomId, { token: earlyToken });
+    const call = await dial(server.host, { token: earlyToken });
 
     expect(await call.closeReason()).toBe('full');
   });
 
   test('lets one of the 25 reconnect', async () => {
-    const call = await joinCall(maya, roomId, { resuming: true });
+    const call = await enter(maya, { resuming: true });
 
     expect(await call.closeReason()).toBeNull();
   });

@@ -1,23 +1,20 @@
-import { createFakeRelay } from '../../../../dev/standIns/fakeRelay';
-import { callsSeenBy, dial, joinCall } from '../../../../dev/testing/calls/TestCall';
-import { serverForEachTest, type TestMember } from '../../../../dev/testing/server';
+import { generalCallForEachTest } from '../../../../dev/testing/calls/generalCallForEachTest';
+import { callsSeenBy } from '../../../../dev/testing/calls/TestCall';
+import type { TestMember } from '../../../../dev/testing/server';
 import { SEAT_HELD_FOR } from './Usher';
 
-const relay = createFakeRelay();
-const server = serverForEachTest({ relay });
+const { server, relay, dial, enter, lose } = generalCallForEachTest();
 let maya: TestMember;
-let roomId: string;
 
 beforeEach(async () => {
   maya = await server.join('maya');
-  roomId = server.general.id;
 });
 
-const share = () => joinCall(maya, roomId, { role: 'share' });
+const share = () => enter(maya, { role: 'share' });
 
 async function joinAndWatch() {
-  const voice = await joinCall(server.host, roomId);
-  return { voice, watch: await joinCall(server.host, roomId, { role: 'watch' }) };
+  const voice = await enter(server.host);
+  return { voice, watch: await enter(server.host, { role: 'watch' }) };
 }
 
 test('a sharer whose phone is not in the call is a muted participant', async () => {
@@ -30,7 +27,7 @@ test('a sharer whose phone is not in the call is a muted participant', async () 
 
 test('a sharer who also talks from a phone is listed once', async () => {
   await share();
-  await joinCall(await server.signIn(maya), roomId);
+  await enter(await server.signIn(maya));
 
   expect(await callsSeenBy(server.host)).toMatchObject([
     { participantIds: [maya.id], mutedIds: [], sharerId: maya.id },
@@ -40,7 +37,7 @@ test('a sharer who also talks from a phone is listed once', async () => {
 test('one screen is shared at a time', async () => {
   await share();
 
-  const second = await dial(server.host, roomId, { role: 'share' });
+  const second = await dial(server.host, { role: 'share' });
 
   expect(await second.closeReason()).toBe('screen_taken');
 });
@@ -48,7 +45,7 @@ test('one screen is shared at a time', async () => {
 test('someone else can share once the sharer has stopped', async () => {
   await (await share()).leave();
 
-  await joinCall(server.host, roomId, { role: 'share' });
+  await enter(server.host, { role: 'share' });
 
   expect(await callsSeenBy(maya)).toMatchObject([{ sharerId: server.host.id }]);
 });
@@ -66,7 +63,7 @@ test('watchers are told when the sharer vanishes', async () => {
   const sharer = await share();
   const { watch } = await joinAndWatch();
 
-  relay.emit({ type: 'lost', connectionId: await sharer.relayId() });
+  await lose(sharer);
   await server.advance(SEAT_HELD_FOR);
 
   expect(await watch.closeReason()).toBe('sharing_ended');
@@ -75,7 +72,7 @@ test('watchers are told when the sharer vanishes', async () => {
 test('nobody watches without being in the call', async () => {
   await share();
 
-  const watch = await dial(server.host, roomId, { role: 'watch' });
+  const watch = await dial(server.host, { role: 'watch' });
 
   expect(await watch.closeReason()).toBe('sharing_ended');
 });

@@ -7,7 +7,7 @@ import { mediaFor } from './media';
 
 const DEAD_STATES = ['disconnected', 'failed', 'closed'];
 
-export interface ConnectionListeners {
+interface ConnectionListeners {
   onOpen: () => void;
   onPacket: (packet: Buffer) => void;
   onLost: () => void;

@@ -5,7 +5,7 @@ const TCP_PREFERENCE = 90;
 const CANDIDATE_LINES = /^a=(candidate:|end-of-candidates).*\r?\n?/gm;
 const FIRST_MID_LINE = /^a=mid:.*\r\n/m;
 
-export type LookUp = (domain: string) => Promise<{ address: string }[]>;
+type LookUp = (domain: string) => Promise<{ address: string }[]>;
 
 /**
  * The hosts to offer, best first. The name is looked up for every offer, because a home's address

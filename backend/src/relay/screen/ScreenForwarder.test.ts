@@ -42,13 +42,20 @@ function heavyLossReport() {
   return new RtcpRrPacket({ reports: [report] }).serialize();
 }
 
-test("a viewer's stream begins with a keyframe, under the SSRC that it was offered", () => {
+test("a viewer's stream begins with a keyframe", () => {
   const viewer = watch();
 
   sharer.receive(picturePacket(1), 0);
   sendFrames(2, 3);
 
   expect(viewer.sent.map(sequenceOf)).toEqual([2, 3]);
+});
+
+test('a viewer gets packets under the SSRC that it was offered', () => {
+  const viewer = watch();
+
+  sendFrames(1, 2);
+
   expect(viewer.sent.map(ssrcOf)).toEqual([SCREEN_SSRC, SCREEN_SSRC]);
 });
 

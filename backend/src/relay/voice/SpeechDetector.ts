@@ -3,7 +3,7 @@ import { SILENCE } from '../packets/rtp';
 /** In dBov. */
 const SPEECH_THRESHOLD = -45;
 /** Bridges the gaps between words. */
-export const SPEECH_HOLD = 400;
+const SPEECH_HOLD = 400;
 /** Each packet moves the loudness this share of the way to its own level. */
 const SMOOTHING = 0.2;
 

@@ -1,18 +1,18 @@
 import { SECOND } from '@porchlight/contract';
 import { act, screen } from '@testing-library/react-native';
-import { deliver, joinCall } from '../../../../dev/testing/app/calls';
+import { announceSpeakers, joinCall, type TestConnection } from '../../../../dev/testing/app/calls';
 import { pressButton } from '../../../../dev/testing/app/forms';
 import { pressTab } from '../../../../dev/testing/app/people';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import type { TestPhone } from '../../../../dev/testing/app/TestPhone';
-import { general, sam, theo } from '../../../../dev/testing/fixtures';
+import { sam, theo } from '../../../../dev/testing/fixtures';
 
 let phone: TestPhone;
-let connectionId: string;
+let connection: TestConnection;
 
 beforeEach(async () => {
   phone = await renderApp();
-  ({ connectionId } = await joinCall(phone));
+  connection = await joinCall(phone);
 });
 
 it('leads back to the call from another tab', async () => {
@@ -24,9 +24,7 @@ it('leads back to the call from another tab', async () => {
 });
 
 it('names the friend who is speaking', async () => {
-  const speakingIds = [sam.id, theo.id];
-
-  await deliver(phone, { type: 'voice.speaking', conversationId: general.id, speakingIds });
+  await announceSpeakers(phone, [sam, theo]);
 
   expect(screen.getByText('Theo is speaking')).toBeVisible();
 });
@@ -39,7 +37,7 @@ it('goes when the member leaves', async () => {
 
 it('says why the call ended once the phone is unlocked', async () => {
   await act(() => Promise.resolve(phone.device.goToBackground()));
-  await deliver(phone, { type: 'call.closed', connectionId, reason: 'moved' });
+  await connection.close('moved');
   await phone.advance(15 * SECOND);
 
   await act(() => Promise.resolve(phone.device.comeToForeground()));

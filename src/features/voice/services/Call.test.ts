@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { refuse } from '../../../../dev/standIns/server/refuse';
 import {
   acceptConnection,
-  deliver,
+  announceSpeakers,
   giveCallTokens,
   joinCall,
   untilSentFrame,
@@ -99,7 +99,8 @@ it('waits for the foreground before it takes the microphone', async () => {
   const openMicrophone = jest.spyOn(phone.device.calls, 'openMicrophone');
   join();
   phone.device.goToBackground();
-  await deliver(phone, { type: 'voice.speaking', conversationId: general.id, speakingIds: [] });
+  // By the time that a frame has come, joining has gone as far as it will.
+  await announceSpeakers(phone, []);
   expect(openMicrophone).not.toHaveBeenCalled();
 
   phone.device.comeToForeground();

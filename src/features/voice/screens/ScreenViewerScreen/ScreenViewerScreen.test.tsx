@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import {
   acceptConnection,
   announceCall,
-  deliver,
   enterVoiceRoom,
+  type TestConnection,
 } from '../../../../../dev/testing/app/calls';
 import { pressButton } from '../../../../../dev/testing/app/forms';
 import { renderApp } from '../../../../../dev/testing/app/renderApp';
@@ -12,13 +12,13 @@ import type { TestPhone } from '../../../../../dev/testing/app/TestPhone';
 import { maya, sam } from '../../../../../dev/testing/fixtures';
 
 let phone: TestPhone;
-let connectionId: string;
+let connection: TestConnection;
 
 const viewer = () => screen.queryByRole('heading', { name: 'Maya’s screen' });
 
 beforeEach(async () => {
   phone = await renderApp();
-  ({ connectionId } = await enterVoiceRoom(phone, [maya]));
+  connection = await enterVoiceRoom(phone, [maya]);
   await announceCall(phone, [maya, sam], { sharerId: maya.id });
   await acceptConnection(phone, 'watch');
   await pressButton('Maya is sharing a screen, Watch');
@@ -41,7 +41,7 @@ it('closes with "Sharing ended." when the sharer stops', async () => {
 });
 
 it('gives the sharer ten seconds to come back after a restart of the server', async () => {
-  await deliver(phone, { type: 'call.closed', connectionId, reason: 'lost' });
+  await connection.close('lost');
   await announceCall(phone, [sam]);
   await acceptConnection(phone);
 
@@ -53,7 +53,7 @@ it('gives the sharer ten seconds to come back after a restart of the server', as
 });
 
 it('closes together with Voice Room when the call ends', async () => {
-  await deliver(phone, { type: 'call.closed', connectionId, reason: 'ended' });
+  await connection.close('ended');
 
   expect(await screen.findByRole('tab', { name: 'Rooms' })).toBeVisible();
 });
