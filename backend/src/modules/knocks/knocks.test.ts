@@ -28,18 +28,23 @@ beforeEach(async () => {
 const knocksOf = async (member: TestMember) =>
   (await bodyOf<KnockList>(member.get('/knocks'))).knocks;
 
-/** Sam has knocked on Maya, and both sockets have heard of it. */
-async function knockWithBothConnected() {
-  const [samSocket, mayaSocket] = [await sam.connect(), await maya.connect()];
+/** Sam has knocked on Maya, and each socket has heard of it exactly once. */
+async function deliverKnock() {
+  const samSocket = await sam.connect();
   const sent = await bodyOf<Knock>(knock(sam, maya).expect(201));
-  const frames = [await samSocket.next('knock'), await mayaSocket.next('knock')];
-  return { sent, id: sent.id, samSocket, mayaSocket, frames };
+  // A socket that opens just before a knock may get it twice: as news, and as one that waited.
+  const mayaSocket = await maya.connect();
+  await Promise.all([samSocket.next('knock'), mayaSocket.next('knock')]);
+  return { sent, id: sent.id, samSocket, mayaSocket };
 }
 
 describe('a knock', () => {
   test("reaches both people, with the server's time", async () => {
-    const { id, frames } = await knockWithBothConnected();
+    const sockets = [await sam.connect(), await maya.connect()];
 
+    const { id } = await bodyOf<Knock>(knock(sam, maya));
+
+    const frames = await Promise.all(sockets.map((socket) => socket.next('knock')));
     const now = toTime(server.clock.now());
     const sent = {
       id,
@@ -62,7 +67,7 @@ describe('a knock', () => {
   });
 
   test('sent again with the same id arrives once', async () => {
-    const { sent, mayaSocket } = await knockWithBothConnected();
+    const { sent, mayaSocket } = await deliverKnock();
 
     await knock(sam, maya, sent.id).expect(200, sent);
 
@@ -75,10 +80,12 @@ describe('a knock', () => {
     expect(await outcomeOf(knock(maya, sam, id))).toBe('409 conflict id');
   });
 
-  test('needs another member to knock on', async () => {
-    expect(await outcomeOf(knock(sam, sam))).toBe('422 invalid toId');
-    expect(await outcomeOf(knock(sam, { id: randomUUID() }))).toBe('422 invalid toId');
-    expect(await outcomeOf(knock(sam, { id: 'maya' }))).toBe('422 invalid toId');
+  test.each([
+    ['oneself', () => sam.id],
+    ['someone who is not a member', () => randomUUID()],
+    ['a name in place of an id', () => 'maya'],
+  ])('on %s is refused', async (_whom, idOf) => {
+    expect(await outcomeOf(knock(sam, { id: idOf() }))).toBe('422 invalid toId');
   });
 
   test('waits for a friend who is not connected, through a restart too', async () => {
@@ -131,10 +138,15 @@ describe('a second knock', () => {
     expect(await outcomeOf(knock(sam, maya))).toBe('201');
   });
 
-  test('is allowed at once on another friend, or in return', async () => {
+  test('is allowed at once on another friend', async () => {
     await knock(sam, maya).expect(201);
 
     expect(await outcomeOf(knock(sam, await server.join('theo')))).toBe('201');
+  });
+
+  test('is allowed at once in return', async () => {
+    await knock(sam, maya).expect(201);
+
     expect(await outcomeOf(knock(maya, sam))).toBe('201');
   });
 
@@ -146,21 +158,26 @@ describe('a second knock', () => {
 });
 
 describe('an answer', () => {
-  test.each(['here', 'not_now'] as const)(
-    'of %s reaches both people, and opens no conversation',
-    async (reply) => {
-      const { id, samSocket, mayaSocket } = await knockWithBothConnected();
+  test.each(['here', 'not_now'] as const)('of %s reaches both people', async (reply) => {
+    const { id, samSocket, mayaSocket } = await deliverKnock();
 
-      mayaSocket.send({ type: 'knock.reply', id, reply });
+    mayaSocket.send({ type: 'knock.reply', id, reply });
 
-      expect((await samSocket.next('knock')).knock).toMatchObject({ id, reply });
-      expect((await mayaSocket.next('knock')).knock).toMatchObject({ id, reply });
-      expect(await server.query("select from conversations where kind = 'dm'")).toEqual([]);
-    },
-  );
+    expect((await samSocket.next('knock')).knock).toMatchObject({ id, reply });
+    expect((await mayaSocket.next('knock')).knock).toMatchObject({ id, reply });
+  });
+
+  test.each(['here', 'not_now'] as const)('of %s opens no conversation', async (reply) => {
+    const { id, mayaSocket } = await deliverKnock();
+
+    mayaSocket.send({ type: 'knock.reply', id, reply });
+    await mayaSocket.next('knock');
+
+    expect(await server.query("select from conversations where kind = 'dm'")).toEqual([]);
+  });
 
   test('is listed for a knocker who was away', async () => {
-    const { id, samSocket, mayaSocket } = await knockWithBothConnected();
+    const { id, samSocket, mayaSocket } = await deliverKnock();
     await samSocket.close();
 
     mayaSocket.send({ type: 'knock.reply', id, reply: 'here' });
@@ -170,7 +187,7 @@ describe('an answer', () => {
   });
 
   test('stands when another follows it', async () => {
-    const { id, samSocket, mayaSocket } = await knockWithBothConnected();
+    const { id, samSocket, mayaSocket } = await deliverKnock();
     mayaSocket.send({ type: 'knock.reply', id, reply: 'here' });
     await mayaSocket.next('knock');
 
@@ -181,7 +198,7 @@ describe('an answer', () => {
   });
 
   test('comes too late after 30 minutes', async () => {
-    const { id, mayaSocket } = await knockWithBothConnected();
+    const { id, mayaSocket } = await deliverKnock();
     await server.advance(KNOCK_LIFETIME);
 
     mayaSocket.send({ type: 'knock.reply', id, reply: 'here' });
@@ -190,8 +207,9 @@ describe('an answer', () => {
   });
 
   test('counts only from the one who was knocked on', async () => {
-    const { id, samSocket } = await knockWithBothConnected();
+    const { id } = await bodyOf<Knock>(knock(sam, maya));
     const inReturn = await bodyOf<Knock>(knock(maya, sam));
+    const samSocket = await sam.connect();
     await samSocket.next('knock');
 
     samSocket.send({ type: 'knock.reply', id, reply: 'here' });
