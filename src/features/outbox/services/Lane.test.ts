@@ -4,7 +4,7 @@ import { refuse } from '../../../../dev/standIns/server/refuse';
 import { startPhone, type TestPhone } from '../../../../dev/testing/app/TestPhone';
 import { watchWaits } from '../../../../dev/testing/app/waits';
 import { aMessage, aRoom, sam } from '../../../../dev/testing/fixtures';
-import { sendOf } from '../../../../dev/testing/writes';
+import { deleteOf, sendOf } from '../../../../dev/testing/writes';
 
 const SEND = '/conversations/:id/messages';
 const hello = aMessage('hello', { senderId: sam.id });
@@ -79,6 +79,30 @@ test('a stuck send holds up its own conversation and no other', async () => {
 
   await waitFor(() => expect(phone.entries).toMatchObject([{ body: 'hello' }, { body: 'behind' }]));
   expect(tries()).toMatchObject([{ body: 'hello' }, { body: 'hi' }]);
+});
+
+async function deleteSendThatGets(status: number) {
+  const { phone, outbox, waits } = await startWithoutSocket();
+  phone.server.answerWithPage('post', SEND, status);
+  phone.server.answer('delete', '/messages/:id', () => refuse('not_found'));
+  await outbox.add(sendOf(hello));
+  await waits.expectBegun(2);
+  await outbox.add(deleteOf(hello));
+  await phone.advance(2 * SECOND);
+  return { phone, waits };
+}
+
+test('deleting a send that a firewall keeps turning away frees its conversation', async () => {
+  const { phone } = await deleteSendThatGets(403);
+
+  await waitFor(() => expect(phone.entries).toEqual([]));
+});
+
+test('a delete stays behind a send that the server may still be working on', async () => {
+  const { phone, waits } = await deleteSendThatGets(504);
+
+  await waits.expectBegun(4);
+  expect(phone.entries).toMatchObject([{ kind: 'send' }, { kind: 'delete' }]);
 });
 
 async function startWithExpiredSend() {

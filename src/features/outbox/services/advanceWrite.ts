@@ -2,9 +2,9 @@ import { isRefusal } from '../../../shared/services';
 import type { History } from '../../history';
 import { deliver } from './deliver';
 import type { Entry } from './entries';
-import { isMoot } from './failures';
+import { isMoot, wasTurnedAway } from './failures';
 import type { LaneNeeds } from './Lane';
-import { markAttempted, remove, setUploaded } from './queue';
+import { isDeletedLater, markAttempted, remove, setUploaded } from './queue';
 
 /** First notes that the write is about to be attempted, and on the next call makes it. */
 export async function advanceWrite(
@@ -22,7 +22,9 @@ export async function advanceWrite(
       // The lane's wait keeps a server that loses every upload from being sent them nonstop.
       throw new Error('The files must be uploaded again.');
     }
-    if (!isMoot(entry, error)) throw error;
+    // Deleting is the member's way past a send that a firewall, say, will never let through.
+    const isWithdrawn = wasTurnedAway(error) && isDeletedLater(entries.all, entry);
+    if (!isWithdrawn && !isMoot(entry, error)) throw error;
   }
   await entries.change((all) => remove(all, entry.number));
 }

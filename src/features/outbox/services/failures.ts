@@ -7,6 +7,11 @@ export function isMoot(write: Write, error: unknown): boolean {
   return write.kind !== 'send' && isRefusal(error, 'not_found', 'deleted', 'already_counted');
 }
 
+/** After no answer, or a gateway's 502 or 504, the server may still be working on a request. */
+export function wasTurnedAway(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== null && error.status <= 500;
+}
+
 /** The failure, if this error is one that waiting cannot heal. */
 export function lastingFailureOf(error: unknown): Failure | null {
   if (!(error instanceof ApiError)) return null;

@@ -100,13 +100,16 @@ export function remove(entries: Entry[], number: number): Entry[] {
   return entries.filter((entry) => entry.number !== number);
 }
 
+export function isDeletedLater(entries: Entry[], entry: Entry): boolean {
+  return entries.some(
+    ({ kind, messageId, number }) =>
+      kind === 'delete' && messageId === entry.messageId && number > entry.number,
+  );
+}
+
 /** A failed write stays for Retry, unless its message is about to be deleted anyway. */
 export function fail(entries: Entry[], failed: Entry, failure: Failure): Entry[] {
-  const isDeletedLater = entries.some(
-    ({ kind, messageId, number }) =>
-      kind === 'delete' && messageId === failed.messageId && number > failed.number,
-  );
-  if (isDeletedLater) return remove(entries, failed.number);
+  if (isDeletedLater(entries, failed)) return remove(entries, failed.number);
   return entries.map((entry) => (entry.number === failed.number ? { ...entry, failure } : entry));
 }
 
