@@ -24,3 +24,8 @@ export async function renderPage(
   const [layout, content] = await Promise.all([readTemplate('layout'), readTemplate(template)]);
   return Mustache.render(layout, view, { content });
 }
+
+/** For a link that no longer works. */
+export function renderGonePage(server: Server, text: string): Promise<string> {
+  return renderPage('notice', server, { title: 'The light is off', text });
+}

@@ -30,8 +30,14 @@ describe('a server with no host', () => {
     expect(invite).toMatchObject({ link: `${server.url}/join/${invite!.code}`, maxUses: 1 });
   });
 
-  test('offers the same invite after a restart, and makes General once', async () => {
+  test('offers the same invite after a restart', async () => {
     expect(await inviteAtNextStart()).toEqual(await inviteAtNextStart());
+  });
+
+  test('makes General once, however often it starts', async () => {
+    await server.restart();
+    await server.restart();
+
     expect(await server.query('select name from conversations')).toEqual([{ name: 'General' }]);
   });
 

@@ -39,9 +39,18 @@ test("the server's name stays text", () => {
   expect(page).not.toContain('<Jerry>');
 });
 
-test("the page finds its style sheet under the server's path", async () => {
-  expect(page).toContain(linkTo('/chat').replace(/"$/, '/static/page.css"'));
-  await server.stranger.get('/static/page.css').expect(200).expect('Content-Type', /css/);
+test("the page looks for its style sheet under the server's path", () => {
+  expect(page).toContain(`href="${Mustache.escape('/chat')}/static/page.css"`);
+});
+
+test('the style sheet needs no token', async () => {
+  const { status, type } = await server.stranger.get('/static/page.css');
+
+  expect([status, type]).toEqual([200, 'text/css']);
+});
+
+test('punctuation stuck to the end of the link leads to the same page', async () => {
+  expect((await server.stranger.get(`/join/${code}).`)).text).toBe(page);
 });
 
 test('an invite that no longer works gets a page that says so', async () => {

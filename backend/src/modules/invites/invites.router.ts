@@ -2,13 +2,14 @@ import {
   appLink,
   createInviteSchema,
   formatInviteCode,
+  INVITE_CODE_LENGTH,
   INVITE_GONE_MESSAGE,
   inviteCodeSchema,
 } from '@porchlight/contract';
 import { Router, type RequestHandler } from 'express';
 import { requireHost } from '../../middlewares/authenticate';
 import { parse } from '../../middlewares/parse';
-import { renderPage } from '../../pages/renderPage';
+import { renderGonePage, renderPage } from '../../pages/renderPage';
 import type { Needs } from '../../services';
 
 export function openInvitesRouter(
@@ -21,16 +22,17 @@ export function openInvitesRouter(
       response.json({ server });
     })
     .get('/join/:code', failureLimit, async (request, response) => {
-      const invite = await invites.findOpen(parse(inviteCodeSchema, request.params.code));
+      // A messenger may take the full stop or bracket after a link to be part of it.
+      const code = parse(inviteCodeSchema, request.params.code).slice(0, INVITE_CODE_LENGTH);
+      const invite = await invites.findOpen(code);
       if (!invite) {
-        const notice = { title: 'The light is off', text: INVITE_GONE_MESSAGE };
-        response.status(410).send(await renderPage('notice', server, notice));
+        response.status(410).send(await renderGonePage(server, INVITE_GONE_MESSAGE));
         return;
       }
       const page = await renderPage('invite', server, {
         title: `Join ${server.name}`,
-        code: formatInviteCode(invite.code),
-        appLink: appLink('join', server.baseUrl, invite.code),
+        code: formatInviteCode(code),
+        appLink: appLink('join', server.baseUrl, code),
         downloadUrl: config.appDownloadUrl,
       });
       response.send(page);

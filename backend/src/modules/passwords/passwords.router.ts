@@ -1,5 +1,6 @@
 import {
   appLink,
+  RESET_CODE_LENGTH,
   RESET_GONE_MESSAGE,
   resetCodeSchema,
   resetPasswordSchema,
@@ -7,7 +8,7 @@ import {
 } from '@porchlight/contract';
 import { Router, type RequestHandler } from 'express';
 import { parse } from '../../middlewares/parse';
-import { renderPage } from '../../pages/renderPage';
+import { renderGonePage, renderPage } from '../../pages/renderPage';
 import type { Needs } from '../../services';
 
 export function openPasswordsRouter(
@@ -26,11 +27,10 @@ export function openPasswordsRouter(
       response.status(201).json(await passwords.reset(code, password));
     })
     .get('/reset/:code', failureLimit, async (request, response) => {
-      const code = parse(resetCodeSchema, request.params.code);
+      const code = parse(resetCodeSchema, request.params.code).slice(0, RESET_CODE_LENGTH);
       const owner = await passwords.findResetOwner(code);
       if (!owner) {
-        const notice = { title: 'The light is off', text: RESET_GONE_MESSAGE };
-        response.status(410).send(await renderPage('notice', server, notice));
+        response.status(410).send(await renderGonePage(server, RESET_GONE_MESSAGE));
         return;
       }
       const page = await renderPage('reset', server, {

@@ -12,7 +12,7 @@ import type { Needs } from '../../services';
 import type { Write } from '../../writer/Write';
 import { hashPassword, isPasswordRight } from '../sessions/secrets';
 import type { Viewer } from '../sessions/sessions.service';
-import { findResetOwner } from './resetLinks';
+import { findResetOwnerId } from './resetLinks';
 
 /** Hashing is slow on purpose, so it is done before each write, which then checks again. */
 export class PasswordsService {
@@ -42,7 +42,7 @@ export class PasswordsService {
   }
 
   async findResetOwner(code: string, queries: Queries = this.needs.database): Promise<User | null> {
-    const userId = await findResetOwner(queries, code, this.needs.clock.now());
+    const userId = await findResetOwnerId(queries, code, this.needs.clock.now());
     return userId === null ? null : (this.needs.memberDirectory.find(userId) ?? null);
   }
 

@@ -44,8 +44,11 @@ describe('changing a password', () => {
     await server.host.get('/members').expect(200);
   });
 
-  test('names the field at fault', async () => {
+  test('refuses a wrong current password on its field', async () => {
     expect(await outcomeOf(change('a wrong guess'))).toBe('403 wrong_password currentPassword');
+  });
+
+  test('refuses a short new password on its field', async () => {
     expect(await outcomeOf(change(TEST_PASSWORD, 'short'))).toBe('422 invalid newPassword');
   });
 
@@ -63,11 +66,14 @@ describe('after ten wrong passwords', () => {
     for (let guess = 0; guess < 10; guess += 1) await change('a wrong guess').expect(403);
   });
 
-  test('that phone waits 15 minutes, to delete the account too', async () => {
+  test('that phone waits 15 minutes', async () => {
     expect(await outcomeOf(change())).toBe('429 too_often');
-    expect(await outcomeOf(deleteAccount(maya))).toBe('429 too_often');
     server.clock.advance(15 * MINUTE);
     expect(await outcomeOf(change())).toBe('204');
+  });
+
+  test('that phone cannot delete the account either', async () => {
+    expect(await outcomeOf(deleteAccount(maya))).toBe('429 too_often');
   });
 
   test('the member’s other phone can still change it', async () => {
@@ -144,6 +150,14 @@ describe('a reset link', () => {
     const { text } = await server.stranger.get(`/reset/${code}`);
 
     expect(text).toMatch(new RegExp(`href="porchlight:[^"]+reset[^"]+${code}"`));
+  });
+
+  test('has the same page with punctuation stuck to its end', async () => {
+    const code = await issueCode();
+
+    const { text } = await server.stranger.get(`/reset/${code}).`);
+
+    expect(text).toContain(`${code}"`);
   });
 
   test('has a page that says when it no longer works', async () => {

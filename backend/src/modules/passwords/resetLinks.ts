@@ -23,7 +23,7 @@ export async function issueResetCode(
 }
 
 /** The id of the member whose password this code may set, while it works. */
-export async function findResetOwner(
+export async function findResetOwnerId(
   queries: Queries,
   code: string,
   now: number,
