@@ -101,7 +101,7 @@ it('gives a conversation that is opened from another a fresh screen', async () =
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
-it('tells a removed member so, and takes their open sheet away', async () => {
+it('leaves no open sheet over the news that a member was removed', async () => {
   const phone = await renderApp();
   act(() => phone.device.openLink(inviteTo(phone)));
   await screen.findByText('You’re already in Elm Street');

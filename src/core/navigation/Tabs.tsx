@@ -12,13 +12,18 @@ import { MediaScreen } from '../../features/media';
 import { SearchScreen } from '../../features/search';
 import { SettingsScreen } from '../../features/settings';
 import { MiniBar } from '../../features/voice';
-import { TabBar, iconPair, type IconName } from '../../shared/components';
+import { Icon, TabBar, type IconName } from '../../shared/components';
 import type { TabRoutes } from '../../shared/navigation/routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function tab(title: string, openIcon: IconName, idleIcon: IconName): BottomTabNavigationOptions {
-  return { title, tabBarIcon: iconPair(openIcon, idleIcon) };
+  return {
+    title,
+    tabBarIcon: ({ focused, size }) => (
+      <Icon name={focused ? openIcon : idleIcon} size={size} tone={focused ? 'action' : 'idle'} />
+    ),
+  };
 }
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {

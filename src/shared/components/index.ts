@@ -24,7 +24,7 @@ export { SearchField } from './fields/SearchField';
 export { FormScreen } from './layout/FormScreen';
 export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
-export { iconPair, TabBar, useTabBarClearance } from './layout/TabBar';
+export { TabBar, useTabBarClearance } from './layout/TabBar';
 export { TabHeader } from './layout/TabHeader';
 
 export { Card } from './lists/Card';

@@ -7,7 +7,6 @@ import {
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { colors } from '../../theme/tokens';
-import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 
@@ -97,13 +96,6 @@ function Tab({ name, options, isFocused, onPress }: TabProps): ReactElement {
         {label}
       </Text>
     </Touchable>
-  );
-}
-
-/** A route's `tabBarIcon`: one icon while its tab is open, and another while it is not. */
-export function iconPair(open: IconName, idle: IconName): BottomTabNavigationOptions['tabBarIcon'] {
-  return ({ focused, size }) => (
-    <Icon name={focused ? open : idle} size={size} tone={focused ? 'action' : 'idle'} />
   );
 }
 
