@@ -14,6 +14,7 @@ export const dms = {
   },
   alone: {
     title: 'Just you so far',
-    body: 'Friends show up here once they join with a host’s invite.',
+    body: 'Friends show up here once they join with an invite.',
+    invite: 'Invite a friend',
   },
 } as const;

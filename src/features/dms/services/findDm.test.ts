@@ -6,6 +6,9 @@ const ofThree = aDm([sam, maya, theo]);
 
 test('it finds the DM of exactly these people, in any order', () => {
   expect(findDm([general, ofThree, ofTwo], [maya.id, sam.id])).toBe(ofTwo);
+});
+
+test('a DM of only some of these people is not theirs', () => {
   expect(findDm([general, ofTwo], [sam.id, maya.id, theo.id])).toBeUndefined();
 });
 

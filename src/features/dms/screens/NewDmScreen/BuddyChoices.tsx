@@ -26,8 +26,9 @@ export function BuddyChoices({ query, pickedIds, onToggle }: BuddyChoicesProps):
   const buddies = useBuddies();
   const matches = matchBuddies(buddies, query);
 
-  if (!members && error)
+  if (!members && error) {
     return <ErrorState cause={describeError(error, t)} onRetry={() => void refetch()} />;
+  }
   if (!members) return <SkeletonRows />;
   if (buddies.length === 0) return <NoBuddies />;
   if (matches.length === 0) {

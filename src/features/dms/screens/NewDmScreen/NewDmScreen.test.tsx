@@ -35,6 +35,15 @@ it('offers neither the member nor anyone who was removed', async () => {
   expect(screen.getByText('Just you so far')).toBeVisible();
 });
 
+it('leads a host who is alone to the invites', async () => {
+  const { server } = await renderNewDm({ members: [sam] });
+  server.answer('get', '/invites', () => ({ invites: [] }));
+
+  await pressButton('Invite a friend');
+
+  expect(await screen.findByRole('button', { name: 'New invite' })).toBeVisible();
+});
+
 it('keeps a long name off the button', async () => {
   const name = 'Alexandria Wolfeschlegelsteinhausen';
   await renderNewDm({ members: [sam, aMember(name)] });

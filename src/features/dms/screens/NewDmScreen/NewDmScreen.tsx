@@ -46,12 +46,14 @@ export function NewDmScreen(): ReactElement {
       <Screen>
         <ScreenHeader title={t('dms.title')} leading="close" />
         {isOffline && <OfflinePill message={t('dms.offline')} className="mx-5" />}
-        <SearchField
-          label={t('dms.find')}
-          value={query}
-          onChangeText={setQuery}
-          className="px-5 py-2"
-        />
+        {buddies.length > 0 && (
+          <SearchField
+            label={t('dms.find')}
+            value={query}
+            onChangeText={setQuery}
+            className="px-5 py-2"
+          />
+        )}
         {picked.length > 0 && <PickedBuddies buddies={picked} onRemove={toggle} />}
         <BuddyChoices query={query} pickedIds={pickedIds} onToggle={toggle} />
         {buddies.length > 0 && <OpenDmButton buddies={picked} />}

@@ -2,6 +2,7 @@ import type { User } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useOpenDm } from '../../hooks/useOpenDm';
@@ -9,11 +10,11 @@ import { useOpenDm } from '../../hooks/useOpenDm';
 /** More characters of names than this would make the button grow over the list. */
 const ROOM_FOR_NAMES = 24;
 
-function labelFor(buddies: User[], t: TFunction): string {
+function labelFor(buddies: User[], fontScale: number, t: TFunction): string {
   const names = buddies.map((buddy) => buddy.displayName);
   const [first, second] = names;
   if (first === undefined) return t('dms.pickSomeone');
-  if (names.length > 2 || names.join('').length > ROOM_FOR_NAMES) {
+  if (names.length > 2 || names.join('').length > ROOM_FOR_NAMES / fontScale) {
     return t('dms.messageCount', { count: names.length });
   }
   if (second === undefined) return t('dms.messageOne', { first });
@@ -22,6 +23,7 @@ function labelFor(buddies: User[], t: TFunction): string {
 
 export function OpenDmButton({ buddies }: { buddies: User[] }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const navigation = useAppNavigation();
   const { open, canOpen, isOpening } = useOpenDm(
     buddies.map((buddy) => buddy.id),
@@ -29,7 +31,7 @@ export function OpenDmButton({ buddies }: { buddies: User[] }): ReactElement {
   );
   return (
     <Button
-      label={labelFor(buddies, t)}
+      label={labelFor(buddies, fontScale, t)}
       disabled={buddies.length === 0 || !canOpen}
       loading={isOpening}
       onPress={open}
