@@ -1,11 +1,6 @@
 export const admin = {
   title: 'Host Admin',
-  offline: 'Offline. Changes need the server.',
   actionsFor: 'Actions for {{name}}',
-  handle: {
-    member: '@{{username}}',
-    host: '@{{username}} · Host',
-  },
   notHost: {
     title: 'You’re no longer a host',
     body: 'Only hosts manage invites, rooms and members.',
@@ -67,12 +62,12 @@ export const admin = {
     host: {
       label: 'Make host',
       title: 'Make {{name}} a host?',
-      body: '{{name}} will be able to invite people, manage rooms and remove anyone, you too.',
+      body: 'They will be able to invite people, manage rooms and remove anyone, you too.',
     },
     member: {
       label: 'Make member',
       title: 'Make {{name}} an ordinary member?',
-      body: '{{name}} stays in the group, without Host Admin.',
+      body: 'They stay in the group, without Host Admin.',
     },
     remove: {
       label: 'Remove',

@@ -1,4 +1,4 @@
-import { INVITE_GONE_MESSAGE, REMOVED_MESSAGE } from '@porchlight/contract';
+import { REMOVED_MESSAGE } from '@porchlight/contract';
 
 export const auth = {
   address: 'Server address',
@@ -37,8 +37,7 @@ export const auth = {
   },
   forgotten: {
     title: 'Forgot your password?',
-    ask: 'There’s no email here, so ask the friend who runs the server for a reset link. They make it with:',
-    command: 'npm run host -- reset-link {{username}}',
+    ask: 'There’s no email here, so ask the friend who runs the server for a reset link.',
     next: 'Open the link on this phone within 24 hours, or paste it here.',
     paste: 'Paste reset link',
     noLink: 'There’s no reset link to paste. Copy the whole link first.',
@@ -59,7 +58,6 @@ export const auth = {
     notAnInvite: 'There’s no invite in that. Look for a link, or a code of 12 letters and digits.',
     brokenLink: 'That link isn’t complete. Copy the whole link and try again.',
     lookAlike: 'Check the code: it never has a 0, O, 1, I or L.',
-    inviteGone: INVITE_GONE_MESSAGE,
     noAddress: 'Enter the server’s address.',
     notAnAddress: 'That isn’t a server address. One looks like chat.example.com.',
   },

@@ -1,4 +1,8 @@
 export const members = {
   you: 'You',
   unknown: 'Someone',
+  handle: {
+    member: '@{{username}}',
+    host: '@{{username}} · Host',
+  },
 } as const;

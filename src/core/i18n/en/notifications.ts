@@ -13,7 +13,6 @@ export const notifications = {
     pollClosed: 'Poll closed',
   },
   privacy: 'A notification says who and what kind. It never holds the message.',
-  offline: 'Offline. Reconnect to change these.',
   notSaved: 'That wasn’t changed. {{cause}}',
   permission: {
     unasked: 'This phone needs your permission to show notifications.',

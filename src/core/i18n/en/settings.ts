@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  offline: 'Offline. Changes need the server.',
   profile: {
     title: 'Edit profile',
     nameHint: 'Everyone here sees this name. You stay @{{username}}.',
@@ -23,7 +24,7 @@ export const settings = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out of {{name}}?',
-    body: 'This phone’s copy of everything is erased. Your account and messages stay on the server.',
+    body: 'This phone’s copy is erased. Your account and messages stay on {{address}}, where you can sign in again.',
     unsent_one: 'One message hasn’t been sent yet. If you sign out now, it is lost.',
     unsent_other: '{{count}} messages haven’t been sent yet. If you sign out now, they are lost.',
     unsaved: 'Your latest changes haven’t reached the server. If you sign out now, they are lost.',
@@ -33,7 +34,7 @@ export const settings = {
     title: 'Delete my account',
     intro: 'This can’t be undone. These go from {{name}}, and from your friends’ phones:',
     account: 'Your account and profile',
-    messages: 'Every message and poll you posted',
+    messages: 'Your messages and polls',
     files: 'Your photos, videos, files and voice messages',
     answers: 'Your reactions and votes',
     dms: 'Your place in every DM',

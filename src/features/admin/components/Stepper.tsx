@@ -1,14 +1,14 @@
 import type { Range } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconButton, SegmentedControl, Text } from '../../../shared/components';
 
 interface StepperProps {
   label: string;
   value: number;
-  /** The value in words, such as "7 days". */
-  wording: string;
+  /** A value in words, such as "7 days". */
+  describe: (value: number) => string;
   range: Range;
   /** Values that are one press away. */
   shortcuts: number[];
@@ -18,34 +18,41 @@ interface StepperProps {
 export function Stepper({
   label,
   value,
-  wording,
+  describe,
   range,
   shortcuts,
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+
+  function stepTo(next: number): void {
+    onChange(next);
+    // A screen reader stays on the button, away from the value.
+    AccessibilityInfo.announceForAccessibility(describe(next));
+  }
+
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
-        <View accessible aria-live="polite" className="flex-1">
+        <View accessible className="flex-1">
           <Text variant="small" tone="secondary">
             {label}
           </Text>
-          <Text weight="bold">{wording}</Text>
+          <Text weight="bold">{describe(value)}</Text>
         </View>
         <IconButton
           icon="remove"
           label={t('admin.invites.create.less', { label })}
           variant="quiet"
           disabled={value <= range.min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => stepTo(value - 1)}
         />
         <IconButton
           icon="add"
           label={t('admin.invites.create.more', { label })}
           variant="quiet"
           disabled={value >= range.max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => stepTo(value + 1)}
         />
       </View>
       <SegmentedControl

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, InlineNotice, OfflinePill } from '../../../shared/components';
 import type { Submission } from '../hooks/useSubmission';
 
@@ -17,9 +18,10 @@ export function SubmitFooter({
   isSubmitting,
   onSubmit,
 }: SubmitFooterProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
-      {isOffline && <OfflinePill />}
+      {isOffline && <OfflinePill message={t('settings.offline')} />}
       {error && !isOffline ? <InlineNotice kind="error" message={error} /> : null}
       <Button
         label={label}

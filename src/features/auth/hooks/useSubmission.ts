@@ -1,7 +1,8 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { refusalOf } from '../../../shared/services';
+import { isRefusal, refusalOf } from '../../../shared/services';
 import { describeAuthError } from '../services/describeAuthError';
+import { ConnectionError } from '../services/findServer';
 
 export interface Submission {
   /** A failure that belongs to no field. */
@@ -10,7 +11,12 @@ export interface Submission {
   onSubmit: () => void;
 }
 
-/** Sends a valid form, once at a time, and shows a refusal on the field that the server names. */
+function fieldAtFault(error: unknown): string | undefined {
+  if (error instanceof ConnectionError) return 'address';
+  return isRefusal(error, 'wrong_credentials') ? 'password' : refusalOf(error)?.field;
+}
+
+/** Sends a valid form, once at a time, and shows a failure on its field if the form has that. */
 export function useSubmission<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   send: (values: Parsed) => Promise<void>,
@@ -23,7 +29,7 @@ export function useSubmission<Values extends FieldValues, Parsed>(
   }
 
   function showFailure(error: unknown): void {
-    const field = refusalOf(error)?.field;
+    const field = fieldAtFault(error);
     const message = describeAuthError(error, t);
     form.setError(isField(field) ? field : 'root', { message }, { shouldFocus: true });
   }

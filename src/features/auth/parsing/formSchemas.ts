@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { readInvite } from './invites';
 import { readAddress, type ServerLink } from './links';
-import { visibleText } from './pastedText';
+import { plainText } from './pastedText';
 import { readResetLink } from './resetLinks';
 
 export interface WelcomeValues {
@@ -18,7 +18,7 @@ export interface SignInValues {
 }
 
 /** The app shows usernames as `@sam`, so people type them that way. */
-const typedUsername = z.string().transform((text) => visibleText(text).replace(/^@/, ''));
+const typedUsername = z.string().transform((text) => plainText(text).replace(/^@/, ''));
 
 function refuse(context: z.RefinementCtx, message: string, path: string[] = []): never {
   context.addIssue({ code: 'custom', message, path });
@@ -26,7 +26,7 @@ function refuse(context: z.RefinementCtx, message: string, path: string[] = []):
 }
 
 function addressProblem(text: string, t: TFunction): string {
-  return t(visibleText(text) === '' ? 'auth.problems.noAddress' : 'auth.problems.notAnAddress');
+  return t(plainText(text) === '' ? 'auth.problems.noAddress' : 'auth.problems.notAnAddress');
 }
 
 export function welcomeFormSchema(t: TFunction): z.ZodType<ServerLink, WelcomeValues> {
@@ -36,8 +36,9 @@ export function welcomeFormSchema(t: TFunction): z.ZodType<ServerLink, WelcomeVa
       const reset = readResetLink(values.invite);
       if (reset) return reset;
       const invite = readInvite(values.invite);
-      if (invite.found === 'link')
+      if (invite.found === 'link') {
         return { kind: 'join', code: invite.code, address: invite.address };
+      }
       if (invite.found === 'nothing') {
         return refuse(context, t(`auth.problems.${invite.problem}`), ['invite']);
       }

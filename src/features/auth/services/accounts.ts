@@ -1,18 +1,31 @@
-import type { CreateAccountRequest, Server, SignedIn, SignInRequest } from '@porchlight/contract';
-import { isRefusal, refusalOf, sendRequest } from '../../../shared/services';
+import {
+  INVITE_GONE_MESSAGE,
+  type CreateAccountRequest,
+  type Server,
+  type SignedIn,
+  type SignInRequest,
+} from '@porchlight/contract';
+import { ApiError, isRefusal, refusalOf, sendRequest } from '../../../shared/services';
 
-// Each `server` here comes from `findServer`, and takes the place of the one in the answer.
+/** To the member, a code that the server cannot read is an invite that no longer works. */
+function inviteGone(): ApiError {
+  return new ApiError(410, { code: 'invite_gone', message: INVITE_GONE_MESSAGE });
+}
 
 export async function checkInvite(server: Server, code: string): Promise<void> {
-  await sendRequest(server.baseUrl, { method: 'GET', path: `/invites/${code}` });
+  try {
+    await sendRequest(server.baseUrl, { method: 'GET', path: `/invites/${code}` });
+  } catch (error) {
+    throw isRefusal(error, 'invalid') ? inviteGone() : error;
+  }
 }
 
-export function isInviteGone(error: unknown): boolean {
-  const isAboutInvite = (refusalOf(error)?.field ?? 'inviteCode') === 'inviteCode';
-  return isRefusal(error, 'invite_gone') || (isRefusal(error, 'invalid') && isAboutInvite);
-}
-
-export async function enter(server: Server, path: string, body: object): Promise<SignedIn> {
+/** `server` comes from `findServer`, and takes the place of the one in the answer. */
+export async function requestSession(
+  server: Server,
+  path: string,
+  body: object,
+): Promise<SignedIn> {
   const answer = await sendRequest<SignedIn>(server.baseUrl, { method: 'POST', path, body });
   return { ...answer, server };
 }
@@ -21,7 +34,7 @@ export function createSession(
   server: Server,
   { username, password }: SignInRequest,
 ): Promise<SignedIn> {
-  return enter(server, '/sessions', { username, password });
+  return requestSession(server, '/sessions', { username, password });
 }
 
 /** Signs in after a refusal that a lost answer could explain. Otherwise the refusal stands. */
@@ -44,8 +57,9 @@ export async function createAccount(
   request: CreateAccountRequest,
 ): Promise<SignedIn> {
   try {
-    return await enter(server, '/accounts', request);
+    return await requestSession(server, '/accounts', request);
   } catch (refusal) {
+    if (refusalOf(refusal)?.field === 'inviteCode') throw inviteGone();
     if (!isRefusal(refusal, 'taken', 'invite_gone')) throw refusal;
     return signInOrRefuse(server, request, refusal);
   }

@@ -1,7 +1,6 @@
 import { displayAddress } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
 import { describeError } from '../../../shared/services';
-import { isInviteGone } from './accounts';
 import { ConnectionError } from './findServer';
 
 /** Why joining or signing in failed, in a sentence for the member. */
@@ -9,5 +8,5 @@ export function describeAuthError(error: unknown, t: TFunction): string {
   if (error instanceof ConnectionError) {
     return t(`auth.connection.${error.problem}`, { address: displayAddress(error.baseUrl) });
   }
-  return isInviteGone(error) ? t('auth.problems.inviteGone') : describeError(error, t);
+  return describeError(error, t);
 }

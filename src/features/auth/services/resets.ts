@@ -2,7 +2,7 @@ import type { ResetCheck, SignedIn } from '@porchlight/contract';
 import type { StackRoutes } from '../../../shared/navigation/routes';
 import { isRefusal, sendRequest } from '../../../shared/services';
 import type { ServerLink } from '../parsing/links';
-import { enter, signInOrRefuse } from './accounts';
+import { requestSession, signInOrRefuse } from './accounts';
 import { findServer } from './findServer';
 
 type Reset = StackRoutes['NewPassword'];
@@ -23,7 +23,7 @@ export async function resetPassword(
   password: string,
 ): Promise<SignedIn> {
   try {
-    return await enter(server, `/password-resets/${code}`, { password });
+    return await requestSession(server, `/password-resets/${code}`, { password });
   } catch (refusal) {
     if (!isRefusal(refusal, 'link_gone')) throw refusal;
     return signInOrRefuse(server, { username, password }, refusal);

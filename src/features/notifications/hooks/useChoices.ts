@@ -4,9 +4,7 @@ import { useNotifications } from '../services/Notifications';
 
 /** The server's copy, with the changes on their way laid over it. Null until there is one. */
 export function useChoices(): NotificationChoices | null {
-  const { store } = useNotifications().preferences;
-  const confirmed = useStore(store, (state) => state.confirmed);
-  const changes = useStore(store, (state) => state.changes);
+  const { confirmed, changes } = useStore(useNotifications().preferences.store);
   if (!confirmed) return null;
   return changes.reduce<NotificationChoices>(
     (choices, change) => ({ ...choices, ...change }),

@@ -74,14 +74,22 @@ test('the conversation on screen notifies only once the app is in the background
   await expectNotifications(phone, ['Posted in a room']);
 });
 
-test('the server hears what is on screen, again after a drop, and when it no longer is', async () => {
+test('the server hears when a conversation comes on screen and leaves it', async () => {
+  const phone = await renderApp();
+  await openGeneral();
+
+  await pressButton('Back');
+
+  await expectLooks(phone, general.id, null);
+});
+
+test('the server hears again what is on screen after a drop', async () => {
   const phone = await renderApp();
   await openGeneral();
   await expectLooks(phone, general.id);
 
   await phone.goOffline();
   await phone.goOnline();
-  await pressButton('Back');
 
-  await expectLooks(phone, general.id, general.id, null);
+  await expectLooks(phone, general.id, general.id);
 });

@@ -46,7 +46,7 @@ export function HostAdminScreen({ navigation, route }: ScreenProps<'HostAdmin'>)
           value={segment}
           onChange={(chosen) => navigation.setParams({ segment: chosen })}
         />
-        {isOffline && <OfflinePill message={t('admin.offline')} />}
+        {isOffline && <OfflinePill message={t('settings.offline')} />}
       </View>
       {segment === 'invites' && <Invites />}
       {segment === 'rooms' && <Rooms />}

@@ -1,6 +1,8 @@
 import type { Invite } from '@porchlight/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../../../../../dev/testing/app/forms';
+import { pressTab } from '../../../../../dev/testing/app/people';
 import { renderSetting } from '../../../../../dev/testing/app/settings';
 import { aMember } from '../../../../../dev/testing/fixtures';
 
@@ -40,12 +42,25 @@ it('creates an invite with the chosen days and uses', async () => {
 
   await pressButton('New invite');
   await pressButton('Expires after: more');
-  await act(() => Promise.resolve(void fireEvent.press(screen.getByRole('tab', { name: '50' }))));
-  expect(screen.getByRole('button', { name: 'Lets in: more' })).toBeDisabled();
+  await pressTab('50');
   await pressButton('Create invite');
 
   expect(await screen.findByText('K7QM-4XRD-9HTW')).toBeOnTheScreen();
   expect(phone.server.bodiesSent('post', '/invites')).toEqual([{ expiresInDays: 8, maxUses: 50 }]);
+});
+
+it('lets in no more than 50 people', async () => {
+  await openInvites();
+  await pressButton('New invite');
+  await pressTab('50');
+  expect(screen.getByRole('button', { name: 'Lets in: more' })).toBeDisabled();
+});
+
+it('tells a screen reader the value after each step', async () => {
+  await openInvites();
+  await pressButton('New invite');
+  await pressButton('Expires after: less');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('6 days');
 });
 
 it('shares the link with the group’s name', async () => {

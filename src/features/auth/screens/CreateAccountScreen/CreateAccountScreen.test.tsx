@@ -1,5 +1,6 @@
 import { INVITE_GONE_MESSAGE, USERNAME_TAKEN_MESSAGE } from '@porchlight/contract';
 import { act, screen } from '@testing-library/react-native';
+import { refuse } from '../../../../../dev/standIns/server/refuse';
 import { fillIn, pressButton } from '../../../../../dev/testing/app/forms';
 import { renderApp } from '../../../../../dev/testing/app/renderApp';
 import { sendRequest } from '../../../../shared/services';
@@ -54,6 +55,13 @@ it('reports a taken username on its field', async () => {
 it('says so when somebody else took the invite’s last use', async () => {
   const { invite } = await openForm();
   invite.uses = 1;
+  await submit();
+  expect(await screen.findByText(INVITE_GONE_MESSAGE)).toBeVisible();
+});
+
+it('says the same of a code that the server cannot read', async () => {
+  const { server } = await openForm();
+  server.answer('post', '/accounts', () => refuse('invalid', 'No.', { field: 'inviteCode' }));
   await submit();
   expect(await screen.findByText(INVITE_GONE_MESSAGE)).toBeVisible();
 });

@@ -11,25 +11,19 @@ import {
   useSheets,
 } from '../../../../shared/components';
 import { useDevice } from '../../../../shared/device/Device';
-import { isRefusal } from '../../../../shared/services';
 import { AddressField, UsernameField } from '../../components/fields';
 import { FormIntro } from '../../components/FormIntro';
 import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAuthState } from '../../hooks/useAuthState';
 import { useConfirmSwitch } from '../../hooks/useConfirmSwitch';
+import { useSubmission } from '../../hooks/useSubmission';
 import { signInFormSchema } from '../../parsing/formSchemas';
 import { readInvite } from '../../parsing/invites';
 import { readResetLink } from '../../parsing/resetLinks';
 import { createSession } from '../../services/accounts';
 import { useAuth } from '../../services/Auth';
-import { describeAuthError } from '../../services/describeAuthError';
-import { ConnectionError, findServer } from '../../services/findServer';
+import { findServer } from '../../services/findServer';
 import { ForgottenPasswordSheet } from './ForgottenPasswordSheet';
-
-function fieldAtFault(error: unknown): 'address' | 'password' | 'root' {
-  if (error instanceof ConnectionError) return 'address';
-  return isRefusal(error, 'wrong_credentials') ? 'password' : 'root';
-}
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +33,7 @@ export function SignInScreen(): ReactElement {
   const confirmSwitch = useConfirmSwitch();
   const state = useAuthState();
   const expired = state.status === 'expired' ? state.account : null;
-  const { control, formState, getValues, handleSubmit, setError, setFocus, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInFormSchema(t)),
     defaultValues: {
       address: displayAddress(expired?.server.baseUrl ?? ''),
@@ -47,24 +41,13 @@ export function SignInScreen(): ReactElement {
       password: '',
     },
   });
+  const { control, setFocus, setValue } = form;
 
-  const signIn = handleSubmit(async ({ address, ...credentials }) => {
-    try {
-      const server = await findServer(address, allowsPlainHttp);
-      if (!(await confirmSwitch(server, credentials.username))) return;
-      await auth.signIn(await createSession(server, credentials));
-    } catch (error) {
-      setError(
-        fieldAtFault(error),
-        { message: describeAuthError(error, t) },
-        { shouldFocus: true },
-      );
-    }
+  const submission = useSubmission(form, async ({ address, ...credentials }) => {
+    const server = await findServer(address, allowsPlainHttp);
+    if (!(await confirmSwitch(server, credentials.username))) return;
+    await auth.signIn(await createSession(server, credentials));
   });
-
-  function submit(): void {
-    if (!formState.isSubmitting) void signIn();
-  }
 
   function takePastedLink(text: string): void {
     if (readResetLink(text)) return auth.links.open(text);
@@ -81,14 +64,7 @@ export function SignInScreen(): ReactElement {
   return (
     <FormScreen
       header={<ScreenHeader />}
-      footer={
-        <SubmitFooter
-          label={t('auth.signIn.submit')}
-          error={formState.errors.root?.message}
-          isSubmitting={formState.isSubmitting}
-          onSubmit={submit}
-        />
-      }
+      footer={<SubmitFooter label={t('auth.signIn.submit')} {...submission} />}
     >
       <FormIntro title={t('auth.signIn.title')} body={intro} />
       <AddressField
@@ -109,14 +85,14 @@ export function SignInScreen(): ReactElement {
         name="password"
         label={t('auth.password')}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.onSubmit}
       />
       <Button
         label={t('auth.forgotten.title')}
         variant="plain"
         size="medium"
         className="-ml-4 -mt-3 self-start"
-        onPress={() => sheets.open(<ForgottenPasswordSheet typedName={getValues('username')} />)}
+        onPress={() => sheets.open(<ForgottenPasswordSheet />)}
       />
     </FormScreen>
   );

@@ -5,21 +5,20 @@ import { Circle, Defs, RadialGradient, Stop, Svg } from 'react-native-svg';
 import { Logo, Text } from '../../../../shared/components';
 import { colors } from '../../../../shared/theme/tokens';
 
-const SHORT_PHONE_HEIGHT = 700;
-const TAGLINE_MIN_HEIGHT = 480;
+/** The height that each part needs for the form to stay in view beneath it. */
+const ROOM_FOR = { lantern: 360, tagline: 480, everything: 700 };
 
-/** On a short phone it is smaller, and `givesWay` drops the tagline so that the form fits. */
-export function Hero({ givesWay }: { givesWay: boolean }): ReactElement {
+export function Hero({ isFormTall }: { isFormTall: boolean }): ReactElement {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   // Large text makes any phone a short one.
   const room = height / fontScale;
-  const isShortPhone = room < SHORT_PHONE_HEIGHT;
-  const hasTagline = givesWay ? !isShortPhone : room >= TAGLINE_MIN_HEIGHT;
+  const isRoomy = room >= ROOM_FOR.everything;
+  const hasTagline = isRoomy || (room >= ROOM_FOR.tagline && !isFormTall);
   return (
     <View className="grow items-center justify-center">
-      <Lantern size={isShortPhone ? 64 : 112} />
-      <Text role="heading" variant="hero" className="-mt-4">
+      {room >= ROOM_FOR.lantern && <Lantern size={isRoomy ? 112 : 64} />}
+      <Text role="heading" variant="hero">
         {t('common.appName')}
       </Text>
       {hasTagline && (
@@ -34,7 +33,7 @@ export function Hero({ givesWay }: { givesWay: boolean }): ReactElement {
 function Lantern({ size }: { size: number }): ReactElement {
   const glowSize = size * 1.7;
   return (
-    <View className="items-center justify-center">
+    <View className="-mb-4 items-center justify-center">
       <Svg aria-hidden width={glowSize} height={glowSize}>
         <Defs>
           <RadialGradient id="glow">

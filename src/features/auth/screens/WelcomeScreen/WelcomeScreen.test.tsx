@@ -1,5 +1,7 @@
 import { appLink, INVITE_GONE_MESSAGE } from '@porchlight/contract';
 import { act, screen } from '@testing-library/react-native';
+import { useKeyboardState, type IKeyboardState } from 'react-native-keyboard-controller';
+import { refuse } from '../../../../../dev/standIns/server/refuse';
 import { fillIn, pressButton } from '../../../../../dev/testing/app/forms';
 import { renderApp } from '../../../../../dev/testing/app/renderApp';
 
@@ -38,6 +40,25 @@ it('says that a used invite no longer works', async () => {
   const { server } = await openWelcome();
   await enter(server.accounts.addInvite({ uses: 1 }).link);
   expect(await screen.findByText(INVITE_GONE_MESSAGE)).toBeVisible();
+});
+
+it('says the same of a code that the server cannot read', async () => {
+  const { server, invite } = await openWelcome();
+  server.answer('get', '/invites/:code', () => refuse('invalid'));
+  await enter(invite.link);
+  expect(await screen.findByText(INVITE_GONE_MESSAGE)).toBeVisible();
+});
+
+it('puts only Continue on top of the keyboard', async () => {
+  const keyboard = { isVisible: true } as IKeyboardState;
+  await jest.mocked(useKeyboardState).withImplementation(
+    (select) => select?.(keyboard),
+    async () => {
+      await openWelcome();
+      expect(screen.getByText('Continue')).toBeVisible();
+      expect(screen.queryByText('I already have an account')).toBeNull();
+    },
+  );
 });
 
 it('says that a plain HTTP server cannot be reached securely, in a release build', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, FormField, FormScreen, Text, Touchable } from '../../../../shared/components';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { AddressField } from '../../components/fields';
@@ -10,6 +11,8 @@ import { useInviteForm } from './useInviteForm';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { form, needsAddress, suggestAddressFrom, paste, submit } = useInviteForm();
+  // Two buttons on top of the keyboard would leave a small phone no room for the field.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
   const buttons = (
     <>
@@ -18,18 +21,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         loading={form.formState.isSubmitting}
         onPress={submit}
       />
-      <Button
-        label={t('auth.welcome.haveAccount')}
-        variant="plain"
-        size="medium"
-        onPress={() => navigation.navigate('SignIn')}
-      />
+      {!isTyping && (
+        <Button
+          label={t('auth.welcome.haveAccount')}
+          variant="plain"
+          size="medium"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
     </>
   );
 
   return (
     <FormScreen background={<Sky />} footer={buttons}>
-      <Hero givesWay={needsAddress} />
+      <Hero isFormTall={needsAddress} />
       <FormField
         control={form.control}
         name="invite"

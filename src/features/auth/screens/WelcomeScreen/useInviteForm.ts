@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { visibleText } from '@porchlight/contract';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../../../../shared/components';
@@ -70,7 +71,7 @@ export function useInviteForm(): InviteForm {
   }
 
   async function paste(): Promise<void> {
-    const text = (await clipboard.read()).replace(/\s+/g, ' ').trim();
+    const text = visibleText(await clipboard.read());
     if (text === '') return form.setError('invite', { message: t('auth.problems.nothingToPaste') });
     form.setValue('invite', text, { shouldValidate: true });
     suggestAddressFrom(text);

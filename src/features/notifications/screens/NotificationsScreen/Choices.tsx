@@ -31,7 +31,7 @@ export function Choices(): ReactElement {
   if (!choices) return <MissingChoices />;
   return (
     <>
-      {isOffline && <OfflinePill message={t('notifications.offline')} />}
+      {isOffline && <OfflinePill message={t('settings.offline')} />}
       <ListGroup>
         <SwitchRow
           title={t('notifications.allow')}

@@ -27,13 +27,20 @@ async function untilSaved({ services }: TestPhone) {
   await waitFor(() => expect(store.getState().changes).toEqual([]));
 }
 
-test('a switch moves at once, and only its own change is sent', async () => {
-  const phone = await openNotifications();
+test('a switch moves at once', async () => {
+  await openNotifications();
 
   await flipSwitch('Room messages');
 
   expect(screen.getByRole('switch', { name: 'Room messages' })).toBeChecked();
+});
+
+test('a switch sends only its own change', async () => {
+  const phone = await openNotifications();
+
+  await flipSwitch('Room messages');
   await untilSaved(phone);
+
   expect(phone.server.bodiesSent('patch', '/notification-prefs').at(-1)).toEqual({ room: true });
 });
 
@@ -74,7 +81,7 @@ test('offline, the choices can be read but not changed', async () => {
 
   await phone.goOffline();
 
-  await screen.findByText(/^Offline\. Reconnect to change these/);
+  await screen.findByText('Offline. Changes need the server.');
   expect(await findSwitch('Knocks', true)).toBeDisabled();
 });
 
@@ -89,18 +96,30 @@ test('choices that did not load can be tried again', async () => {
   expect(await findSwitch('Direct messages')).toBeChecked();
 });
 
-test('blocked by the system, it says so and links to Settings until that is mended', async () => {
-  const { device } = await openNotifications();
-  device.notifier.permission = 'blocked';
-  await act(() => Promise.resolve(device.comeToForeground()));
-  await screen.findByText(BLOCKED);
+describe('blocked by the system', () => {
+  async function comeBackWith({ device }: TestPhone, permission: 'allowed' | 'blocked') {
+    device.notifier.permission = permission;
+    await act(() => Promise.resolve(device.comeToForeground()));
+  }
 
-  await pressButton('Open Settings');
-  expect(device.permissions.hasOpenedSettings).toBe(true);
+  test('it links to the phone’s settings', async () => {
+    const phone = await openNotifications();
+    await comeBackWith(phone, 'blocked');
 
-  device.notifier.permission = 'allowed';
-  await act(() => Promise.resolve(device.comeToForeground()));
-  await waitFor(() => expect(screen.queryByText(BLOCKED)).toBeNull());
+    await pressButton('Open Settings');
+
+    expect(phone.device.permissions.hasOpenedSettings).toBe(true);
+  });
+
+  test('it says so until that is mended', async () => {
+    const phone = await openNotifications();
+    await comeBackWith(phone, 'blocked');
+    await screen.findByText(BLOCKED);
+
+    await comeBackWith(phone, 'allowed');
+
+    await waitFor(() => expect(screen.queryByText(BLOCKED)).toBeNull());
+  });
 });
 
 test('a member who declined the offer can give the permission here', async () => {

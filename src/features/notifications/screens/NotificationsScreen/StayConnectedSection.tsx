@@ -13,8 +13,9 @@ export function StayConnectedSection(): ReactElement {
   const { staysConnected, hasFailedToStay } = useStore(setup.store);
   const choices = useChoices();
 
-  if (!stayConnected)
+  if (!stayConnected) {
     return <InlineNotice message={t('notifications.stayConnected.unavailable')} />;
+  }
   return (
     <>
       <ListGroup>

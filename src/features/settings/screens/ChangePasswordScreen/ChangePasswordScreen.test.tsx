@@ -30,6 +30,14 @@ it('shows a wrong password on its field', async () => {
   expect(await screen.findByHintText('Not right.')).toHaveAccessibleName('Current password');
 });
 
+it('gives a refusal that names no field in the server’s words', async () => {
+  const { server } = await renderSetting('Change password');
+  server.answer('put', '/account/password', () => refuse('invalid', 'That cannot be read.'));
+  await save();
+
+  expect(await screen.findByText('That cannot be read.')).toBeVisible();
+});
+
 it('refuses a short password', async () => {
   await renderSetting('Change password');
   await save('short');
@@ -41,6 +49,6 @@ it('cannot save while offline', async () => {
   const phone = await renderSetting('Change password');
   await phone.goOffline();
 
-  expect(screen.getByText('Offline')).toBeVisible();
+  expect(screen.getByText('Offline. Changes need the server.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

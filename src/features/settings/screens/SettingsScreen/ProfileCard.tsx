@@ -5,21 +5,24 @@ import { Button, Card, Skeleton, SkeletonGroup, Text } from '../../../../shared/
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { MemberAvatar, useMe } from '../../../members';
 
+/** Edit drops to a line of its own before it would squeeze the name. */
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe();
   if (!me) return <LoadingCard />;
   return (
-    <Card className="flex-row flex-wrap items-center gap-3">
-      <MemberAvatar userId={me.id} size={56} />
-      <View className="min-w-24 flex-1">
-        <Text variant="heading" numberOfLines={2} className="text-left">
-          {me.displayName}
-        </Text>
-        <Text variant="small" tone="hint">
-          {t(`admin.handle.${me.role}`, { username: me.username })}
-        </Text>
+    <Card className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <View className="shrink grow flex-row items-center gap-3">
+        <MemberAvatar userId={me.id} size={56} />
+        <View className="shrink">
+          <Text variant="heading" numberOfLines={2} className="text-left">
+            {me.displayName}
+          </Text>
+          <Text variant="small" tone="hint">
+            {t(`members.handle.${me.role}`, { username: me.username })}
+          </Text>
+        </View>
       </View>
       <Button
         label={t('common.edit')}

@@ -46,6 +46,13 @@ describe('signing out', () => {
     await waitFor(async () => expect(await device.storage.keys()).toEqual([]));
   });
 
+  it('names the address to come back to, which a friend who joined by link never typed', async () => {
+    const { server } = await openSettings();
+    await pressButton('Sign out');
+    const address = `stay on ${server.info.baseUrl}`;
+    expect(await screen.findByText(address, { exact: false })).toBeOnTheScreen();
+  });
+
   it('warns about unsent messages', async () => {
     const phone = await openSettings();
     await queueMessage(phone, 'On my way');

@@ -1,8 +1,9 @@
+import { displayAddress } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, useConfirm, useToast } from '../../../../shared/components';
-import { describeError, useServer } from '../../../../shared/services';
+import { describeError, useClient, useServer } from '../../../../shared/services';
 import { useAuth } from '../../../auth';
 import { useOutbox, type Entry } from '../../../outbox';
 
@@ -16,6 +17,7 @@ function describeLoss(entries: Entry[], t: TFunction): string | null {
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const { name } = useServer();
+  const { api } = useClient();
   const auth = useAuth();
   const outbox = useOutbox();
   const confirm = useConfirm();
@@ -25,11 +27,12 @@ export function SignOutRow(): ReactElement {
     const loss = describeLoss(outbox.store.getState().entries, t);
     const isSure = await confirm({
       title: t('settings.signOut.title', { name }),
-      body: loss ?? t('settings.signOut.body'),
+      body: loss ?? t('settings.signOut.body', { address: displayAddress(api.baseUrl) }),
       confirmLabel: t(loss ? 'settings.signOut.anyway' : 'settings.signOut.label'),
       danger: true,
     });
-    if (isSure) await auth.signOut().catch((error) => toast.error(describeError(error, t)));
+    if (!isSure) return;
+    await auth.signOut().catch((error: unknown) => toast.error(describeError(error, t)));
   }
 
   return (

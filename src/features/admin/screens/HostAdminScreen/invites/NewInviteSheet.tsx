@@ -26,7 +26,7 @@ export function NewInviteSheet({ onCreated }: { onCreated: (code: string) => voi
       <Stepper
         label={t('admin.invites.create.lasts')}
         value={days}
-        wording={t('admin.invites.create.days', { count: days })}
+        describe={(count) => t('admin.invites.create.days', { count })}
         range={LIMITS.inviteDays}
         shortcuts={[1, 3, 7, 14, 30]}
         onChange={(value) => form.setValue('expiresInDays', value)}
@@ -34,7 +34,7 @@ export function NewInviteSheet({ onCreated }: { onCreated: (code: string) => voi
       <Stepper
         label={t('admin.invites.create.admits')}
         value={uses}
-        wording={t('admin.invites.create.people', { count: uses })}
+        describe={(count) => t('admin.invites.create.people', { count })}
         range={LIMITS.inviteUses}
         shortcuts={[1, 5, 10, 25, 50]}
         onChange={(value) => form.setValue('maxUses', value)}

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, SheetAction } from '../../../../../shared/components';
 import { useClient } from '../../../../../shared/services';
-import { MemberAvatar, receiveMember } from '../../../../members';
+import { MemberAvatar } from '../../../../members';
 import { ManagedRow } from '../../../components/ManagedRow';
 import { useHostAction } from '../../../hooks/useHostAction';
+import { changeRole, removeMember } from '../../../services/members';
 
 export function MemberRow({ member }: { member: User }): ReactElement {
   const { t } = useTranslation();
@@ -15,17 +16,8 @@ export function MemberRow({ member }: { member: User }): ReactElement {
   const otherRole = role === 'host' ? 'member' : 'host';
   const roleLabel = t(`admin.members.${otherRole}.label`);
 
-  async function changeRole(): Promise<void> {
-    receiveMember(client, await client.api.patch<User>(`/members/${id}`, { role: otherRole }));
-  }
-
-  async function remove(): Promise<void> {
-    await client.api.delete(`/members/${id}`);
-    receiveMember(client, { ...member, role: 'member', removed: true });
-  }
-
   function askToChangeRole(): void {
-    action.run(changeRole, {
+    action.run(() => changeRole(client, member, otherRole), {
       title: t(`admin.members.${otherRole}.title`, { name }),
       body: t(`admin.members.${otherRole}.body`, { name }),
       confirmLabel: roleLabel,
@@ -33,7 +25,7 @@ export function MemberRow({ member }: { member: User }): ReactElement {
   }
 
   function askToRemove(): void {
-    action.run(remove, {
+    action.run(() => removeMember(client, member), {
       title: t('admin.members.remove.title', { name }),
       body: t('admin.members.remove.body', { name }),
       confirmLabel: t('common.removeNamed', { name }),
@@ -43,7 +35,7 @@ export function MemberRow({ member }: { member: User }): ReactElement {
 
   const row = {
     title: name,
-    subtitle: t(`admin.handle.${role}`, { username }),
+    subtitle: t(`members.handle.${role}`, { username }),
     leading: <MemberAvatar userId={id} />,
   };
   if (member.removed || id === client.userId) return <ListRow {...row} />;
