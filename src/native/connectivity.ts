@@ -19,7 +19,7 @@ export function createConnectivity(): Connectivity {
         // The first report is how things stand, not a change.
         const hasChanged = lastNetwork !== undefined && network !== lastNetwork;
         lastNetwork = network;
-        if (hasChanged) listener(state.isConnected !== false);
+        if (hasChanged) listener();
       });
     },
   };

@@ -15,7 +15,7 @@ function listen(target: EventTarget, events: string[], listener: () => void): Ca
 }
 
 export const connectivity: Connectivity = {
-  onChange: (listener) => listen(window, ['online', 'offline'], () => listener(navigator.onLine)),
+  onChange: (listener) => listen(window, ['online', 'offline'], listener),
 };
 
 export const lifecycle: Lifecycle = {

@@ -3,7 +3,7 @@ import type { Cancel } from '@porchlight/contract';
 /** The phone's network. It only hints at when to try again: offline means our server is silent. */
 export interface Connectivity {
   /** Called when the phone gains, loses or switches its network. */
-  onChange: (listener: (hasNetwork: boolean) => void) => Cancel;
+  onChange: (listener: () => void) => Cancel;
 }
 
 export interface Lifecycle {
