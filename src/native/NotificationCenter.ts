@@ -173,7 +173,7 @@ export class NotificationCenter {
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
-      // Or Android 7 would add the default sound and vibration. notifee refuses an empty list.
+      // Or Android 7 would play the default sound. notifee refuses an empty list.
       defaults: [AndroidDefaults.LIGHTS],
       visibility: AndroidVisibility.PUBLIC,
     });
