@@ -6,7 +6,7 @@ export { RoomTile } from './avatars/RoomTile';
 export { Icon, type IconName } from './basics/Icon';
 export { Logo } from './basics/Logo';
 export { Picture } from './basics/Picture';
-export { Span, Text } from './basics/Text';
+export { PINNED_TEXT_GROWTH, Span, Text } from './basics/Text';
 export { Touchable, type TouchableProps } from './basics/Touchable';
 
 export { Button } from './controls/Button';

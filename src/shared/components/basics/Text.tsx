@@ -36,6 +36,9 @@ const VARIANTS = {
   caption: { size: 'text-caption', weight: 'regular', maxScale: undefined },
 } as const;
 
+/** For text that never scrolls away, so that it leaves a small phone room for the rest. */
+export const PINNED_TEXT_GROWTH = 1.4;
+
 export type Tone = keyof typeof TONES;
 
 interface SpanProps extends NativeTextProps {

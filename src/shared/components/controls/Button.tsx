@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../../theme/tokens';
 import { Icon, type IconName } from '../basics/Icon';
-import { Text, type Tone } from '../basics/Text';
+import { Text, type TextProps, type Tone } from '../basics/Text';
 import { Touchable, type TouchableProps } from '../basics/Touchable';
 import { buttonColors, type ButtonVariant } from './buttonColors';
 
@@ -13,7 +13,10 @@ const SIZES = {
   small: { pill: 'min-h-9 px-4', text: 'small', icon: 16 },
 } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps
+  extends
+    Omit<TouchableProps, 'children'>,
+    Pick<TextProps, 'maxFontSizeMultiplier' | 'numberOfLines'> {
   label: string;
   variant?: ButtonVariant;
   /** 52, 44 or 36 high. The target is never under 44. */
@@ -33,6 +36,8 @@ export function Button({
   icon,
   loading = false,
   disabled = false,
+  maxFontSizeMultiplier,
+  numberOfLines,
   className,
   ...props
 }: ButtonProps): ReactElement {
@@ -48,14 +53,21 @@ export function Button({
     >
       <View
         className={clsx(
-          'flex-row items-center justify-center gap-2 rounded-full py-1.5',
+          'flex-row items-center justify-center gap-2 rounded-button py-1.5',
           sizes.pill,
           look.fill,
         )}
       >
         {loading && <ActivityIndicator aria-hidden color={colors[look.tone]} />}
         {!loading && icon && <Icon name={icon} size={sizes.icon} tone={look.tone} />}
-        <Text variant={sizes.text} weight="display" tone={look.tone} className="shrink text-center">
+        <Text
+          variant={sizes.text}
+          weight="display"
+          tone={look.tone}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          numberOfLines={numberOfLines}
+          className="shrink text-center"
+        >
           {label}
         </Text>
       </View>

@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../basics/Icon';
-import { Text } from '../basics/Text';
+import { PINNED_TEXT_GROWTH, Text } from '../basics/Text';
 import { Touchable, type TouchableProps } from '../basics/Touchable';
-
-/** A chip has one line and shares it with others, so larger text would only be cut. */
-const LABEL_GROWTH = 1.4;
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -54,7 +51,7 @@ export function Chip({
           weight="medium"
           tone={tone}
           numberOfLines={1}
-          maxFontSizeMultiplier={LABEL_GROWTH}
+          maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
           className="shrink"
         >
           {label}

@@ -2,11 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { Text } from '../basics/Text';
+import { PINNED_TEXT_GROWTH, Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
-
-/** Any larger, and three labels would not fit across a narrow phone. */
-const LABEL_GROWTH = 1.4;
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the whole control for a screen reader. */
@@ -53,7 +50,7 @@ export function SegmentedControl<Value extends string>({
                 weight="medium"
                 tone={isSelected ? 'on-action' : 'primary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={LABEL_GROWTH}
+                maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
               >
                 {option.label}
               </Text>

@@ -13,7 +13,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
       <View className="justify-center" style={{ height: lineHeight }}>
         <Icon name="alert-circle" size={16} tone="danger" />
       </View>
-      <Text role="alert" variant="small" tone="danger" className="flex-1">
+      <Text role="alert" variant="small" tone="danger" className="min-w-0 flex-1">
         {message}
       </Text>
     </View>

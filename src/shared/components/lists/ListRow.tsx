@@ -37,7 +37,14 @@ export function ListRow({
   ...content
 }: ListRowProps): ReactElement {
   const row = <Row {...content} isDimmed={Boolean(disabled)} />;
-  if (!onPress) return <View className={className}>{row}</View>;
+  if (!onPress) {
+    // A screen reader takes it as one, unless that would hide a control at its end.
+    return (
+      <View accessible={!content.trailing} className={className}>
+        {row}
+      </View>
+    );
+  }
 
   const spoken = [content.title, content.subtitle, content.value].filter(Boolean).join(', ');
   return (

@@ -13,6 +13,11 @@ describe('a list row', () => {
     expect(screen.getByText('1.0.0')).toBeOnTheScreen();
     expect(screen.queryByRole('button')).toBeNull();
   });
+
+  it('is one stop for a screen reader', () => {
+    render(<ListRow title="Version" value="1.0.0" />);
+    expect(screen.root).toHaveProp('accessible', true);
+  });
 });
 
 describe('a switch row', () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../basics/Icon';
-import { Text } from '../basics/Text';
+import { PINNED_TEXT_GROWTH, Text } from '../basics/Text';
 
 interface OfflinePillProps {
   /** What being offline means on this screen. Without it, the pill says "Offline". */
@@ -21,8 +21,12 @@ export function OfflinePill({ message, className }: OfflinePillProps): ReactElem
       )}
     >
       <Icon name="cloud-offline-outline" size={18} />
-      {/* It never scrolls away, so it leaves a small phone room for the messages. */}
-      <Text role="status" variant="small" maxFontSizeMultiplier={1.4} className="shrink">
+      <Text
+        role="status"
+        variant="small"
+        maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+        className="shrink"
+      >
         {message ?? t('common.offline')}
       </Text>
     </View>
