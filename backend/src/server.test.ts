@@ -26,6 +26,10 @@ test('the server describes itself to anyone', async () => {
   });
 });
 
+test('a browser at the bare address is told how to come in', async () => {
+  expect((await server.stranger.get('/')).text).toContain('ask a friend here for an invite');
+});
+
 test('answers are kept out of HTTP caches', async () => {
   await server.host.get('/conversations').expect('Cache-Control', 'no-store');
 });

@@ -25,6 +25,7 @@ function hosts(status: number): Outcomes {
 }
 
 const WHO_MAY: Record<RouteName, Outcomes> = {
+  'GET /': anyone(200),
   'GET /server': anyone(200),
   'GET /health': anyone(200),
   'GET /share': anyone(200),

@@ -24,6 +24,7 @@ const about = (id: string, body?: Values): Example => ({
 
 /** For every route, a request that succeeds for whoever may make it. One scene serves them all. */
 export const EXAMPLES = {
+  'GET /': nothing,
   'GET /server': nothing,
   'GET /health': nothing,
   'GET /share': nothing,

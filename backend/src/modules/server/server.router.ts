@@ -1,10 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { Router } from 'express';
 import { Refusal } from '../../errors';
+import { renderPage } from '../../pages/renderPage';
 import type { Needs } from '../../services';
 
 export function openServerRouter({ database, server }: Needs<'database' | 'server'>): Router {
   return Router()
+    .get('/', async (_request, response) => {
+      const text = 'To come in, ask a friend here for an invite.';
+      response.send(await renderPage('notice', server, { title: 'The light is on', text }));
+    })
     .get('/server', (_request, response) => {
       response.json(server);
     })
