@@ -1,9 +1,9 @@
 import {
   isReadOnly,
+  messageKindOf,
   searchTextOf,
   type Attachment,
   type Message,
-  type MessageKind,
   type NewMessage,
 } from '@porchlight/contract';
 import { Refusal } from '../../errors';
@@ -25,15 +25,9 @@ interface Sent {
   isNew: boolean;
 }
 
-function kindOf({ poll }: Send, attachments: Attachment[]): MessageKind {
-  if (poll) return 'poll';
-  if (attachments.length === 0) return 'text';
-  return attachments.every((attachment) => attachment.type === 'voice') ? 'voice' : 'attachment';
-}
-
 function toDraft(send: Send, attachments: Attachment[]): Draft {
   const { id, conversationId, senderId, body, replyToId, poll } = send;
-  const kind = kindOf(send, attachments);
+  const kind = messageKindOf(poll, attachments);
   const searchText = searchTextOf({ body, attachments, poll });
   return { id, conversationId, senderId, kind, body, searchText, replyToId };
 }

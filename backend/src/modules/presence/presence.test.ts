@@ -39,15 +39,16 @@ describe('presence', () => {
     expect(await statesTold()).toEqual(['around']);
   });
 
-  test('a phone that vanishes is away after 5 minutes and offline after 15', async () => {
+  test.each([
+    ['still around just short of 5 minutes', 5 * MINUTE - 1, ['around']],
+    ['away after 5 minutes', 5 * MINUTE, ['around', 'away']],
+    ['offline after 15 minutes', 15 * MINUTE, ['around', 'away', 'offline']],
+  ])('a phone that vanishes is %s', async (_state, silence, told) => {
     (await showUp(maya)).raw.terminate();
 
-    await server.advance(5 * MINUTE - 1);
-    expect(await statesTold()).toEqual(['around']);
-    await server.advance(1);
-    expect(await statesTold()).toEqual(['around', 'away']);
-    await server.advance(10 * MINUTE);
-    expect(await statesTold()).toEqual(['around', 'away', 'offline']);
+    await server.advance(silence);
+
+    expect(await statesTold()).toEqual(told);
   });
 
   test('of two phones, the most present one counts', async () => {

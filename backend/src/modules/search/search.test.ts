@@ -32,18 +32,38 @@ test('an archived room stays in search', async () => {
   expect(await pizzaTexts()).toEqual(['pizza']);
 });
 
-test('filters narrow the results, alone and together', async () => {
-  const maya = await server.join('maya');
-  const trips = await server.host.createRoom('Trips');
-  await share(server.host, trips.id, [RECIPE], 'pizza 1');
-  await maya.send(trips.id, 'pizza 2');
-  await maya.send(server.general.id, 'pizza 3');
+describe('filters', () => {
+  let senderId: string;
+  let conversationId: string;
 
-  expect(await pizzaTexts({ conversationId: trips.id })).toEqual(['pizza 2', 'pizza 1']);
-  expect(await pizzaTexts({ senderId: maya.id })).toEqual(['pizza 3', 'pizza 2']);
-  expect(await pizzaTexts({ conversationId: trips.id, senderId: maya.id })).toEqual(['pizza 2']);
-  expect(await pizzaTexts({ hasAttachment: true })).toEqual(['pizza 1']);
-  expect(await pizzaTexts({ hasAttachment: false })).toHaveLength(3);
+  beforeEach(async () => {
+    const maya = await server.join('maya');
+    senderId = maya.id;
+    conversationId = (await server.host.createRoom('Trips')).id;
+    await share(server.host, conversationId, [RECIPE], 'pizza 1');
+    await maya.send(conversationId, 'pizza 2');
+    await maya.send(server.general.id, 'pizza 3');
+  });
+
+  test('narrow the results to a conversation', async () => {
+    expect(await pizzaTexts({ conversationId })).toEqual(['pizza 2', 'pizza 1']);
+  });
+
+  test('narrow the results to a sender', async () => {
+    expect(await pizzaTexts({ senderId })).toEqual(['pizza 3', 'pizza 2']);
+  });
+
+  test('narrow the results to messages with a file', async () => {
+    expect(await pizzaTexts({ hasAttachment: true })).toEqual(['pizza 1']);
+  });
+
+  test('leave nothing out when a file is not asked for', async () => {
+    expect(await pizzaTexts({ hasAttachment: false })).toHaveLength(3);
+  });
+
+  test('work together', async () => {
+    expect(await pizzaTexts({ conversationId, senderId })).toEqual(['pizza 2']);
+  });
 });
 
 test('a file is found by its name, also after its caption is edited', async () => {
