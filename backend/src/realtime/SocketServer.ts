@@ -1,10 +1,8 @@
-import { on } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import {
   CLOSE_CODES,
   KEEPALIVE_INTERVAL,
-  phoneFrameSchema,
   SECOND,
   type Cancel,
   type PhoneFrame,
@@ -15,17 +13,10 @@ import { Refusal } from '../errors';
 import type { Needs } from '../services';
 import { formatCursor } from '../writer/cursor';
 import { Connection } from './Connection';
+import { readFrames } from './readFrames';
 
 const HELLO_TIMEOUT = 10 * SECOND;
 const MAX_FRAME_BYTES = 64 * 1024;
-
-function readFrame(data: unknown): PhoneFrame | undefined {
-  try {
-    return phoneFrameSchema.safeParse(JSON.parse(String(data))).data;
-  } catch {
-    return undefined;
-  }
-}
 
 function closeCodeFor(error: unknown): number {
   if (!(error instanceof Refusal)) return CLOSE_CODES.unavailable;
@@ -51,7 +42,7 @@ export class SocketServer {
     this.sockets.handleUpgrade(request, stream, head, (socket) => {
       // ws closes a socket that breaks the protocol, and there is no more to do about it.
       socket.on('error', () => undefined);
-      this.serve(socket, stream).catch((error: unknown) => socket.close(closeCodeFor(error)));
+      this.serve(socket, stream);
     });
   }
 
@@ -63,23 +54,24 @@ export class SocketServer {
     this.sockets.close();
   }
 
-  private async serve(socket: WebSocket, stream: Duplex): Promise<void> {
+  private serve(socket: WebSocket, stream: Duplex): void {
     const stopWaiting = this.needs.clock.after(HELLO_TIMEOUT, () =>
       socket.close(CLOSE_CODES.noHello),
     );
     socket.once('close', stopWaiting);
 
     let connection: Connection | undefined;
-    // The high-water mark pauses a socket that sends faster than its frames are handled.
-    for await (const [data] of on(socket, 'message', { close: ['close'], highWaterMark: 16 })) {
-      const frame = readFrame(data);
-      if (connection) {
-        await this.dispatch(frame, connection);
-      } else {
-        stopWaiting();
+    readFrames(socket, async (frame) => {
+      if (connection) return this.dispatch(frame, connection);
+      // A socket gets one try at its hello.
+      if (socket.readyState !== WebSocket.OPEN) return;
+      stopWaiting();
+      try {
         connection = await this.greet(frame, socket, stream);
+      } catch (error) {
+        socket.close(closeCodeFor(error));
       }
-    }
+    });
   }
 
   private async greet(

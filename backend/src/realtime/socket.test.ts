@@ -79,6 +79,15 @@ test('frames that the server does not know are passed over', async () => {
   await expectLive(socket);
 });
 
+test('a flood of frames is read to its end', async () => {
+  const socket = await server.host.connect();
+
+  for (let count = 0; count < 500; count++) socket.raw.send('a'.repeat(1000));
+  socket.send({ type: 'heartbeat' });
+
+  expect((await socket.next('presence')).presence.state).toBe('around');
+});
+
 test('a huge frame closes its own socket and no other', async () => {
   const [loud, quiet] = [await server.host.connect(), await server.host.connect()];
 

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { SECOND, type Cancel, type Message } from '@porchlight/contract';
+import { SECOND, TaskQueue, type Cancel, type Message } from '@porchlight/contract';
 import { inTransaction, onlyRow } from '../db/database';
 import { isDatabaseUnreachable } from '../db/errors';
 import { serverState } from '../db/schema/server';
@@ -21,7 +21,7 @@ interface Batch {
  */
 export class Writer {
   private readonly broadcaster: Broadcaster;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
   private waitingBatch: Batch | null = null;
   /** A write lost its connection, perhaps during the commit: it may be stored but unannounced. */
   private isInDoubt = false;
@@ -67,7 +67,7 @@ export class Writer {
 
   /** Resolves once the writes that are queued now have ended. */
   async finish(): Promise<void> {
-    await this.queue;
+    await this.queue.finish();
     this.cancelRecovery?.();
   }
 
@@ -87,11 +87,12 @@ export class Writer {
   }
 
   private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(job);
-    this.queue = result.catch((error: unknown) => {
-      if (isDatabaseUnreachable(error)) this.fallIntoDoubt();
-    });
-    return result;
+    return this.queue.run(() =>
+      job().catch((error: unknown) => {
+        if (isDatabaseUnreachable(error)) this.fallIntoDoubt();
+        throw error;
+      }),
+    );
   }
 
   /** Each write recovers first. An empty one makes sure of that, in case nobody else writes. */
