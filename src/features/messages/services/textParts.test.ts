@@ -25,6 +25,18 @@ it('opens a bare address over HTTPS', () => {
 });
 
 it.each([
+  '🌊 “https://example.org/Köln”',
+  'https://example.org/Köln…',
+  'https://example.org/Köln—lovely',
+  '見てhttps://example.org/Köln。いいね',
+  'https://example.org/Köln؟',
+  'https://example.org/Köln\u200F',
+  'https://example.org/Köln🎉',
+])('ends the link where the address ends in %s', (text) => {
+  expect(partsOf(text)).toContainEqual(['link', 'https://example.org/Köln']);
+});
+
+it.each([
   'javascript:alert(1)',
   'file:///notes.txt',
   'ftp://example.org',

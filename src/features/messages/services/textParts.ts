@@ -2,6 +2,11 @@ import { countOnlyEmoji, findMentions, type Message } from '@porchlight/contract
 import { find } from 'linkifyjs';
 
 const MOST_LARGE_EMOJI = 3;
+/**
+ * What people write straight after a link, and linkify would take for part of it: a keyboard's smart
+ * punctuation, the stops of other scripts, invisible marks and emoji.
+ */
+const ENDS_A_LINK = /[‘’“”«»…—。、，！？：；،؛؟।\u200B\u200E\u200F\p{Extended_Pictographic}]/gu;
 
 interface Stretch {
   start: number;
@@ -15,7 +20,8 @@ export type TextPart =
 
 /** Web links only: any other scheme could start another app or open a file. */
 export function findLinks(text: string): Link[] {
-  return find(text, 'url', { defaultProtocol: 'https' })
+  const spaced = text.replace(ENDS_A_LINK, (character) => ' '.repeat(character.length));
+  return find(spaced, 'url', { defaultProtocol: 'https' })
     .filter(({ href }) => /^https?:\/\//i.test(href))
     .map(({ start, end, href }) => ({ kind: 'link', start, end, url: href }));
 }
