@@ -34,6 +34,14 @@ describe('search', () => {
     expect(search(query)).toEqual([emoji]);
   });
 
+  it.each([
+    ['smile', '😊'],
+    ['wave', '👋'],
+    ['dance', '💃'],
+  ])('finds "%s" in a name that ends it with -ing', (query, emoji) => {
+    expect(search(query)).toContain(emoji);
+  });
+
   it('puts a whole word before a longer one', () => {
     const found = search('car');
     expect(found.indexOf('🚓')).toBeLessThan(found.indexOf('🥕'));
