@@ -1,12 +1,7 @@
 export { ConversationAvatar } from './components/ConversationAvatar';
 export { useConversationOptions } from './hooks/useConversationOptions';
-export {
-  useConversation,
-  useConversations,
-  useConversationTitle,
-  useNewestUnread,
-  useTitleOf,
-} from './hooks/useConversations';
+export { useConversation, useConversations, useNewestUnread } from './hooks/useConversations';
+export { useConversationTitle, useTitleOf } from './hooks/useTitles';
 export {
   conversationsQuery,
   noteMessages,

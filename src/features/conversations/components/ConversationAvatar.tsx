@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { AvatarPair, RoomTile } from '../../../shared/components';
 import { useClient } from '../../../shared/services';
 import { MemberAvatar } from '../../members';
-import { useBuddiesOf, useConversation } from '../hooks/useConversations';
+import { useConversation } from '../hooks/useConversations';
+import { useBuddiesOf } from '../hooks/useTitles';
 
 /** 48 across: a room's tile, or the other people in a DM. */
 export function ConversationAvatar({

@@ -1,5 +1,6 @@
 import { CHOICE_PICTURE_SIZE, Icon, type PickerOption } from '../../../shared/components';
-import { useAllConversationDetails, useTitleOf } from './useConversations';
+import { useAllConversationDetails } from './useConversations';
+import { useTitleOf } from './useTitles';
 
 /** Rooms, then DMs. */
 export function useConversationOptions(): PickerOption<string>[] {

@@ -17,8 +17,11 @@ function after(...messages: Message[]) {
   return messages.reduce((room, message) => withMessage(room, message, sam.id), general);
 }
 
-test("a friend's message becomes the preview and makes the room bold", () => {
+test("a friend's message becomes the preview", () => {
   expect(after(secret).lastMessage).toBe(secret);
+});
+
+test("a friend's message makes the room bold", () => {
   expect(hasNewMessages(after(secret))).toBe(true);
 });
 
@@ -40,8 +43,11 @@ test('a change to an older message leaves the preview', () => {
   expect(after(newer, changed(secret, { body: 'edited' })).lastMessage).toBe(newer);
 });
 
-test('a late copy brings deleted text back neither to the preview nor to its quote', () => {
+test('a late copy brings no deleted text back to the preview', () => {
   expect(JSON.stringify(after(secret, deleted(secret), secret))).not.toContain(secret.body);
+});
+
+test("a late copy brings no deleted text back to the preview's quote", () => {
   expect(JSON.stringify(after(reply, deleted(secret), reply))).not.toContain(secret.body);
 });
 

@@ -12,8 +12,7 @@ export function conversationsQuery({ api }: Client): Query<Conversation[]> {
   };
 }
 
-/** For services. Screens use `useConversation`. */
-export function findConversation({ cache }: Client, id: string): Conversation | undefined {
+function findConversation({ cache }: Client, id: string): Conversation | undefined {
   const list = cache.queries.getQueryData<Conversation[]>(CONVERSATIONS_KEY);
   return list?.find((conversation) => conversation.id === id);
 }
@@ -35,6 +34,6 @@ export function noteMessages(client: Client, messages: Message[]): void {
 
 export function noteRead(client: Client, conversationId: string, readAt: string): void {
   const conversation = findConversation(client, conversationId);
-  if (conversation)
-    updateList(client, (list) => upsert(list, withReadMarker(conversation, readAt)));
+  if (!conversation) return;
+  updateList(client, (list) => upsert(list, withReadMarker(conversation, readAt)));
 }
