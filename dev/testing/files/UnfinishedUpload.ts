@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { request, type ClientRequest } from 'node:http';
 import { join } from 'node:path';
 import type { TestServer } from '../server';
+import { until } from '../server/until';
 import { formLength, MULTIPART } from './multipart';
 
 /** An upload that has begun, and goes on only as the test says. */
@@ -46,6 +47,6 @@ export class UnfinishedUpload {
 
   private async untilServerHolds(uploads: number): Promise<void> {
     const folder = join(this.server.config.dataDirectory, 'incoming');
-    while ((await readdir(folder)).length !== uploads) continue;
+    await until(async () => (await readdir(folder)).length === uploads);
   }
 }

@@ -33,11 +33,13 @@ export async function createFileServices(
 ): Promise<FileServices> {
   const uploadArea = new UploadArea(core);
   await uploadArea.open();
-  const storage = {
-    cleaner: new Cleaner(new VideoThread(core)),
-    fileStore: new FileStore(core),
-    uploadArea,
-  };
+  const videoThread = new VideoThread(core);
+  core.events.on('stopping', async () => {
+    await uploadArea.finish();
+    await videoThread.stop();
+  });
+
+  const storage = { cleaner: new Cleaner(videoThread), fileStore: new FileStore(core), uploadArea };
   sweepUnclaimed(core);
   return {
     ...storage,

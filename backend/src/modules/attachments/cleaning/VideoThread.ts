@@ -10,11 +10,7 @@ const SMALL_HEAP = { maxYoungGenerationSizeMb: 1, maxOldGenerationSizeMb: 256 };
 export class VideoThread {
   private worker: Worker | null = null;
 
-  constructor(private readonly needs: Needs<'events' | 'videoWorker'>) {
-    needs.events.on('stopping', async () => {
-      await this.worker?.terminate();
-    });
-  }
+  constructor(private readonly needs: Needs<'videoWorker'>) {}
 
   /** It takes one video at a time. */
   async clean(path: string): Promise<Cleaned | null> {
@@ -22,6 +18,11 @@ export class VideoThread {
     this.worker.postMessage(path);
     const answers: unknown[] = await once(this.worker, 'message');
     return answers[0] as Cleaned | null;
+  }
+
+  /** Call it once no video is under way, or that one would never be answered. */
+  async stop(): Promise<void> {
+    await this.worker?.terminate();
   }
 
   private start(): Worker {

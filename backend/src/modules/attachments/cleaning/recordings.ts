@@ -70,8 +70,9 @@ function toTarget(write: WriteChunk): StreamTarget {
 async function requireWhole(input: Input): Promise<void> {
   const statedEnd = (await input.getDurationFromMetadata()) ?? 0;
   const missingSeconds = statedEnd - (await input.computeDuration());
-  if (missingSeconds > STATED_DURATION_SLACK_SECONDS)
+  if (missingSeconds > STATED_DURATION_SLACK_SECONDS) {
     throw new Error('The recording is cut short.');
+  }
 }
 
 /** Copies the picture and sound as they are. Tags and data tracks, which hold locations, stay out. */

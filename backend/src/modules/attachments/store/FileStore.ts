@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { inArray, type SQL } from 'drizzle-orm';
 import { logFailure } from '../../../config/logger';
 import { looseFiles } from '../../../db/schema/attachments';
 import type { Needs } from '../../../services';
@@ -50,7 +51,8 @@ export class FileStore {
       for (const file of files) await this.moveIn(file);
       return await record(keys);
     } catch (error) {
-      await this.remove(keys).catch((failure: unknown) =>
+      // A commit whose answer was lost fails too, and has then unmarked the files that it needs.
+      await this.removeLoose(inArray(looseFiles.storageKey, keys)).catch((failure: unknown) =>
         logFailure(this.needs.logger, 'Removing a refused upload', failure),
       );
       throw error;
@@ -71,8 +73,9 @@ export class FileStore {
     await unmarkLoose(this.needs.database, keys);
   }
 
-  private async removeLoose(): Promise<void> {
-    const rows = await this.needs.database.select().from(looseFiles);
+  private async removeLoose(which?: SQL): Promise<void> {
+    // The lock waits for a commit that is still under way.
+    const rows = await this.needs.database.select().from(looseFiles).where(which).for('update');
     await this.remove(rows.map((row) => row.storageKey));
   }
 }

@@ -16,11 +16,8 @@ export class UploadArea {
   private readonly underWay = new Set<Promise<unknown>>();
   private promisedBytes = 0;
 
-  constructor(private readonly needs: Needs<'config' | 'events' | 'logger'>) {
+  constructor(private readonly needs: Needs<'config' | 'logger'>) {
     this.root = join(needs.config.dataDirectory, 'incoming');
-    needs.events.on('stopping', async () => {
-      await Promise.allSettled(this.underWay);
-    });
   }
 
   /** Clears away what a crash has left. */
@@ -32,6 +29,11 @@ export class UploadArea {
           `Cannot write to DATA_DIR ${this.needs.config.dataDirectory}: ${code}.`,
         );
       });
+  }
+
+  /** Waits for the uploads under way. */
+  async finish(): Promise<void> {
+    await Promise.allSettled(this.underWay);
   }
 
   /** Gives `work` an empty folder, if the disk has room for an upload of this size. */
