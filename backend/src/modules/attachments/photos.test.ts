@@ -61,11 +61,20 @@ test('a photo that was stored on its side is turned upright', async () => {
   expect(topRightCorner).toBeGreaterThan(240);
 });
 
-test('a large photo shrinks to 2,048 px, with a thumbnail of 640 px', async () => {
+test('a large photo shrinks to 2,048 px', async () => {
   const photo = await upload(server.host, await drawPhoto({ width: 3000, height: 4000 }));
 
   expect(await headerOf(photo.storageKey)).toMatchObject({ width: 1536, height: 2048 });
-  expect(await headerOf(photo.thumbnailKey)).toMatchObject({ width: 480, height: 640 });
+});
+
+test.each([
+  ['a photo', { width: 1600, height: 1200 }, { width: 640, height: 480 }],
+  ['a screenshot', { width: 800, height: 2000 }, { width: 480, height: 1200 }],
+  ['a panorama', { width: 2000, height: 300 }, { width: 2000, height: 300 }],
+])('the thumbnail of %s is sized by its shorter edge', async (_what, size, thumbnailSize) => {
+  const { thumbnailKey } = await upload(server.host, await drawPhoto(size));
+
+  expect(await headerOf(thumbnailKey)).toMatchObject(thumbnailSize);
 });
 
 test.each(['gif', 'webp'] as const)('an animated %s keeps its frames and pace', async (format) => {

@@ -78,7 +78,7 @@ test("a video's poster becomes its thumbnail", async () => {
   const { thumbnailKey } = await upload(server.host, { ...clip('iphone.mov'), poster });
 
   const thumbnail = await sharp(await download(server.host, thumbnailKey)).metadata();
-  expect(thumbnail).toMatchObject({ format: 'webp', width: 640, height: 360 });
+  expect(thumbnail).toMatchObject({ format: 'webp', width: 853, height: 480 });
 });
 
 test('a poster that is no picture costs the video only its thumbnail', async () => {

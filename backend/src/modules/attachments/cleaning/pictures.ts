@@ -2,8 +2,15 @@ import { MEDIA_LIMITS } from '@porchlight/contract';
 import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
 import type { Cleaned, StillPurpose } from './Cleaned';
 
+const PHOTO_SIZE: ResizeOptions = {
+  width: MEDIA_LIMITS.photoEdge,
+  height: MEDIA_LIMITS.photoEdge,
+  fit: 'inside',
+  withoutEnlargement: true,
+};
 const STILL_SIZES: Record<StillPurpose, ResizeOptions> = {
-  thumbnail: within(640),
+  // Tiles and bubbles crop a picture, so its shorter edge decides how sharp it looks.
+  thumbnail: { width: 480, height: 480, fit: 'outside', withoutEnlargement: true },
   avatar: { width: 512, height: 512, fit: 'cover' },
 };
 
@@ -39,10 +46,6 @@ function upright(path: string, { animated = false } = {}): Sharp {
     .timeout({ seconds: 40 });
 }
 
-function within(edge: number): ResizeOptions {
-  return { width: edge, height: edge, fit: 'inside', withoutEnlargement: true };
-}
-
 function inSameFormat(picture: Sharp, { format, isPalette }: Metadata): Sharp {
   if (format === 'gif') return picture.gif({ effort: 1 });
   if (format === 'png') return picture.png({ palette: isPalette, adaptiveFiltering: !isPalette });
@@ -60,7 +63,7 @@ export async function writeStill(source: string, purpose: StillPurpose): Promise
 export async function cleanPhoto(source: string, mime: string): Promise<Cleaned> {
   const path = `${source}.clean`;
   const header = await readHeader(source);
-  const photo = upright(source, { animated: true }).resize(within(MEDIA_LIMITS.photoEdge));
+  const photo = upright(source, { animated: true }).resize(PHOTO_SIZE);
   const { width, height, pageHeight } = await inSameFormat(photo, header).toFile(path);
   return {
     type: 'photo',

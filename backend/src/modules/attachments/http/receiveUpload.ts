@@ -8,8 +8,8 @@ import { Refusal } from '../../../errors';
 import type { UploadArea } from '../store/UploadArea';
 import { writeSteadily } from '../store/writeSteadily';
 
-/** The largest file, with room for a poster and the fields. */
-const LARGEST_REQUEST = MEDIA_LIMITS.fileBytes + 4 * MEGABYTE;
+/** The largest file, with room for the fields and a poster, which an iPhone makes at full size. */
+const LARGEST_REQUEST = MEDIA_LIMITS.fileBytes + 16 * MEGABYTE;
 
 /** An upload on disk. Whatever is left beside it goes when the request ends. */
 export interface Upload {
