@@ -76,12 +76,37 @@ describe('with a second page', () => {
     await shown();
   });
 
-  it('loads it once, and asks for none past the end', async () => {
+  it('loads it once, however often it is asked to', async () => {
     await Promise.all([searcher.loadMore(), searcher.loadMore()]);
-    await searcher.loadMore();
 
     expect(await shown()).toEqual([newer, older]);
+  });
+
+  it('asks for none past the end', async () => {
+    await searcher.loadMore();
+
+    await searcher.loadMore();
+
     expect(queries()).toEqual([{ q: 'pizza' }, { q: 'pizza', before: newer.id }]);
+  });
+
+  it('keeps both when the phone reconnects', async () => {
+    await searcher.loadMore();
+
+    await phone.goOffline();
+    await phone.goOnline();
+    await phone.advance(TYPING_PAUSE);
+
+    expect(await shown()).toEqual([newer, older]);
+  });
+
+  it('starts from the first again when the phone fetches everything afresh', async () => {
+    await searcher.loadMore();
+
+    phone.services.history.reset();
+    await phone.advance(TYPING_PAUSE);
+
+    expect(await shown()).toEqual([newer]);
   });
 
   it('keeps the first if it fails', async () => {

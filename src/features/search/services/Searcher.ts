@@ -40,7 +40,6 @@ export class Searcher {
         if (mended !== results) this.store.setState({ results: mended });
       }),
       // A phone that was away for long fetches afresh, and is not told of each change.
-      this.client.socket.on('ready', () => this.search(this.request)),
       this.history.onReset(() => this.search(this.request)),
     ];
     return () => {

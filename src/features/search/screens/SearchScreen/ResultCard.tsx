@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useClient } from '../../../../shared/services';
 import { formatListTime } from '../../../../shared/utils/dates';
 import { useConversation, useConversationTitle } from '../../../conversations';
-import { MemberAvatar, useMemberName } from '../../../members';
+import { MemberAvatar, useSenderName } from '../../../members';
 import { snippetOf } from '../../services/snippet';
 
 /** A snippet is short, but it counts a run of dashes as one character however long it is. */
@@ -25,8 +25,7 @@ function useOrigin({ conversationId, senderId }: Message): { sender: string; pla
   const isOwn = senderId === useClient().userId;
   const isBetweenTwo = useConversation(conversationId)?.memberIds.length === 2;
   const name = useConversationTitle(conversationId);
-  const senderName = useMemberName(senderId);
-  const sender = isOwn ? t('members.you') : senderName;
+  const sender = useSenderName(senderId);
   if (!isBetweenTwo) return { sender, place: t('search.result.inRoom', { name }) };
   return { sender, place: isOwn ? t('search.result.to', { name }) : t('search.result.toYou') };
 }

@@ -86,18 +86,25 @@ it('opens from a conversation with that filter, and adds the others', async () =
   });
 });
 
-it('is disabled while offline, and searches again once back', async () => {
-  answerWith(inRoom);
-  await searchInTab('pizza');
-  await screen.findByText('Pizza tonight?');
+describe('while offline', () => {
+  beforeEach(async () => {
+    answerWith(inRoom);
+    await searchInTab('pizza');
+    await screen.findByText('Pizza tonight?');
+    await phone.goOffline();
+  });
 
-  await phone.goOffline();
-  expect(screen.getByRole('heading', { name: 'Offline' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Search messages')).toBeDisabled();
+  it('is disabled', () => {
+    expect(screen.getByRole('heading', { name: 'Offline' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search messages')).toBeDisabled();
+  });
 
-  await phone.goOnline();
-  await phone.advance(TYPING_PAUSE);
-  expect(await screen.findByText('Pizza tonight?')).toBeOnTheScreen();
+  it('searches again once back', async () => {
+    await phone.goOnline();
+    await phone.advance(TYPING_PAUSE);
+
+    expect(await screen.findByText('Pizza tonight?')).toBeOnTheScreen();
+  });
 });
 
 it('offers another try when a search fails', async () => {
