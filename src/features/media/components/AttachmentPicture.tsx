@@ -1,5 +1,6 @@
 import { MEGABYTE } from '@porchlight/contract';
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon, Picture } from '../../../shared/components';
 import type { ShownAttachment } from '../../outbox';
 import { routeOf } from '../services/attachments';
@@ -14,6 +15,7 @@ export interface AttachmentPictureProps {
   version: 'thumbnail' | 'moving' | 'full';
 }
 
+/** Null for a video that came with no poster. */
 function keyOf({ attachment, version }: AttachmentPictureProps): string | null {
   const { mime, bytes, storageKey, thumbnailKey } = attachment;
   const moves = version === 'moving' && mime === 'image/gif' && bytes <= LARGEST_MOVING_BYTES;
@@ -21,7 +23,7 @@ function keyOf({ attachment, version }: AttachmentPictureProps): string | null {
 }
 
 /** Covers its parent with a photo or a video's poster, from the phone or from the server. */
-export function AttachmentPicture(props: AttachmentPictureProps): ReactElement | null {
+export function AttachmentPicture(props: AttachmentPictureProps): ReactElement {
   const { files } = useMedia();
   const { id, messageId, type, local } = props.attachment;
   const key = keyOf(props);
@@ -31,7 +33,13 @@ export function AttachmentPicture(props: AttachmentPictureProps): ReactElement |
 
   const path = type === 'photo' ? local?.path : local?.posterPath;
   if (path) return <Picture key={id} address={{ path }} />;
-  if (!key) return null;
+  if (!key) {
+    return (
+      <View className="absolute inset-0 items-center justify-center">
+        <Icon name="videocam-outline" size={28} tone="idle" />
+      </View>
+    );
+  }
   // The full picture is drawn over its thumbnail, which is better than an icon.
   const fallback = props.version !== 'full' && <Icon name="image-outline" size={28} tone="idle" />;
   return <Picture key={id} address={{ route: routeOf(key) }} fallback={fallback} />;

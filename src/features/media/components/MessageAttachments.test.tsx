@@ -83,7 +83,7 @@ describe('a voice message', () => {
     await screen.findByRole('button', { name: 'Pause', busy: false });
   }
 
-  it('plays, shows how far it is, and pauses there', async () => {
+  it('pauses where it is', async () => {
     const { player } = (await show(message)).device;
     await play();
     act(() => player.listener!.onProgress(12));
@@ -125,11 +125,19 @@ describe('a voice message', () => {
     expect(phone.device.player.isPlaying).toBe(false);
   });
 
-  it('stops for a call, and says why it will not play during one', async () => {
+  it('stops for a call', async () => {
     const phone = await show(message);
     await play();
 
     await joinCall(phone);
+
+    await waitFor(() => expect(phone.device.player.isPlaying).toBe(false));
+  });
+
+  it('says why it will not play during a call', async () => {
+    const phone = await show(message);
+    await joinCall(phone);
+
     await pressButton('Play voice message');
 
     expect(screen.getByText(/can’t play while you’re in voice/)).toBeOnTheScreen();

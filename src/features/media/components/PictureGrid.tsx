@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { Touchable, type TouchableProps } from '../../../shared/components';
 import type { ShownAttachment } from '../../outbox';
-import { aspectRatioOf, inGridRows } from '../services/attachments';
+import { aspectRatioOf } from '../services/attachments';
+import { inGridRows } from '../services/gridRows';
 import { Thumbnail } from './Thumbnail';
 
 /** A lone picture keeps its shape between these, and is cropped beyond them. */

@@ -27,8 +27,9 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
   const type = attachment.type === 'video' ? 'video' : 'voice';
 
   function renderTrack(played: number): ReactElement {
-    if (type === 'voice')
+    if (type === 'voice') {
       return <Waveform bars={barsOf(attachment.waveform, BARS)} played={played} />;
+    }
     return (
       <View className="h-1 overflow-hidden rounded-full bg-field-outline">
         <View className="h-1 bg-action" style={{ width: `${played * 100}%` }} />

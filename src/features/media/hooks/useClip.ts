@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useToast } from '../../../shared/components';
@@ -38,12 +36,4 @@ export function useClip(clip: ShownAttachment): Transport {
 
   const toggle = (): void => (status === 'paused' ? play() : void clips.pause().catch(report));
   return { status, seconds, toggle, seek: play };
-}
-
-/** For a screen that plays clips. They end when the member leaves it, or joins a call. */
-export function useSilenceOnLeaving(): void {
-  const { clips } = useMedia();
-  const isInCall = useIsInCall();
-  const mayPlay = useIsFocused() && !isInCall;
-  useEffect(() => (mayPlay ? () => void clips.silence() : undefined), [clips, mayPlay]);
 }

@@ -1,7 +1,8 @@
 import type { Attachment, Cancel, Message } from '@porchlight/contract';
 import { downloadFile, type Client, type Service } from '../../../shared/services';
 import type { History } from '../../history';
-import { nameOnPhone, routeOf } from './attachments';
+import { routeOf } from './attachments';
+import { nameOnPhone } from './nameOnPhone';
 
 const KEY_PREFIX = 'fetched/';
 

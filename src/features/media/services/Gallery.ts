@@ -1,5 +1,5 @@
 import type { Cancel, MediaPage, Message } from '@porchlight/contract';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 import { savedKey, type Client, type Query, type Service } from '../../../shared/services';
 import type { History } from '../../history';
 import { withMessages, withNextPage, type MediaFilter } from './mediaList';
@@ -36,8 +36,8 @@ export class Gallery implements Service {
   start(): void {
     this.subscriptions = [
       this.history.onReceive((messages) => this.follow(messages)),
-      this.history.onReset(() => this.reset()),
-      this.client.socket.on('ready', () => this.reset('error')),
+      this.history.onReset(() => this.reload()),
+      this.client.socket.on('ready', () => this.reload(({ state }) => state.status === 'error')),
     ];
   }
 
@@ -59,6 +59,7 @@ export class Gallery implements Service {
     if (list?.nextCursor !== cursor) return;
     const longer = withNextPage(list, page);
     this.queries.setQueryData(queryKey, longer);
+    // After a list was cut short, the first page brings only its cursor.
     if (longer.items.length === list.items.length) await this.loadMore(filter);
   }
 
@@ -75,12 +76,10 @@ export class Gallery implements Service {
     }
   }
 
-  private reset(onlyStatus?: 'error'): void {
+  /** Drops all lists, or those that match. The ones on screen are fetched again. */
+  private reload(predicate?: QueryFilters['predicate']): void {
     for (const queryKey of [EVERYTHING_KEY, FILTERED_KEY]) {
-      void this.queries.resetQueries({
-        queryKey,
-        predicate: ({ state }) => onlyStatus === undefined || state.status === onlyStatus,
-      });
+      void this.queries.resetQueries({ queryKey, predicate });
     }
     // Before the tab is opened, so that it works offline. If this fails, the tab asks again.
     this.queries.query(this.query({})).catch(() => undefined);

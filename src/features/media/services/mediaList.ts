@@ -30,16 +30,23 @@ export function withNextPage(list: MediaPage, { items, nextCursor }: MediaPage):
   return { items: [...list.items, ...withoutKnown(items, list.items)], nextCursor };
 }
 
+function reaches({ items, nextCursor }: MediaPage, item: MediaItem): boolean {
+  const oldest = items.at(-1);
+  return nextCursor === null || !oldest || item.createdAt > oldest.createdAt;
+}
+
+function newestFirst(first: MediaItem, second: MediaItem): number {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+}
+
 /** Follows arrivals and deletes. What lies past the list's end is left for its own page. */
 export function withMessages(list: MediaPage, filter: MediaFilter, messages: Message[]): MediaPage {
-  const end = (list.nextCursor !== null && list.items.at(-1)?.createdAt) || '';
-  const arrived = withoutKnown(
-    messages.flatMap(itemsOf).filter((item) => matches(item, filter) && item.createdAt > end),
-    list.items,
-  );
-  const all = [...new Map([...arrived, ...list.items].map((item) => [item.id, item])).values()];
-  const items = withoutDeleted(all, messages);
-  if (arrived.length === 0 && items === all) return list;
-  items.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
-  return { ...list, items };
+  let { items } = list;
+  for (const message of messages) {
+    const wanted = itemsOf(message).filter((item) => matches(item, filter) && reaches(list, item));
+    const arrived = withoutKnown(wanted, items);
+    if (arrived.length > 0) items = [...arrived, ...items].sort(newestFirst);
+  }
+  items = withoutDeleted(items, messages);
+  return items === list.items ? list : { ...list, items };
 }

@@ -4,8 +4,11 @@ it('turns decibels into a loudness from 0 to 100', () => {
   expect([-Infinity, -160, -25, 0, 3].map(loudnessOf)).toEqual([0, 0, 50, 100, 100]);
 });
 
-it('keeps a clip’s shape in fewer bars, and in more', () => {
+it('keeps a clip’s shape in fewer bars', () => {
   expect(resample([0, 20, 100, 80], 2)).toEqual([10, 90]);
+});
+
+it('keeps a clip’s shape in more bars', () => {
   expect(resample([10, 90], 4)).toEqual([10, 10, 90, 90]);
 });
 

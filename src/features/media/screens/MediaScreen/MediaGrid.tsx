@@ -53,11 +53,13 @@ export function MediaGrid({ list, filter }: MediaGridProps): ReactElement {
 }
 
 function Row({ row, filter }: { row: GridRow; filter: MediaFilter }): ReactElement {
+  // A short row keeps its empty places, so that its tiles are no wider than the others.
+  const places = Array.from({ length: COLUMNS }, (_, column) => row.items[column]);
   return (
     <View className="px-5 pb-1.5">
       {row.month ? <SectionLabel className="pb-2 pt-3">{row.month}</SectionLabel> : null}
       <View className="flex-row gap-1.5">
-        {Array.from({ length: COLUMNS }, (_, column) => row.items[column]).map((item, column) => (
+        {places.map((item, column) => (
           <View key={column} className="aspect-square flex-1">
             {item && <MediaTile item={item} filter={filter} />}
           </View>

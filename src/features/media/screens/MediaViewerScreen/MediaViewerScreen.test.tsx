@@ -4,13 +4,14 @@ import { pressButton } from '../../../../../dev/testing/app/forms';
 import { fireOn, hushZoomWarnings, serveMedia } from '../../../../../dev/testing/app/media';
 import { renderConversation } from '../../../../../dev/testing/app/renderConversation';
 import {
+  aFile,
   aMessageWith,
   aPhoto,
   aVideo,
   deletedWithFiles,
 } from '../../../../../dev/testing/mediaFixtures';
 
-const message = aMessageWith([aPhoto('lake.jpg'), aVideo('ridge.mp4')]);
+const message = aMessageWith([aPhoto('lake.jpg'), aVideo('ridge.mp4'), aFile('Tickets.pdf')]);
 const video = () => screen.getByTestId('video');
 
 beforeAll(hushZoomWarnings);
@@ -42,6 +43,22 @@ it('saves a photo', async () => {
   expect(device.exported).toMatchObject([{ to: 'photos' }]);
 });
 
+it('hides its controls at a tap on a picture', async () => {
+  await view('Video, ridge.mp4');
+
+  fireEvent(video(), 'tap');
+
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+});
+
+it('keeps its controls at a tap on a file', async () => {
+  await view('File, Tickets.pdf, 240 KB');
+
+  fireEvent(screen.getByText('Tickets.pdf'), 'tap');
+
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
 it('closes when what it shows is deleted', async () => {
   const { server } = await view('Photo, lake.jpg');
 
@@ -52,9 +69,14 @@ it('closes when what it shows is deleted', async () => {
 });
 
 describe('a video', () => {
-  it('starts by itself, and waits at its start once it has ended', async () => {
+  it('starts by itself', async () => {
     await view('Video, ridge.mp4');
+
     expect(video()).toHaveProp('isPaused', false);
+  });
+
+  it('waits at its start once it has ended', async () => {
+    await view('Video, ridge.mp4');
 
     fireEvent(video(), 'end');
 

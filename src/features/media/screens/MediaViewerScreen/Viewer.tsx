@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToast } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
+import { isPicture } from '../../services/attachments';
 import { useMedia } from '../../services/Media';
 import { Pages } from './Pages';
 import { useVideo } from './useVideo';
@@ -23,8 +24,10 @@ export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement
   const { clips } = useMedia();
   // By id, because arrivals and deletes move an item's place.
   const [shownId, setShownId] = useState(firstId);
-  const [hasControls, setHasControls] = useState(true);
+  const [wantsControls, setWantsControls] = useState(true);
   const shown = items.find(({ id }) => id === shownId);
+  // Only a picture has anything to see beneath them.
+  const hasControls = wantsControls || (shown && !isPicture(shown));
   const video = useVideo(shown);
   useCloseWhenGone(shown === undefined);
 
@@ -32,7 +35,7 @@ export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement
     setShownId(item.id);
     video.reset();
     void clips.silence();
-    if (item.type !== 'photo') setHasControls(true);
+    if (item.type !== 'photo') setWantsControls(true);
     if (items.slice(-NEAR_END).includes(item)) onNearEnd?.();
   }
 
@@ -46,7 +49,7 @@ export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement
             shown={shown}
             video={video.view}
             onShow={show}
-            onTap={() => setHasControls((had) => !had)}
+            onTap={() => setWantsControls((wanted) => !wanted)}
           />
           {hasControls && <ViewerFooter item={shown} video={video} />}
         </>

@@ -58,8 +58,9 @@ function VideoControls({ item, video }: ViewerFooterProps): ReactElement {
   const isOffline = useIsOffline();
   if (!video.problem) return <PlayerControls attachment={item} transport={video} />;
   if (video.problem === 'inCall') return <InlineNotice message={t('media.inCall.video')} />;
-  if (isOffline)
+  if (isOffline) {
     return <InlineNotice icon="cloud-offline-outline" message={t('media.videoOffline')} />;
+  }
   return (
     <InlineNotice
       kind="error"
