@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import { CheckMark, Text } from '../../../shared/components';
+import { useIsCramped } from '../../../shared/hooks/useIsCramped';
 import { colors } from '../../../shared/theme/tokens';
 import type { Tally } from '../hooks/useTallies';
 import { VoterNames } from './VoterNames';
@@ -17,12 +19,13 @@ interface OptionResultProps {
 /** An option of a closed poll, with its share of the voters. */
 export function OptionResult({ tally, showsNames }: OptionResultProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { option, percent, isChosen, names, spoken } = tally;
   const share = t('polls.percent', { percent });
   return (
     <View accessible aria-label={`${spoken}: ${share}`} className="gap-1 pt-1">
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className="max-w-full flex-row items-center gap-1.5">
+      <View className={clsx('flex-row items-end gap-x-3', isCramped && 'flex-wrap')}>
+        <View className="max-w-full shrink flex-row items-center gap-1.5">
           <Text variant="small" className="min-w-0 shrink">
             {option}
           </Text>

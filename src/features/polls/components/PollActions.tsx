@@ -6,7 +6,7 @@ import { Text, Touchable } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useMe } from '../../members';
 import type { ShownMessage } from '../../outbox';
-import { useAskToClose } from '../hooks/usePollWrites';
+import { useAskToClose } from '../hooks/useAskToClose';
 
 interface PollActionsProps {
   message: ShownMessage;
@@ -57,7 +57,7 @@ export function PollActions({
 
 function Action({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} className="justify-center">
+    <Touchable aria-label={label} onPress={onPress} className="justify-center">
       <Text variant="small" weight="medium" tone="action">
         {label}
       </Text>

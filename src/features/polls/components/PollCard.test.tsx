@@ -32,26 +32,46 @@ async function tap(option: string, thenLabelled: string) {
   await screen.findByLabelText(thenLabelled);
 }
 
-it('shows a changed vote at once while offline, and sends only the last', async () => {
+async function closePoll() {
+  await pressButton('Close poll');
+  await screen.findByText('Close this poll?');
+  await pressButton('Close poll');
+}
+
+it('shows a changed vote at once while offline', async () => {
+  await showPoll({ votes }, { isOffline: true });
+
+  await tap('Salad', 'Salad, chosen by You');
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Salad/);
+});
+
+it('sends only the last of the votes cast while offline', async () => {
   const { phone, message } = await showPoll({}, { isOffline: true });
   phone.server.answer('put', '/messages/:id/vote', () => message);
-
   await tap('Pizza', 'Pizza, chosen by You');
   await tap('Salad', 'Salad, chosen by You');
-  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Salad/);
 
   await phone.goOnline();
   await phone.untilSent();
+
   expect(phone.server.bodiesSent('put', '/vote')).toEqual([{ optionIndexes: [2] }]);
 });
 
-it('adds and takes back choices one by one where several are allowed', async () => {
-  const { phone } = await showPoll({ multi: true, votes });
+it('adds to a vote where several choices are allowed', async () => {
+  await showPoll({ multi: true, votes });
 
   await tap('Salad', 'Salad, chosen by You');
+
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+});
+
+it('takes back only the choice that is tapped again', async () => {
+  const both = [{ userId: sam.id, optionIndexes: [0, 2] }];
+  const { phone } = await showPoll({ multi: true, votes: both });
 
   await tap('Pizza', 'Pizza');
+
   expect(phone.entries.at(-1)).toMatchObject({ kind: 'vote', optionIndexes: [2] });
 });
 
@@ -90,17 +110,20 @@ it('does not call a vote late that was counted before the poll closed', async ()
   expect(screen.queryByText(/wasn’t counted/)).toBeNull();
 });
 
-it('lets a host close it after asking, and then shows each share', async () => {
+it('lets a host close it', async () => {
   const { phone, message } = await showPoll({ votes });
   phone.server.answer('post', '/messages/:id/close-poll', () =>
     changed(message, { poll: aPoll({ votes, closed: true }) }),
   );
 
-  await pressButton('Close poll');
-  await screen.findByText('Close this poll?');
-  await pressButton('Close poll');
+  await closePoll();
 
-  await screen.findByText('Closed · 2 voters');
+  expect(await screen.findByText('Closed · 2 voters')).toBeOnTheScreen();
+});
+
+it('shows each share in place of the choices once it is closed', async () => {
+  await showPoll({ votes, closed: true });
+
   expect(screen.getByLabelText('Tacos, chosen by Theo: 50%')).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();
 });
@@ -108,9 +131,7 @@ it('lets a host close it after asking, and then shows each share', async () => {
 it('says why a poll could not be closed', async () => {
   await showPoll({}, { isOffline: true });
 
-  await pressButton('Close poll');
-  await screen.findByText('Close this poll?');
-  await pressButton('Close poll');
+  await closePoll();
 
   expect(await screen.findByText(/^The poll wasn’t closed\. \w/)).toBeOnTheScreen();
 });

@@ -61,6 +61,7 @@ function OptionField({ form, index, isLast, onRemove }: OptionFieldProps): React
       hideLabel
       label={label}
       placeholder={label}
+      multiline
       enterKeyHint={isLast ? 'done' : 'next'}
       submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
       onSubmitEditing={isLast ? undefined : () => form.setFocus(`options.${index + 1}.text`)}

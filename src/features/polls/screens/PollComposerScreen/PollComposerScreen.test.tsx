@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refuse } from '../../../../../dev/standIns/server/refuse';
 import { fillIn, pressButton } from '../../../../../dev/testing/app/forms';
 import { renderConversation } from '../../../../../dev/testing/app/renderConversation';
+import type { TestPhone } from '../../../../../dev/testing/app/TestPhone';
 import { general } from '../../../../../dev/testing/fixtures';
 
 const FILLED = { Question: ' Where in May? ', 'Option 1': 'Coast', 'Option 2': 'Hills' };
@@ -24,6 +25,12 @@ async function chooseClosing(preset: RegExp) {
   await untilGone('When does it close?');
 }
 
+async function pickTime(time: number) {
+  await pressButton(/^Closes/);
+  await pressButton('Pick a date and time');
+  fireEvent(screen.getByLabelText('Date and time'), 'change', new Date(time));
+}
+
 async function post() {
   await pressButton('Post poll');
   await untilGone('New poll');
@@ -31,23 +38,38 @@ async function post() {
 
 const faultOn = (label: string) => screen.getByLabelText(label).props.accessibilityHint;
 
-it('posts through the outbox, and returns to the conversation', async () => {
+const pollsIn = ({ entries }: TestPhone) =>
+  entries.filter((entry) => entry.kind === 'send').map(({ poll }) => poll);
+
+it('posts what was typed through the outbox', async () => {
   const phone = await openComposer();
-  await pressButton('Add an option');
-  await fillIn({ 'Option 3': 'Home' });
-  await pressButton('Remove Option 2');
-  fireEvent.press(screen.getByRole('switch', { name: 'Allow several choices' }));
 
   await post();
 
-  const poll = {
-    question: 'Where in May?',
-    options: ['Coast', 'Home'],
-    multi: true,
-    closesAt: null,
-  };
-  expect(phone.entries).toMatchObject([{ kind: 'send', poll }]);
+  expect(pollsIn(phone)).toEqual([
+    { question: 'Where in May?', options: ['Coast', 'Hills'], multi: false, closesAt: null },
+  ]);
   expect(screen.getByText('Pending')).toBeOnTheScreen();
+});
+
+it('closes the gap when an option is removed', async () => {
+  const phone = await openComposer();
+  await pressButton('Add an option');
+  await fillIn({ 'Option 3': 'Home' });
+
+  await pressButton('Remove Option 2');
+  await post();
+
+  expect(pollsIn(phone)).toMatchObject([{ options: ['Coast', 'Home'] }]);
+});
+
+it('can allow several choices', async () => {
+  const phone = await openComposer();
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Allow several choices' }));
+  await post();
+
+  expect(pollsIn(phone)).toMatchObject([{ multi: true }]);
 });
 
 it('puts each fault on its field', async () => {
@@ -60,7 +82,7 @@ it('puts each fault on its field', async () => {
     'Enter an option.',
     'Use at most 100 characters.',
   ]);
-  expect(phone.entries).toEqual([]);
+  expect(pollsIn(phone)).toEqual([]);
 });
 
 it('clears the fault on a repeated option when the other one changes', async () => {
@@ -73,9 +95,14 @@ it('clears the fault on a repeated option when the other one changes', async () 
   expect(faultOn('Option 2')).toBeUndefined();
 });
 
-it('keeps between 2 and 10 options', async () => {
+it('keeps at least 2 options', async () => {
   await openComposer();
+
   expect(screen.queryByLabelText(/^Remove/)).toBeNull();
+});
+
+it('takes at most 10 options', async () => {
+  await openComposer();
 
   for (let added = 0; added < 8; added += 1) await pressButton('Add an option');
 
@@ -83,20 +110,24 @@ it('keeps between 2 and 10 options', async () => {
   expect(screen.queryByText('Add an option')).toBeNull();
 });
 
-it('takes a picked time only if it is in the future', async () => {
+it('takes a picked time', async () => {
   const phone = await openComposer();
-  const now = phone.device.clock.now();
-  await pressButton(/^Closes/);
-  await pressButton('Pick a date and time');
+  const tomorrow = phone.device.clock.now() + DAY;
 
-  fireEvent(screen.getByLabelText('Date and time'), 'change', new Date(now - HOUR));
-  expect(screen.getByRole('button', { name: 'Set time' })).toBeDisabled();
-
-  fireEvent(screen.getByLabelText('Date and time'), 'change', new Date(now + DAY));
+  await pickTime(tomorrow);
   await pressButton('Set time');
   await screen.findByText(/^tomorrow/);
   await post();
-  expect(phone.entries).toMatchObject([{ poll: { closesAt: toTime(now + DAY) } }]);
+
+  expect(pollsIn(phone)).toMatchObject([{ closesAt: toTime(tomorrow) }]);
+});
+
+it('takes no picked time in the past', async () => {
+  const phone = await openComposer();
+
+  await pickTime(phone.device.clock.now() - HOUR);
+
+  expect(screen.getByRole('button', { name: 'Set time' })).toBeDisabled();
 });
 
 it('refuses a time that passed while the form was open', async () => {
@@ -109,16 +140,22 @@ it('refuses a time that passed while the form was open', async () => {
   expect(screen.getByText('Choose a time in the future.')).toBeOnTheScreen();
 });
 
-it('asks before it drops what was typed', async () => {
+it('keeps what was typed if the member thinks better of closing', async () => {
   await openComposer();
 
   await pressButton('Close');
   await pressButton('Keep editing');
   await untilGone('Discard this poll?');
+
   expect(await screen.findByDisplayValue('Coast')).toBeOnTheScreen();
+});
+
+it('closes once the member agrees to lose what was typed', async () => {
+  await openComposer();
 
   await pressButton('Close');
   await pressButton('Discard');
+
   expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
 });
 

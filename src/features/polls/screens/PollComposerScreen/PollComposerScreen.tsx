@@ -35,6 +35,7 @@ export function PollComposerScreen({ route }: ScreenProps<'PollComposer'>): Reac
         label={t('polls.composer.question')}
         placeholder={t('polls.composer.questionPlaceholder')}
         autoFocus={route.params.unsentId === undefined}
+        multiline
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('options.0.text')}

@@ -1,24 +1,8 @@
-import type { Message, Poll } from '@porchlight/contract';
+import type { Message } from '@porchlight/contract';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../../../shared/components';
 import { describeError, useClient } from '../../../shared/services';
 import { useHistory } from '../../history';
-import { useOutbox } from '../../outbox';
-import { choicesAfterTap } from '../services/choicesAfterTap';
-
-export function useVote({ id, conversationId }: Message, poll: Poll): (tapped: number) => void {
-  const { t } = useTranslation();
-  const { device, userId } = useClient();
-  const outbox = useOutbox();
-  const toast = useToast();
-  return (tapped) => {
-    device.haptics.light();
-    const optionIndexes = choicesAfterTap(poll, userId, tapped);
-    outbox
-      .add({ kind: 'vote', conversationId, messageId: id, optionIndexes })
-      .catch((error: unknown) => toast.error(describeError(error, t)));
-  };
-}
 
 /** Closing is not queued: hours later it would end a poll whose votes the member has not seen. */
 export function useAskToClose({ id }: Message): () => Promise<void> {
