@@ -43,7 +43,12 @@ export function ScreenHeader({
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" tone="hint" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="hint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TITLE_GROWTH}
+          >
             {subtitle}
           </Text>
         ) : null}
