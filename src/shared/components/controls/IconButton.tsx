@@ -7,7 +7,6 @@ import { buttonColors, type ButtonVariant } from './buttonColors';
 
 const SIZES = {
   medium: { circle: 'size-11', icon: 24 },
-  large: { circle: 'size-14', icon: 26 },
   huge: { circle: 'size-16', icon: 28 },
 } as const;
 
@@ -16,7 +15,7 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** What a screen reader says. */
   label: string;
   variant?: ButtonVariant;
-  /** 44, 56 or 64 across. */
+  /** 44 or 64 across. */
   size?: keyof typeof SIZES;
   iconSize?: number;
   tone?: Tone;

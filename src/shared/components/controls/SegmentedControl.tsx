@@ -11,7 +11,6 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  className?: string;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,15 +18,10 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  className,
 }: SegmentedControlProps<Value>): ReactElement {
   const isCramped = useIsCramped();
   return (
-    <View
-      role="tablist"
-      aria-label={label}
-      className={clsx('flex-row rounded-full bg-bar px-1', className)}
-    >
+    <View role="tablist" aria-label={label} className="flex-row rounded-full bg-bar px-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

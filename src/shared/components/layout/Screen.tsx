@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,14 +8,12 @@ interface ScreenProps {
   edges?: readonly ('top' | 'bottom')[];
   /** Drawn from edge to edge behind the content, such as Welcome's sky. */
   background?: ReactElement;
-  className?: string;
 }
 
 export function Screen({
   children,
   edges = ['top', 'bottom'],
   background,
-  className,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const safeArea = {
@@ -28,7 +25,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-page">
       {background && <View className="absolute inset-0">{background}</View>}
-      <View className={clsx('flex-1', className)} style={safeArea}>
+      <View className="flex-1" style={safeArea}>
         {children}
       </View>
     </View>

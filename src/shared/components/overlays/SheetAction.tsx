@@ -8,23 +8,14 @@ interface SheetActionProps {
   label: string;
   onPress: () => void;
   danger?: boolean;
-  disabled?: boolean;
 }
 
 /** A row in a menu of actions. It leaves closing the sheet to `onPress`. */
-export function SheetAction({
-  icon,
-  label,
-  onPress,
-  danger,
-  disabled,
-}: SheetActionProps): ReactElement {
-  const enabledTone = danger ? 'danger' : 'primary';
-  const tone = disabled ? 'hint' : enabledTone;
+export function SheetAction({ icon, label, onPress, danger }: SheetActionProps): ReactElement {
+  const tone = danger ? 'danger' : 'primary';
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
       onPress={() => onPress()}
       className="min-h-13 flex-row items-center gap-4 py-2"
     >

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -17,7 +16,6 @@ interface InlineNoticeProps {
   kind?: keyof typeof KINDS;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
-  className?: string;
 }
 
 /** Explains something where it happened: a refused permission, a save that failed. */
@@ -26,12 +24,11 @@ export function InlineNotice({
   kind = 'info',
   icon = KINDS[kind].icon,
   action,
-  className,
 }: InlineNoticeProps): ReactElement {
   const { tone } = KINDS[kind];
   useAnnouncement(message);
   return (
-    <Card padded={false} className={clsx('flex-row gap-2.5 px-4 py-3', className)}>
+    <Card padded={false} className="flex-row gap-2.5 px-4 py-3">
       <Icon name={icon} size={20} tone={tone} />
       <View className="flex-1 gap-1">
         <Text role="alert" variant="small" tone={tone}>

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,11 +11,8 @@ import Animated, {
 import { motion } from '../../theme/tokens';
 
 /** One grey shape, on any surface. `className` gives its size and corners. */
-export function Skeleton({
-  className,
-  style,
-}: Pick<ViewProps, 'className' | 'style'>): ReactElement {
-  return <View className={clsx('bg-white/10', className)} style={style} />;
+export function Skeleton({ className }: { className: string }): ReactElement {
+  return <View className={clsx('bg-white/10', className)} />;
 }
 
 interface SkeletonGroupProps {
