@@ -45,5 +45,6 @@ export { EmptyState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { ErrorState } from './states/ErrorState';
 export { InlineNotice } from './states/InlineNotice';
+export { NextPageNote } from './states/NextPageNote';
 export { OfflinePill } from './states/OfflinePill';
 export { Skeleton, SkeletonGroup, SkeletonRows } from './states/Skeleton';

@@ -14,6 +14,7 @@ export const common = {
   retry: 'Retry',
   tryAgain: 'Try again',
   loading: 'Loading',
+  loadingMore: 'Loading more',
   offline: 'Offline',
   today: 'Today',
   yesterday: 'Yesterday',
