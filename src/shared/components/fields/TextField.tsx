@@ -49,7 +49,8 @@ export function TextField({
         <BareInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          className="self-stretch px-0"
+          // Stretched, an input of several lines would put a single line at its top.
+          className={clsx('px-0', !props.multiline && 'self-stretch')}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

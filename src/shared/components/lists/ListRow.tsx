@@ -81,7 +81,7 @@ function Row({
           <Text
             tone={danger ? 'danger' : 'primary'}
             maxFontSizeMultiplier={ROW_TITLE_GROWTH}
-            className="max-w-full"
+            className="max-w-full text-left"
           >
             {title}
           </Text>
