@@ -32,7 +32,7 @@ export const settings = {
   },
   deletion: {
     title: 'Delete my account',
-    intro: 'This can’t be undone. These go from {{name}}, and from your friends’ phones:',
+    intro: 'These go for good, from {{name}} and your friends’ phones:',
     account: 'Your account and profile',
     messages: 'Your messages and polls',
     files: 'Your photos, videos, files and voice messages',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, FormField, FormScreen, Text, Touchable } from '../../../../shared/components';
+import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { AddressField } from '../../components/fields';
 import { Hero } from './Hero';
@@ -11,6 +12,7 @@ import { useInviteForm } from './useInviteForm';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { form, needsAddress, suggestAddressFrom, paste, submit } = useInviteForm();
+  const isCramped = useIsCramped();
   // Two buttons on top of the keyboard would leave a small phone no room for the field.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
@@ -39,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         control={form.control}
         name="invite"
         label={t('auth.welcome.invite')}
-        placeholder={t('auth.welcome.invitePlaceholder')}
+        placeholder={isCramped ? undefined : t('auth.welcome.invitePlaceholder')}
         inputMode="url"
         autoCapitalize="none"
         autoComplete="off"

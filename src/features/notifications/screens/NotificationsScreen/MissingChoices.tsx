@@ -16,7 +16,7 @@ export function MissingChoices(): ReactElement {
   if (error || isOffline) {
     const cause = error ? describeError(error, t) : t('errors.noAnswer');
     return (
-      <View className="min-h-80">
+      <View className="-mx-5 min-h-80">
         <ErrorState cause={cause} onRetry={() => void preferences.load()} />
       </View>
     );

@@ -45,7 +45,7 @@ export function AvatarEditor(): ReactElement {
       <View className="items-center">
         <MemberAvatar userId={client.userId} size={112} />
       </View>
-      <View className="flex-row flex-wrap justify-center gap-x-2">
+      <View className="flex-row flex-wrap justify-center gap-2">
         <Button
           label={t('settings.profile.choosePhoto')}
           variant="quiet"

@@ -2,19 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Skeleton, SkeletonGroup, Text } from '../../../../shared/components';
+import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { MemberAvatar, useMe } from '../../../members';
 
-/** Edit drops to a line of its own before it would squeeze the name. */
+/** The name takes the spare width. When there is none, Edit drops to fill a line of its own. */
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe();
+  const isCramped = useIsCramped();
   if (!me) return <LoadingCard />;
   return (
-    <Card className="flex-row flex-wrap items-center justify-end gap-x-3">
-      <View className="shrink grow flex-row items-center gap-3">
-        <MemberAvatar userId={me.id} size={56} />
+    <Card className="flex-row flex-wrap items-center gap-3">
+      <View className="shrink grow-[100] flex-row items-center gap-3">
+        {!isCramped && <MemberAvatar userId={me.id} size={56} />}
         <View className="shrink">
           <Text variant="heading" numberOfLines={2} className="text-left">
             {me.displayName}
@@ -29,6 +31,7 @@ export function ProfileCard(): ReactElement {
         aria-label={t('settings.profile.title')}
         variant="quiet"
         size="small"
+        className="grow"
         onPress={() => navigation.navigate('EditProfile')}
       />
     </Card>
