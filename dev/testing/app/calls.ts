@@ -79,7 +79,7 @@ export async function acceptConnection(
 ): Promise<TestConnection> {
   const connectionId = await waitFor(() => unansweredConnection(phone, role), { interval: 5 });
   await deliver(phone, { type: 'call.offer', connectionId, sdp: 'offer' });
-  await untilSentFrame(phone, { type: 'call.answer', connectionId });
+  await expectSentFrame(phone, { type: 'call.answer', connectionId });
   const peer = phone.device.calls.peers.at(-1);
   if (!peer) throw new Error('The app made no connection.');
   await act(() => Promise.resolve(peer.become('connected')));
@@ -90,7 +90,7 @@ export async function acceptConnection(
   };
 }
 
-export async function untilSentFrame({ server }: TestPhone, fields: object): Promise<void> {
+export async function expectSentFrame({ server }: TestPhone, fields: object): Promise<void> {
   const frame: unknown = expect.objectContaining(fields);
   await waitFor(() => expect(server.socket.received).toContainEqual(frame), { interval: 5 });
 }

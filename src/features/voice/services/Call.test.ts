@@ -6,10 +6,10 @@ import {
   announceSpeakers,
   giveCallTokens,
   joinCall,
-  untilSentFrame,
+  expectSentFrame,
 } from '../../../../dev/testing/app/calls';
 import { startPhone, type TestPhone } from '../../../../dev/testing/app/TestPhone';
-import { general } from '../../../../dev/testing/fixtures';
+import { general, maya } from '../../../../dev/testing/fixtures';
 
 const RELEASED = { microphone: null, lockScreen: null, output: null };
 
@@ -41,6 +41,15 @@ it('mutes at once, without the server', async () => {
   expect(phone.device.calls.microphone).toEqual({ enabled: false });
 });
 
+it('shows nobody as speaking while the server cannot say when they stop', async () => {
+  await joinCall(phone);
+  await announceSpeakers(phone, [maya]);
+
+  await phone.goOffline();
+
+  expect(call().store.getState()).toMatchObject({ status: 'connected', speakingIds: [] });
+});
+
 it('keeps a mute that was pressed before the microphone opened', async () => {
   join();
   call().setMuted(true);
@@ -48,7 +57,7 @@ it('keeps a mute that was pressed before the microphone opened', async () => {
   const { peer } = await acceptConnection(phone);
 
   expect(peer.outgoingTrack).toEqual({ enabled: false });
-  await untilSentFrame(phone, { type: 'call.connect', muted: true });
+  await expectSentFrame(phone, { type: 'call.connect', muted: true });
 });
 
 it('gives the microphone, the sound and the lock screen back on leaving', async () => {
@@ -57,7 +66,7 @@ it('gives the microphone, the sound and the lock screen back on leaving', async 
   call().leave();
 
   expect(phone.device.calls).toMatchObject(RELEASED);
-  await untilSentFrame(phone, { type: 'call.leave', connectionId });
+  await expectSentFrame(phone, { type: 'call.leave', connectionId });
 });
 
 it('closes a microphone that opens after the member has left', async () => {
@@ -148,7 +157,7 @@ describe('when the connection breaks', () => {
     phone.device.changeNetwork(true);
 
     expect(call().store.getState().status).toBe('reconnecting');
-    await untilSentFrame(phone, { type: 'call.connect', resuming: true, muted: true });
+    await expectSentFrame(phone, { type: 'call.connect', resuming: true, muted: true });
   });
 
   it('closes the microphone after five minutes of trying', async () => {

@@ -3,8 +3,7 @@ import type { TFunction } from 'i18next';
 import { createStore } from 'zustand';
 import type { Client } from '../../../shared/services';
 import { CallMicrophone } from './CallMicrophone';
-import { isListenOnly, JOINING, type CallFailure, type CallState } from './callState';
-import { failureFor } from './describeCall';
+import { failureFor, isListenOnly, JOINING, type CallFailure, type CallState } from './callState';
 import { holdPhone } from './holdPhone';
 import type { LiveCalls } from './LiveCalls';
 import { openLink, type Link } from './openLink';
@@ -90,9 +89,7 @@ export class Call {
       calls.ongoing.onCommand((command) =>
         command === 'leave' ? this.leave() : this.setMuted(command === 'mute'),
       ),
-      client.socket.on('voice.speaking', ({ conversationId, speakingIds }) => {
-        if (conversationId === this.conversationId) this.store.setState({ speakingIds });
-      }),
+      ...this.followSpeakers(),
     );
     this.link = openLink(client, this.conversationId, {
       role: 'voice',
@@ -100,6 +97,19 @@ export class Call {
       onState: (state) => this.follow(state),
     });
     this.link.setMuted(this.store.getState().isMuted);
+  }
+
+  private followSpeakers(): Cancel[] {
+    const { socket } = this.needs.client;
+    return [
+      socket.on('voice.speaking', ({ conversationId, speakingIds }) => {
+        if (conversationId === this.conversationId) this.store.setState({ speakingIds });
+      }),
+      // The sound goes on without the socket, but the news that someone has stopped would not come.
+      socket.store.subscribe(({ isReady }) => {
+        if (!isReady) this.store.setState({ speakingIds: [] });
+      }),
+    ];
   }
 
   private follow(link: CallLinkState): void {

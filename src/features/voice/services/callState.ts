@@ -1,4 +1,4 @@
-import type { CallLinkState } from '@porchlight/contract';
+import type { CallEndReason, CallLinkState } from '@porchlight/contract';
 
 /** Anything but `open` only listens. */
 export type MicrophoneState = 'asking' | 'open' | 'denied' | 'unavailable';
@@ -24,4 +24,10 @@ export const JOINING: CallState = {
 
 export function isListenOnly({ microphone }: Pick<CallState, 'microphone'>): boolean {
   return microphone === 'denied' || microphone === 'unavailable';
+}
+
+export function failureFor(reason: CallEndReason, before: CallState['status']): CallFailure | null {
+  if (reason === 'left') return null;
+  if (reason === 'unreachable') return before === 'connecting' ? 'unreachable' : 'dropped';
+  return reason === 'full' || reason === 'moved' ? reason : 'closed';
 }

@@ -1,6 +1,5 @@
-import type { CallEndReason } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
-import { isListenOnly, type CallFailure, type CallState } from './callState';
+import { isListenOnly, type CallState } from './callState';
 
 /** The member's own part in a call, in a word or two. */
 export function describeStatus(state: CallState, t: TFunction): string {
@@ -18,10 +17,4 @@ export function describeWhoIsIn(friendNames: string[], includesMe: boolean, t: T
     return includesMe ? t('voice.who.onlyYou') : t('voice.who.one', { first });
   if (names.length === 2) return t('voice.who.two', { first, second });
   return t('voice.who.many', { first, others: names.length - 1 });
-}
-
-export function failureFor(reason: CallEndReason, before: CallState['status']): CallFailure | null {
-  if (reason === 'left') return null;
-  if (reason === 'unreachable') return before === 'connecting' ? 'unreachable' : 'dropped';
-  return reason === 'full' || reason === 'moved' ? reason : 'closed';
 }
