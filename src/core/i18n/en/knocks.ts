@@ -15,7 +15,7 @@ export const knocks = {
   },
   notes: {
     about: 'A knock asks if {{name}} is around. It opens no conversation.',
-    sent: 'You knocked. No answer yet.',
+    sent: 'Knock sent. No answer yet.',
     waiting: '{{name}} wasn’t connected, so your knock is waiting for up to {{minutes}} minutes.',
     unanswered: 'Your last knock got no answer.',
   },

@@ -21,12 +21,19 @@ function acceptKnocks(fields: Partial<Knock> = {}) {
   }));
 }
 
-it('knocks with one tap and a light haptic', async () => {
+it('knocks with one tap', async () => {
   acceptKnocks();
   await pressButton('Knock');
 
-  expect(await screen.findByText('You knocked. No answer yet.')).toBeVisible();
+  expect(await screen.findByText('Knock sent. No answer yet.')).toBeVisible();
   expect(phone.server.bodiesSent('post', '/knocks')).toMatchObject([{ toId: maya.id }]);
+});
+
+it('gives a light haptic on knocking', async () => {
+  acceptKnocks();
+  await pressButton('Knock');
+
+  await screen.findByText('Knock sent. No answer yet.');
   expect(phone.device.hapticCount()).toBe(1);
 });
 
@@ -67,7 +74,7 @@ it('repeats a knock whose answer was lost under the same id', async () => {
   acceptKnocks();
 
   await pressButton('Knock');
-  await screen.findByText('You knocked. No answer yet.');
+  await screen.findByText('Knock sent. No answer yet.');
 
   const [first, second] = phone.server.bodiesSent('post', '/knocks');
   expect(second).toEqual(first);

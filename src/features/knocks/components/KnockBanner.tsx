@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, useToast } from '../../../shared/components';
+import { Button, PINNED_TEXT_GROWTH, useToast } from '../../../shared/components';
 import { useDevice } from '../../../shared/device/Device';
 import { useIsForeground } from '../../../shared/hooks/useIsForeground';
 import { useClient, useIsOffline } from '../../../shared/services';
@@ -57,6 +57,7 @@ function Question({ knock }: { knock: KnownKnock }): ReactElement {
             label={t(`knocks.replies.${answer}`)}
             variant={answer === 'here' ? 'knock' : 'quiet'}
             size="medium"
+            maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
             disabled={isExpired}
             onPress={() => reply(answer)}
             className="flex-1"

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, Text } from '../../../shared/components';
+import { Icon, IconButton, PINNED_TEXT_GROWTH, Text } from '../../../shared/components';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useIsCramped } from '../../../shared/hooks/useIsCramped';
 import { MemberAvatar } from '../../members';
 
 interface KnockCardProps {
@@ -22,17 +23,17 @@ export function KnockCard({
   children,
 }: KnockCardProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   useAnnouncement(`${title}. ${detail}`);
   return (
     <View className="gap-3 rounded-sheet border border-knock/60 bg-field p-4">
       <View className="flex-row items-center gap-3">
-        <MemberAvatar userId={buddyId} />
+        {!isCramped && <MemberAvatar userId={buddyId} />}
         <View role="alert" className="flex-1">
-          {/* The card cannot scroll, so a long name must not push its buttons off the screen. */}
-          <Text weight="bold" numberOfLines={children ? 3 : undefined}>
+          <Text weight="bold" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
             {title}
           </Text>
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="secondary" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
             {detail}
           </Text>
         </View>

@@ -23,7 +23,7 @@ function describeOutcome(knock: KnownKnock, name: string, t: TFunction): string 
   return knock.hadToWait ? t('knocks.notes.waiting', { name, minutes }) : t('knocks.notes.sent');
 }
 
-/** The Knock button, and under it what has become of the last knock on this buddy. */
+/** The Knock button, and what has become of the last knock on this buddy. */
 export function KnockControls({ buddyId, children }: KnockControlsProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -34,6 +34,18 @@ export function KnockControls({ buddyId, children }: KnockControlsProps): ReactE
 
   return (
     <View className="gap-3">
+      {/* News goes above the buttons: below them, it would be out of sight in a full sheet. */}
+      {outcome ? (
+        <Text variant="small" tone="knock" className="text-center">
+          {outcome}
+        </Text>
+      ) : null}
+      {error && (
+        <InlineNotice
+          message={describeError(error, t)}
+          kind={isRefusal(error, 'knocked_recently') ? 'info' : 'error'}
+        />
+      )}
       {/* Halves of a row, which stack when large text outgrows them. */}
       <View className="-m-1.5 flex-row flex-wrap">
         <View className="min-w-[47%] grow p-1.5">{children}</View>
@@ -48,18 +60,8 @@ export function KnockControls({ buddyId, children }: KnockControlsProps): ReactE
           />
         </View>
       </View>
-      {error && (
-        <InlineNotice
-          message={describeError(error, t)}
-          kind={isRefusal(error, 'knocked_recently') ? 'info' : 'error'}
-        />
-      )}
-      <Text
-        variant={outcome ? 'small' : 'caption'}
-        tone={outcome ? 'knock' : 'hint'}
-        className="text-center"
-      >
-        {outcome ?? t('knocks.notes.about', { name })}
+      <Text variant="caption" tone="hint" className="text-center">
+        {t('knocks.notes.about', { name })}
       </Text>
     </View>
   );
