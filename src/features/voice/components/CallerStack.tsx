@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AvatarStack } from '../../../shared/components';
+import { useIsCramped } from '../../../shared/hooks/useIsCramped';
 import { MemberAvatar } from '../../members';
 
-const ROOM_FOR_TWO = 250;
-const ROOM_FOR_THREE = 375;
+/** In points of normal-sized text. */
+const WIDTH_FOR_THREE = 375;
 
 interface CallerStackProps {
   userIds: string[];
@@ -14,10 +15,9 @@ interface CallerStackProps {
 /** On a narrow phone or with large text, the faces give way to the words beside them. */
 export function CallerStack({ userIds, size }: CallerStackProps): ReactElement | null {
   const { width, fontScale } = useWindowDimensions();
-  const room = width / fontScale;
-  if (room < ROOM_FOR_TWO) return null;
+  if (useIsCramped()) return null;
   return (
-    <AvatarStack max={room < ROOM_FOR_THREE ? 2 : 3}>
+    <AvatarStack max={width / fontScale < WIDTH_FOR_THREE ? 2 : 3}>
       {userIds.map((userId) => (
         <MemberAvatar key={userId} userId={userId} size={size} />
       ))}

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components';
+import { Button, PINNED_TEXT_GROWTH } from '../../../shared/components';
 import { useIsOffline } from '../../../shared/services';
 import { useConversationTitle } from '../../conversations';
 import { useCall, useVoiceSession } from '../hooks/useCall';
 import { useJoinVoice } from '../hooks/useJoinVoice';
+
+const COMPACT = { size: 'small', maxFontSizeMultiplier: PINNED_TEXT_GROWTH } as const;
+const FULL = { icon: 'volume-high', numberOfLines: 2 } as const;
 
 interface JoinVoiceButtonProps {
   conversationId: string;
@@ -19,7 +22,7 @@ export function JoinVoiceButton({ conversationId, compact }: JoinVoiceButtonProp
   const isInside = useCall()?.conversationId === conversationId;
   const isLive = useVoiceSession(conversationId) !== undefined;
   const isOffline = useIsOffline();
-  const shape = compact ? ({ size: 'small' } as const) : ({ icon: 'volume-high' } as const);
+  const shape = compact ? COMPACT : FULL;
 
   if (isOffline && !isInside) {
     return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Text, Touchable } from '../../../shared/components';
+import { Icon, PINNED_TEXT_GROWTH, Text, Touchable } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useClient } from '../../../shared/services';
 import { useConversationTitle } from '../../conversations';
@@ -38,10 +38,20 @@ function CallSummary({ call }: { call: Call }): ReactElement {
       >
         <Icon name="volume-high" size={20} tone={state.status === 'connected' ? 'live' : 'hint'} />
         <View className="flex-1">
-          <Text variant="small" weight="bold" numberOfLines={1}>
+          <Text
+            variant="small"
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+          >
             {title}
           </Text>
-          <Text variant="caption" tone="hint" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="hint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+          >
             {speakerId ? t('voice.status.named', { name: nameOf(speakerId) }) : status}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { isReadOnly } from '@porchlight/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Text } from '../../../shared/components';
+import { Card, Icon, PINNED_TEXT_GROWTH, Text } from '../../../shared/components';
 import { useClient, useIsOffline } from '../../../shared/services';
 import type { ConversationDetails } from '../../conversations';
 import { useNameOf } from '../../members';
@@ -26,10 +26,7 @@ export function VoiceBar({
   const isLive = userIds.length > 0 && !isOffline;
   const friendNames = userIds.filter((id) => id !== userId).map(nameOf);
   return (
-    <Card
-      padded={false}
-      className="mx-4 mb-1 min-h-14 flex-row items-center gap-2.5 py-1 pl-3 pr-2.5"
-    >
+    <Card padded={false} className="mx-4 mb-1 min-h-14 flex-row items-center gap-2.5 pl-3 pr-2.5">
       {isLive ? (
         <CallerStack userIds={userIds} size={30} />
       ) : (
@@ -39,6 +36,7 @@ export function VoiceBar({
         variant="small"
         tone={isLive ? 'secondary' : 'hint'}
         numberOfLines={2}
+        maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
         className="min-w-0 flex-1"
       >
         {isOffline ? t('voice.title') : describeWhoIsIn(friendNames, userIds.includes(userId), t)}

@@ -1,9 +1,8 @@
-import { clsx } from 'clsx';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '../../../../shared/components';
+import { IconButton, PINNED_TEXT_GROWTH, Text } from '../../../../shared/components';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { useClient } from '../../../../shared/services';
 import { useMemberName } from '../../../members';
@@ -12,9 +11,6 @@ import { useScreenCall } from '../../hooks/useScreenCall';
 import type { Call } from '../../services/Call';
 import { useCloseWhenSharingEnds } from './useCloseWhenSharingEnds';
 import { ZoomableScreen } from './ZoomableScreen';
-
-/** Keeps words legible when a zoomed picture passes beneath them. */
-const OVER_PICTURE = 'overflow-hidden rounded-field bg-black/90 px-2 py-1';
 
 export function ScreenViewerScreen({
   navigation,
@@ -67,21 +63,32 @@ function Viewer({ call, sharerId, onClose }: ViewerProps): ReactElement {
           <IconButton icon="close" label={t('common.close')} variant="field" onPress={onClose} />
           <View pointerEvents="none" className="flex-1 items-start">
             {isUpright && (
-              <Text role="heading" weight="medium" numberOfLines={1} className={OVER_PICTURE}>
+              <TextOverPicture role="heading" weight="medium" numberOfLines={1}>
                 {title}
-              </Text>
+              </TextOverPicture>
             )}
           </View>
           <MuteButton call={call} iconSize={20} />
         </View>
         {isUpright && !hasPinched && (
           <View pointerEvents="none" className="items-center pb-3">
-            <Text variant="small" tone="hint" className={clsx(OVER_PICTURE, 'text-center')}>
+            <TextOverPicture variant="small" tone="hint">
               {t('voice.screen.hint')}
-            </Text>
+            </TextOverPicture>
           </View>
         )}
       </View>
     </>
+  );
+}
+
+/** Stays legible when a zoomed picture passes beneath it. */
+function TextOverPicture(props: ComponentProps<typeof Text>): ReactElement {
+  return (
+    <Text
+      {...props}
+      maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+      className="overflow-hidden rounded-field bg-black/90 px-2 py-1 text-center"
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { IconButton, Text } from '../../../../shared/components';
+import { IconButton, PINNED_TEXT_GROWTH, Text } from '../../../../shared/components';
 import { LeaveButton, MuteButton } from '../../components/callButtons';
 import type { Call } from '../../services/Call';
 
@@ -44,7 +44,7 @@ function Captioned({ caption, children }: { caption: string; children: ReactNode
   return (
     <View className="w-[100px] items-center gap-2">
       {children}
-      <Text aria-hidden variant="small" tone="secondary" maxFontSizeMultiplier={1.5}>
+      <Text aria-hidden variant="small" tone="secondary" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
         {caption}
       </Text>
     </View>

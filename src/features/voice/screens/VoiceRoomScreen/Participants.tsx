@@ -3,12 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../../../shared/components';
+import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import { useClient } from '../../../../shared/services';
 import { useVoiceSession } from '../../hooks/useCall';
 import type { Call } from '../../services/Call';
 import { Participant } from './Participant';
 
 const MOST_IN_ROWS_OF_THREE = 9;
+
+function columnsFor(people: number, isCramped: boolean): 2 | 3 | 4 {
+  if (isCramped) return 2;
+  return people > MOST_IN_ROWS_OF_THREE ? 4 : 3;
+}
 
 export function Participants({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +25,7 @@ export function Participants({ call }: { call: Call }): ReactElement {
   // The phone knows its own place and its own muting before the server does.
   const userIds = [...new Set([...(session?.participantIds ?? []), userId])];
   const mutedIds = session?.mutedIds ?? [];
+  const columns = columnsFor(userIds.length, useIsCramped());
 
   return (
     <View className="grow gap-2">
@@ -29,7 +36,7 @@ export function Participants({ call }: { call: Call }): ReactElement {
             call={call}
             userId={id}
             isMuted={id === userId ? isMuted : mutedIds.includes(id)}
-            isSmall={userIds.length > MOST_IN_ROWS_OF_THREE}
+            columns={columns}
           />
         ))}
       </View>

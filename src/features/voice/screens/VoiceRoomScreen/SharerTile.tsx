@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../../../../shared/components';
+import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useClient } from '../../../../shared/services';
 import { useMemberName } from '../../../members';
@@ -18,6 +19,7 @@ export function SharerTile({ call, sharerId }: { call: Call; sharerId: string })
   const isMine = sharerId === useClient().userId;
   const caption = isMine ? t('voice.screen.youAreSharing') : t('voice.screen.sharing', { name });
   const width = useWindowDimensions().width - 2 * SIDE;
+  const isCramped = useIsCramped();
   const { conversationId } = call;
 
   return (
@@ -34,9 +36,13 @@ export function SharerTile({ call, sharerId }: { call: Call; sharerId: string })
           <Text variant="small" numberOfLines={2} className="min-w-0 flex-1">
             {caption}
           </Text>
-          <Text variant="small" weight="medium" tone="action">
-            {t('voice.screen.watch')}
-          </Text>
+          {isCramped ? (
+            <Icon name="expand" size={20} tone="action" />
+          ) : (
+            <Text variant="small" weight="medium" tone="action">
+              {t('voice.screen.watch')}
+            </Text>
+          )}
         </View>
       </Card>
     </Touchable>
