@@ -18,8 +18,7 @@ export async function openCallPort({ domain, port }: RelayAddress): Promise<Call
   // A server that only this machine can name is not opened to the network.
   const isLocal = domain === 'localhost' || domain === LOOPBACK;
   const bindAddress = isLocal ? LOOPBACK : undefined;
-  // A URL's host has brackets around an IPv6 address, and a candidate has none.
-  const host = bindAddress ?? domain.replace(/^\[(.*)\]$/, '$1');
+  const host = bindAddress ?? domain;
 
   await startTcpBridge(port, bindAddress);
   return {
