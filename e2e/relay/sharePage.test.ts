@@ -61,6 +61,18 @@ test("the call that the member's phone is in is already chosen", async () => {
   await expectShown(page.getByRole('radio', { name: 'General In voice: Maya', checked: true }));
 });
 
+test('the chosen conversation stays chosen while the server is away', async () => {
+  await calls.server.host.createRoom('Trips');
+  await signInToShare(page, 'sam_k');
+  await page.getByRole('radio', { name: 'General', checked: false }).click();
+
+  await calls.server.halt();
+  await expectShown(page.getByText('The server is not answering.'));
+  await calls.server.resume();
+
+  expect(await page.getByRole('radio', { name: 'General' }).isChecked()).toBe(true);
+});
+
 test("a room's name stays text", async () => {
   await calls.server.host.createRoom('<b>Trips</b>');
 

@@ -9,7 +9,7 @@ import { WORDING } from './wording';
 const REQUEST_TIMEOUT = 15_000;
 
 /** Its message is fit to show. The code is null unless the server itself refused. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(
     message: string,
     readonly code: string | null,

@@ -64,13 +64,16 @@ export function chosenConversationId(): string | undefined {
 }
 
 export function showInPlaceOfList(text: string): void {
-  page.conversations.replaceChildren(create('p', { className: 'hint', textContent: text }));
+  // The rows stay, hidden. If the choice were lost, a screen could go to the wrong people.
+  const rows = Array.from(page.conversations.querySelectorAll('label'));
+  for (const row of rows) row.hidden = true;
+  const message = create('p', { className: 'hint', textContent: text });
+  page.conversations.replaceChildren(message, ...rows);
   page.start.hidden = true;
 }
 
 export function showPlaces(places: Place[]): void {
   if (places.length === 0) return showInPlaceOfList(WORDING.noConversations);
-  const hadFocus = page.conversations.contains(document.activeElement);
   const chosen = places.find((place) => place.conversationId === chosenConversationId());
   const rows = places.map((place) => {
     const checked = place === (chosen ?? places[0]);
@@ -84,7 +87,8 @@ export function showPlaces(places: Place[]): void {
   });
   page.conversations.replaceChildren(...rows);
   page.start.hidden = false;
-  if (hadFocus) chosenInput()?.focus();
+  // The focus falls to the body when its element goes, as the old rows just did.
+  if (document.activeElement === document.body) chosenInput()?.focus();
 }
 
 export function showSharing(

@@ -18,7 +18,7 @@ export const WORDING = {
   offline: 'The server is not answering. Trying again…',
   noConversations: 'There is no open conversation to share in. Start one in the app.',
   notAllowed:
-    "Nothing was shared. If you did not cancel, allow screen recording for this browser in your computer's privacy settings.",
+    'Nothing was shared. If you did not cancel, allow screen recording for this browser in your computer’s privacy settings.',
   captureFailed: 'The browser could not capture that. Try another screen or window.',
   connecting: 'Connecting…',
   reconnecting: 'Reconnecting…',
@@ -38,5 +38,5 @@ export const END_NOTICES: Record<CallEndReason, string> = {
   ended: 'Sharing stopped, because that conversation is no longer open.',
   screen_taken: 'Someone else is sharing there. One screen is shared at a time.',
   unreachable:
-    "The call could not be reached. Try again, or ask your host whether the server's call port is open.",
+    'The call could not be reached. Try again, or ask your host whether the server’s call port is open.',
 };
