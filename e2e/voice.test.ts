@@ -1,3 +1,4 @@
+import { SECOND } from '@porchlight/contract';
 import { expectGone, expectShown, stageForEachJourney, type Phone } from './harness';
 import { openSharePage, shareIn, signInToShare } from './relay/sharePage';
 import { buddyRow, openProfile } from './steps/buddies';
@@ -22,13 +23,19 @@ async function twoPhones(): Promise<[Phone, Phone]> {
   return Promise.all([stage.phoneOf(stage.server.host), stage.phoneOf(maya)]);
 }
 
-test('acceptance check 4: joining voice moves a member to In voice, and they are heard until they mute', async () => {
+test('acceptance check 4: joining voice moves a member to In voice within 5 s', async () => {
   const [sam, maya] = await twoPhones();
   await tab(maya, 'Buddies').tap();
   await expectShown(buddyRow(maya, 'Sam', 'Around'));
 
+  await joinVoiceIn(sam, 'General');
+
+  await buddyRow(maya, 'Sam', 'In voice').waitFor({ timeout: 5 * SECOND });
+});
+
+test('two friends in a call hear each other until one mutes', async () => {
+  const [sam, maya] = await twoPhones();
   await joinVoiceIn(sam, 'General', SAMS_TONE);
-  await expectShown(buddyRow(maya, 'Sam', 'In voice'));
 
   await singInto(maya, MAYAS_TONE);
   await openProfile(maya, 'Sam');
