@@ -84,7 +84,7 @@ test('a status change shows in a friend’s Buddies as it is saved', async () =>
   await tab(sam, 'Away').tap();
   await sam.labelled('Status').fill('Baking until noon');
   await sam.button('Choose an emoji').tap();
-  await sam.page.getByRole('textbox').fill('croissant');
+  await sam.labelled('Search emoji').fill('croissant');
   await sam.button('croissant').tap();
   await sam.button('Save').tap();
 

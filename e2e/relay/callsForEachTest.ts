@@ -6,10 +6,9 @@ import {
   type CallerHandle,
 } from '../../dev/testing/calls/callers';
 import type { Route } from '../../dev/testing/calls/page/route';
-import { startTestServer, type TestMember, type TestServer } from '../../dev/testing/server';
+import { callsSeenBy } from '../../dev/testing/calls/TestCall';
+import { startTestServer, until, type TestMember, type TestServer } from '../../dev/testing/server';
 import { launchBrowser } from '../harness/browser';
-
-const READABLE = 0.9;
 
 /** The real server and relay, and friends who call in General from a real browser. */
 export class Calls {
@@ -24,8 +23,13 @@ export class Calls {
 
   /** A new member, once they are in the call. They sing this tone, or with null only listen. */
   async join(username: string, tone: number | null, route?: Route): Promise<CallerHandle> {
-    const caller = await this.callerOf(await this.server.join(username), route);
+    const member = await this.server.join(username);
+    const caller = await this.callerOf(member, route);
     await joinVoice(await this.openPage(), caller, tone);
+    // The server may learn of the connection after the browser, and lets nobody watch until then.
+    await until(async () =>
+      (await callsSeenBy(member)).some(({ participantIds }) => participantIds.includes(member.id)),
+    );
     return caller;
   }
 
@@ -41,14 +45,10 @@ export class Calls {
   /** Waits until the caller sees the known screen at full size, with its small text intact. */
   async expectReadableScreen(caller: CallerHandle): Promise<void> {
     const page = await this.openPage();
-    await page.waitForFunction(
-      ({ self, readable }) => {
-        const { width, height, textLikeness } = self.picture();
-        return width === 1920 && height === 1080 && textLikeness > readable;
-      },
-      { self: caller, readable: READABLE },
-      { polling: 500, timeout: 90_000 },
-    );
+    await page.waitForFunction((self) => self.seesKnownScreen(), caller, {
+      polling: 500,
+      timeout: 90_000,
+    });
   }
 
   killRelay(): void {

@@ -4,7 +4,6 @@ import { bundleForBrowser } from '../../dev/fromSource';
 import type { Phone } from '../harness/Phone';
 
 const PHONE_TOOLS = join(__dirname, '../../dev/testing/calls/page/phone.ts');
-const READABLE = 0.9;
 
 /** For a computer beside the phone. */
 export function browserOf({ page }: Phone): Browser {
@@ -54,9 +53,8 @@ export async function expectKnownScreen(place: Locator): Promise<void> {
   await place
     .locator('video')
     .waitForFunction(
-      (video: HTMLVideoElement, readable) =>
-        video.videoWidth === 1920 && window.phoneTools.textLikenessOf(video) > readable,
-      READABLE,
+      (video: HTMLVideoElement) => window.phoneTools.showsKnownScreen(video),
+      undefined,
       { timeout: 90_000 },
     );
 }

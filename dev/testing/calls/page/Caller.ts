@@ -6,7 +6,7 @@ import {
   type CallToken,
   type ServerFrame,
 } from '@porchlight/contract';
-import { createScreenTrack, textLikenessOf } from './picture';
+import { createScreenTrack, showsKnownScreen } from './picture';
 import { reroute, type Route } from './route';
 import { createToneTrack, listenTo } from './sound';
 
@@ -85,9 +85,8 @@ export class Caller {
     return this.ears.flatMap((ear) => ear() ?? []).sort((first, second) => first - second);
   }
 
-  picture(): { width: number; height: number; textLikeness: number } {
-    const { videoWidth: width, videoHeight: height } = this.video;
-    return { width, height, textLikeness: textLikenessOf(this.video) };
+  seesKnownScreen(): boolean {
+    return showsKnownScreen(this.video);
   }
 
   /** One field of WebRTC's statistics, summed over a connection's entries of one type. */

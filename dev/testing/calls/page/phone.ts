@@ -1,4 +1,4 @@
-import { textLikenessOf } from './picture';
+import { showsKnownScreen } from './picture';
 import { createToneTrack, listenTo } from './sound';
 
 const audio = new AudioContext({ sampleRate: 48_000 });
@@ -12,7 +12,7 @@ function toneIn(track: MediaStreamTrack): number | null {
 
 /** A voice beside the previewed app's microphone, and an ear and an eye on what it plays. */
 const phoneTools = {
-  textLikenessOf,
+  showsKnownScreen,
   sing: (tone: number): void => {
     navigator.mediaDevices.getUserMedia = () =>
       Promise.resolve(new MediaStream([createToneTrack(audio, tone)]));

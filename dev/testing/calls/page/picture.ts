@@ -6,6 +6,7 @@ const SCROLL_STEP = 4;
 /** The left of the screen stands still, so that any frame can be compared with it. */
 const STILL_WIDTH = 1280;
 const INK_THRESHOLD = 128;
+const READABLE = 0.9;
 
 const SENTENCE = 'The lake cabin sleeps 8 and costs 1,460 for the week; quiz Jovan by six. ';
 
@@ -48,7 +49,7 @@ export function createScreenTrack(): MediaStreamTrack {
 let expected: Uint8ClampedArray | null = null;
 
 /** The share of the still text's ink that a video shows in the right pixels: 1 is a perfect copy. */
-export function textLikenessOf(video: HTMLVideoElement): number {
+function textLikenessOf(video: HTMLVideoElement): number {
   const shown = createCanvas();
   shown.drawImage(video, 0, 0, WIDTH, HEIGHT);
   expected ??= paintText().getImageData(0, 0, STILL_WIDTH, HEIGHT).data;
@@ -63,4 +64,10 @@ export function textLikenessOf(video: HTMLVideoElement): number {
     if (isExpected || isShown) inEither += 1;
   }
   return inBoth / inEither;
+}
+
+/** Whether a video shows that screen at full size, with its small text intact. */
+export function showsKnownScreen(video: HTMLVideoElement): boolean {
+  const isFullSize = video.videoWidth === WIDTH && video.videoHeight === HEIGHT;
+  return isFullSize && textLikenessOf(video) > READABLE;
 }
