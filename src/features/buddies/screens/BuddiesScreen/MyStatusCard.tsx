@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../../../../shared/components';
+import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import { useClient } from '../../../../shared/services';
 import { MemberAvatar } from '../../../members';
 import { usePresence } from '../../hooks/usePresence';
@@ -13,6 +14,7 @@ export function MyStatusCard(): ReactElement {
   const { userId } = useClient();
   const { status } = usePresence(userId);
   const openEditor = useStatusEditor(status);
+  const isCramped = useIsCramped();
   const line = statusLine(status);
   const title = t('buddies.status.title');
   const caption = status.mode === 'away' ? `${title} · ${t('buddies.status.modes.away')}` : title;
@@ -23,7 +25,7 @@ export function MyStatusCard(): ReactElement {
       className="mx-5 mb-1"
     >
       <Card padded={false} className="flex-row items-center gap-3 px-4 py-3">
-        <MemberAvatar userId={userId} size={40} />
+        {!isCramped && <MemberAvatar userId={userId} size={40} />}
         <View className="flex-1">
           <Text variant="caption" tone="hint">
             {caption}
