@@ -32,6 +32,12 @@ test('an empty variable counts as unset', () => {
   expect(configWith({ PORT: '', APP_DOWNLOAD_URL: ' ' })).toEqual(readConfig(REQUIRED));
 });
 
+test("DATABASE_URL may name PostgreSQL's socket in place of a host", () => {
+  const DATABASE_URL = 'postgres://sam@/porchlight?host=/var/run/postgresql';
+
+  expect(configWith({ DATABASE_URL }).databaseUrl).toBe(DATABASE_URL);
+});
+
 test.each([
   [' HTTPS://Chat.Example.org:443/\r', 'https://chat.example.org', 'chat.example.org'],
   ['https://example.org:8443/chat/', 'https://example.org:8443/chat', 'example.org'],
@@ -50,8 +56,10 @@ test.each([
 
 test.each([
   ['DATABASE_URL', 'mysql://localhost/porchlight'],
+  ['DATABASE_URL', 'postgres://sam:one/two@localhost/porchlight'],
   ['PUBLIC_URL', 'chat.example.org'],
   ['PUBLIC_URL', 'https://example.org/?room=1'],
+  ['PUBLIC_URL', 'https://https://chat.example.org'],
   ['PORT', '70000'],
   ['BIND_ADDRESS', '0.0.0.0:4000'],
   ['APP_DOWNLOAD_URL', 'javascript:alert(1)'],
@@ -61,4 +69,8 @@ test.each([
   ['WRITES_PER_MINUTE', '0'],
 ])('%s "%s" is refused in one sentence that names it', (name, text) => {
   expect(() => configWith({ [name]: text })).toThrow(new RegExp(`^${name} must .*\\.$`));
+});
+
+test('the port that calls need is refused as PORT', () => {
+  expect(() => configWith({ PORT: '4001' })).toThrow('PORT must differ from CALL_PORT');
 });

@@ -19,15 +19,39 @@ export interface Config {
   writesPerMinute: number;
 }
 
-const PORT = 'must be a port number from 1 to 65535';
-const portSchema = z.coerce.number(PORT).int(PORT).min(1, PORT).max(65535, PORT);
+const NOT_A_PORT = 'must be a port number from 1 to 65535';
+const portSchema = z.coerce
+  .number(NOT_A_PORT)
+  .int(NOT_A_PORT)
+  .min(1, NOT_A_PORT)
+  .max(65535, NOT_A_PORT);
 
-const COUNT = 'must be a whole number above 0';
+const NOT_A_COUNT = 'must be a whole number above 0';
+
+const databaseUrlSchema = z
+  .string("must be set to PostgreSQL's address")
+  .regex(/^postgres(ql)?:\/\//, {
+    error: 'must be an address such as postgres://user:password@host/name',
+    abort: true,
+  })
+  .refine(
+    // The form for a socket, postgres://user@/name, has no host, which a URL must have.
+    (url) => URL.canParse(url.replace('@/', '@localhost/')),
+    'must be a valid URL: in a password, write / as %2F, ? as %3F and # as %23',
+  );
 
 const webAddressSchema = z.url({
   protocol: /^https?$/,
   error: 'must be a web address, such as https://chat.example.org',
 });
+
+const publicUrlSchema = webAddressSchema
+  .regex(/^[^?#]*$/, 'must have no ? or # part')
+  // The compose file puts https:// before DOMAIN, and a URL parser takes a second one for the host.
+  .refine(
+    (url) => url.indexOf('://') === url.lastIndexOf('://'),
+    'must have https:// only once: with Docker, leave it out of DOMAIN',
+  );
 
 /** Express takes a boolean, a number of hops or a list of addresses, but a variable is text. */
 function toTrustSetting(text: string): Config['trustProxy'] {
@@ -45,10 +69,8 @@ function isTrustSetting(setting: Config['trustProxy']): boolean {
 }
 
 const variablesSchema = z.object({
-  DATABASE_URL: z
-    .string("must be set to PostgreSQL's address")
-    .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/name'),
-  PUBLIC_URL: webAddressSchema.regex(/^[^?#]*$/, 'must have no ? or # part'),
+  DATABASE_URL: databaseUrlSchema,
+  PUBLIC_URL: publicUrlSchema,
   PORT: portSchema.default(4000),
   BIND_ADDRESS: z
     .string()
@@ -66,7 +88,7 @@ const variablesSchema = z.object({
     .default('loopback')
     .transform(toTrustSetting)
     .refine(isTrustSetting, 'must be "loopback", a number of proxies or a list of their addresses'),
-  WRITES_PER_MINUTE: z.coerce.number(COUNT).int(COUNT).min(1, COUNT).default(600),
+  WRITES_PER_MINUTE: z.coerce.number(NOT_A_COUNT).int(NOT_A_COUNT).min(1, NOT_A_COUNT).default(600),
 });
 
 /** Compose files and systemd pass an unset variable as an empty one. */
@@ -80,6 +102,9 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
   if (error) {
     const sentences = error.issues.map(({ path, message }) => `${path.join('')} ${message}.`);
     throw new HostError(sentences.join('\n'));
+  }
+  if (variables.PORT === variables.CALL_PORT) {
+    throw new HostError(`PORT must differ from CALL_PORT, which is also ${variables.CALL_PORT}.`);
   }
   const publicUrl = new URL(variables.PUBLIC_URL);
   return {
