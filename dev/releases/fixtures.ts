@@ -36,7 +36,7 @@ export async function upgradeFrom(release: string, server: TestServer): Promise<
   const { address, recordedAt } = JSON.parse(text) as Recording;
 
   await server.halt();
-  await server.query('drop schema public, drizzle cascade; create schema public');
+  await server.dropTables();
   await server.query(readFileSync(paths.database, 'utf8'));
   await cp(paths.files, join(server.config.dataDirectory, 'files'), { recursive: true });
   releaseClock.set(Date.parse(recordedAt));

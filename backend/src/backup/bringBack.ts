@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { placeOf } from '../modules/attachments/store/FileStore';
 import type { Job } from './job';
-import { DUMP, placeOf } from './layout';
+import { DUMP } from './layout';
 import { runTool } from './postgresTools';
 import { unpack } from './readArchive';
 

@@ -1,8 +1,9 @@
 import { idSchema } from '@porchlight/contract';
 import { z } from 'zod';
 
-// A backup holds, in order: the manifest, the stored files, the list of their keys, and the dump.
-// So its first bytes say what it is, and one that was cut short anywhere lacks its dump.
+// A backup holds, in order: the manifest, the stored files as they lie under DATA_DIR, the list of
+// their keys, and the dump. So its first bytes say what it is, and one that was cut short anywhere
+// lacks its dump.
 
 export const MANIFEST = 'porchlight.json';
 export const KEY_LIST = 'files.json';
@@ -19,8 +20,3 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export const keyListSchema = z.array(idSchema);
-
-/** Where a stored file lies, in a backup as under DATA_DIR. */
-export function placeOf(key: string): string {
-  return `files/${key.slice(0, 2)}/${key}`;
-}

@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import fs from 'node:fs/promises';
 import { join } from 'node:path';
-import { SECOND } from '@porchlight/contract';
+import { MEGABYTE, SECOND } from '@porchlight/contract';
 import { download, filesOnDisk, share } from '../../../dev/testing/files';
 import { serverForEachTest } from '../../../dev/testing/server';
 import { shellForEachTest } from '../../../dev/testing/server/backups';
+import { placeOf } from '../modules/attachments/store/FileStore';
 import { ArchiveWriter } from './ArchiveWriter';
-import { placeOf } from './layout';
 import { runTool } from './postgresTools';
 
 const server = serverForEachTest();
@@ -31,10 +32,15 @@ async function restoreOnNewMachine() {
   await server.resume();
 }
 
-test('a backup is one file that only its owner can read', async () => {
+test('a backup is one file', async () => {
   await shell.run('backup');
 
   expect(readdirSync(shell.folder)).toEqual(['elm street.tar']);
+});
+
+test('only its owner can read a backup', async () => {
+  await shell.run('backup');
+
   expect(statSync(shell.file).mode & 0o777).toBe(0o600);
 });
 
@@ -65,7 +71,8 @@ test('a file deleted during a backup leaves no message without its file', async 
 });
 
 test('a file that the disk has lost is reported, and the rest is saved', async () => {
-  const [lost] = [await shareNote('Lost'), await shareNote('Kept')];
+  const lost = await shareNote('Lost');
+  await shareNote('Kept');
   rmSync(join(server.config.dataDirectory, placeOf(lost.key)));
 
   expect(await shell.run('backup')).toMatch(/its files \(1\).*\nSome files \(1\) are not in it/);
@@ -109,7 +116,14 @@ test('Ctrl-C leaves nothing behind', async () => {
   expect(readdirSync(shell.folder)).toEqual([]);
 });
 
-test('a full disk leaves nothing behind', async () => {
+test('a backup that would fill the disk is refused', async () => {
+  const disk = await fs.statfs(shell.folder);
+  jest.spyOn(fs, 'statfs').mockResolvedValue({ ...disk, bavail: 1, bsize: MEGABYTE });
+
+  await expect(shell.run('backup')).rejects.toThrow(/needs about .* has 1\.0 MB free/);
+});
+
+test('a disk that fills up meanwhile leaves nothing behind', async () => {
   const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
   beforeFirstFileIsCopied(() => Promise.reject(full));
 

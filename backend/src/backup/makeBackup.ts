@@ -1,13 +1,16 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdtemp, open, rename, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { toTime } from '@porchlight/contract';
 import { sql } from 'drizzle-orm';
 import { version } from '../../package.json';
+import { onlyRow } from '../db/database';
+import { attachments } from '../db/schema/attachments';
 import { HostError } from '../errors';
+import { placeOf } from '../modules/attachments/store/FileStore';
 import { ArchiveWriter } from './ArchiveWriter';
 import { formatSize, type Job } from './job';
-import { DUMP, KEY_LIST, MANIFEST, placeOf, type Manifest } from './layout';
+import { DUMP, KEY_LIST, MANIFEST, type Manifest } from './layout';
 import { runTool } from './postgresTools';
 import { withSnapshot } from './snapshot';
 
@@ -88,9 +91,24 @@ function requireFreeName(path: string): void {
   if (!existsSync(dirname(path))) throw new HostError(`There is no folder ${dirname(path)}.`);
 }
 
+/** PostgreSQL is often on the same disk, and stops if that fills up even for a moment. */
+async function requireRoom(folder: string, { database }: Job): Promise<void> {
+  const bytes = sql`pg_database_size(current_database()) + coalesce(sum(${attachments.bytes}), 0)`;
+  const rows = await database.select({ bytes: bytes.mapWith(Number) }).from(attachments);
+  const neededBytes = onlyRow(rows).bytes;
+  const { bavail, bsize } = await statfs(folder);
+  const freeBytes = bavail * bsize;
+  if (neededBytes > freeBytes) {
+    throw new HostError(
+      `The backup needs about ${formatSize(neededBytes)}, but ${folder} has ${formatSize(freeBytes)} free: move old backups away.`,
+    );
+  }
+}
+
 /** The file gets its name only once it is whole. It answers with the text to print. */
 export async function makeBackup(path: string, job: Job): Promise<string> {
   requireFreeName(path);
+  await requireRoom(dirname(path), job);
   const folder = await mkdtemp(`${path}.unfinished-`);
   try {
     const draftPath = join(folder, 'archive');

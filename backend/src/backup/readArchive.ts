@@ -6,6 +6,7 @@ import { MEGABYTE } from '@porchlight/contract';
 import { Header, UnpackSync } from 'tar';
 import { errorCodeOf } from '../db/errors';
 import { HostError } from '../errors';
+import { placeOf } from '../modules/attachments/store/FileStore';
 import { formatSize, type Job } from './job';
 import {
   BLOCK_BYTES,
@@ -13,7 +14,6 @@ import {
   KEY_LIST,
   keyListSchema,
   manifestSchema,
-  placeOf,
   type Manifest,
 } from './layout';
 

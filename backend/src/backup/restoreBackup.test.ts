@@ -27,7 +27,7 @@ const leftovers = async () => [
   ...(await server.query('select relname from pg_stat_user_tables')),
 ];
 
-test('everything comes back on a new machine, and phones stay signed in', async () => {
+test('a phone that was signed in finds everything again on the new machine', async () => {
   await requestUpload(server.host, await drawPhoto(), '/account/avatar').expect(200);
   const look = async () => ({
     page: await server.host.page(server.general.id),
@@ -55,7 +55,8 @@ test('a phone that was up to date is told to fetch afresh', async () => {
 });
 
 test('it names the members and open invites that it brought back', async () => {
-  const [, theo] = [await server.join('maya'), await server.join('theo')];
+  await server.join('maya');
+  const theo = await server.join('theo');
   await server.host.delete(`/members/${theo.id}`).expect(204);
   const code = formatInviteCode((await server.invite({ maxUses: 5 })).code);
   await backUpAndMove();
@@ -70,7 +71,7 @@ test('files that are still on the disk stay there', async () => {
   await share(server.host, server.general.id, [await drawPhoto()]);
   const files = filesOnDisk(server).sort();
   await server.halt();
-  await shell.emptyDatabase();
+  await server.dropTables();
 
   await shell.run('restore');
 

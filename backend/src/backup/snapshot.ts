@@ -4,7 +4,7 @@ import { attachments } from '../db/schema/attachments';
 import { users } from '../db/schema/users';
 
 /** The database at one moment. */
-export interface Snapshot {
+interface Snapshot {
   /** With this, pg_dump reads the same moment. */
   id: string;
   /** Every stored file that it refers to. */

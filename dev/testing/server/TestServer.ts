@@ -115,6 +115,11 @@ export class TestServer<ServerClock extends Clock = Clock> {
     return result.rows;
   }
 
+  /** Leaves the database as it was before any server had started on it. */
+  async dropTables(): Promise<void> {
+    await this.query('drop schema public, drizzle cascade; create schema public');
+  }
+
   private createAccount(
     inviteCode: string | undefined,
     username: string,

@@ -43,11 +43,7 @@ class HostShell {
   /** Leaves a stopped server, an empty database and no files. */
   async moveToNewMachine(): Promise<void> {
     await this.server.stop();
-    await this.emptyDatabase();
-  }
-
-  async emptyDatabase(): Promise<void> {
-    await this.server.query('drop schema public, drizzle cascade; create schema public');
+    await this.server.dropTables();
   }
 }
 
