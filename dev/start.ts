@@ -1,7 +1,7 @@
 // `npm run dev`. Everything runs in this one process, so nothing outlives it.
 import { systemClock } from '@porchlight/contract';
 import { createConsoleLogger } from '../backend/src/config/logger';
-import { HostError } from '../backend/src/errors';
+import { exitWith } from '../backend/src/exitWith';
 import { startServer } from '../backend/src/server';
 import { developmentRoutes, relayFromSource, videoWorker } from './fromSource';
 import { startLivePreview } from './preview/server/livePreview';
@@ -9,11 +9,6 @@ import { startPhoneMetro } from './runner/phoneMetro';
 import { ensureSampleData } from './runner/sampleData';
 import { readSettings } from './runner/settings';
 import { printWelcome } from './runner/welcome';
-
-function exitWith(error: unknown): never {
-  console.error(error instanceof HostError ? error.message : error);
-  process.exit(1);
-}
 
 async function start(): Promise<void> {
   const settings = await readSettings(process.env);

@@ -1,7 +1,9 @@
 // `npx tsx dev/releases/record.ts` records the folder of the version in package.json.
-import { cp, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { runTool } from '../../backend/src/backup/postgresTools';
+import { HostError } from '../../backend/src/errors';
+import { exitWith } from '../../backend/src/exitWith';
 import { launchBrowser } from '../../e2e/harness/browser';
 import { Phone } from '../../e2e/harness/Phone';
 import { version } from '../../package.json';
@@ -9,7 +11,7 @@ import { obtainPreview } from '../preview/server/builtPreview';
 import { bodyOf, startTestServer, type TestServer } from '../testing/server';
 import { fillPhone } from './fillPhone';
 import { fillServer } from './fillServer';
-import { pathsOf, type Recording } from './fixtures';
+import { pathsOf, RELEASES, type Recording } from './fixtures';
 import { readPhoneData, TALL_PHONE } from './phoneData';
 
 /** Comments, psql's own commands, and settings, which differ between versions of PostgreSQL. */
@@ -28,7 +30,6 @@ async function collectAnswers({ host }: TestServer): Promise<Recording['answers'
 }
 
 async function saveServer({ config }: TestServer): Promise<void> {
-  await rm(paths.files, { recursive: true, force: true });
   await cp(join(config.dataDirectory, 'files'), paths.files, { recursive: true });
   const words = ['--inserts', '--no-owner', '--no-acl', `--file=${paths.database}`];
   await runTool('pg_dump', words, config);
@@ -53,6 +54,9 @@ async function record(server: TestServer, phone: Phone, previewUrl: string): Pro
 }
 
 async function run(): Promise<void> {
+  if (RELEASES.includes(version)) {
+    throw new HostError(`${version} is already recorded: raise the version in package.json first.`);
+  }
   const preview = await obtainPreview();
   const browser = await launchBrowser();
   const server = await startTestServer({ allowedOrigins: [preview.url] });
@@ -66,4 +70,4 @@ async function run(): Promise<void> {
   }
 }
 
-void run();
+run().catch(exitWith);
