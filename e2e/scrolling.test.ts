@@ -10,12 +10,12 @@ const TO_NEWEST = 'Go to the newest message';
 
 const stage = stageForEachJourney();
 
-/** General with "Note 1" to "Note 3000" from Sam, then his reply to note 1000, on Maya's phone. */
-async function openLongConversation() {
+/** General with "Note 1" to "Note 3000" from Sam, then his reply to one of them, on Maya's phone. */
+async function openLongConversation(quotedNote = '1000') {
   const { server } = stage;
   const maya = await server.join('maya');
   await buryHistory(server, 3000);
-  const quotedId = (await search(server.host, { q: '1000' })).messages[0]!.id;
+  const quotedId = (await search(server.host, { q: quotedNote })).messages[0]!.id;
   await server.host.send(server.general.id, 'Remember this?', { replyToId: quotedId });
 
   const phone = await stage.phoneOf(maya);
@@ -45,6 +45,15 @@ describe('after a jump to a quote thousands of messages back', () => {
     await expectInView(phone.text('Remember this?'));
     await expectGone(phone.button(TO_NEWEST));
   });
+});
+
+it('keeps a quoted message in view when the jump to it brings an older page', async () => {
+  const { phone } = await openLongConversation('2955');
+  const olderPage = phone.page.waitForResponse(/before=/);
+  await phone.button('In reply to Sam: Note 2955').tap();
+  await olderPage;
+  await restingTop(phone.page.getByTestId('message-list').locator('> div').first());
+  await expectInView(phone.text('Note 2956'));
 });
 
 describe('a message that is being read near the top', () => {

@@ -32,7 +32,8 @@ export function useListScroll(
   }, [hasNewer, scroller]);
 
   useEffect(() => {
-    if (reached.current === destination) return;
+    // FlashList holds no row in place during a jump, so a page that arrives then needs a new aim.
+    if (reached.current === destination && !scroller.isJumping) return;
     reached.current = destination;
     if (index < 0) scroller.toEnd();
     else void scroller.toIndex(index);

@@ -17,11 +17,16 @@ export class ListScroller {
   private position: ScrollPosition = { offset: 0, end: Infinity };
   private height = 0;
   private keyboardInset = 0;
+  private jumpsUnderWay = 0;
 
   constructor(
     private isFollowing: boolean,
     private readonly animated: boolean,
   ) {}
+
+  get isJumping(): boolean {
+    return this.jumpsUnderWay > 0;
+  }
 
   toEnd(): void {
     this.isFollowing = true;
@@ -30,15 +35,17 @@ export class ListScroller {
 
   async toIndex(index: number): Promise<void> {
     this.isFollowing = false;
+    this.jumpsUnderWay += 1;
     await this.list.current?.scrollToIndex({ index, animated: this.animated, ...WITH_CONTEXT });
+    this.jumpsUnderWay -= 1;
     this.followIf(isNearEnd(this.position));
   }
 
   /** A list that fits the screen is at its end without ever scrolling. */
   noteFirstLayout(): void {
     const list = this.list.current;
-    if (list)
-      this.followIf(list.getChildContainerDimensions().height <= list.getWindowSize().height);
+    if (!list) return;
+    this.followIf(list.getChildContainerDimensions().height <= list.getWindowSize().height);
   }
 
   noteScroll({ offset, end }: ScrollPosition): void {
