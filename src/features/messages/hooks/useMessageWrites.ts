@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../../../shared/components';
 import { describeError, useClient } from '../../../shared/services';
 import { useDrafts } from '../../composer';
+import { useMedia } from '../../media';
 import { useOutbox, type Entry, type ShownMessage } from '../../outbox';
 import { hasReacted } from '../services/abilities';
 
@@ -20,6 +21,7 @@ export function useMessageWrites(message: ShownMessage): MessageWrites {
   const { device, userId } = useClient();
   const outbox = useOutbox();
   const drafts = useDrafts();
+  const { clips } = useMedia();
   const toast = useToast();
   const confirm = useConfirm();
   const target = { conversationId: message.conversationId, messageId: message.id };
@@ -44,6 +46,8 @@ export function useMessageWrites(message: ShownMessage): MessageWrites {
       danger: true,
     });
     if (!isSure) return;
+    // Its pause button goes with it.
+    if (message.kind === 'voice') void clips.silence();
     await outbox.add({ kind: 'delete', ...target });
     drafts.updateQuotes([{ id: message.id, senderId: userId, body: '', deleted: true }]);
   }

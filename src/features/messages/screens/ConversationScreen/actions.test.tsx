@@ -1,12 +1,14 @@
 import { LIMITS } from '@porchlight/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../../dev/testing/app/forms';
+import { fireOn, serveMedia } from '../../../../../dev/testing/app/media';
 import {
   holdMessage,
   renderConversation,
   sendMessage,
 } from '../../../../../dev/testing/app/renderConversation';
 import { aMessage, deleted, general, sam, theo } from '../../../../../dev/testing/fixtures';
+import { aClip, aMessageWith } from '../../../../../dev/testing/mediaFixtures';
 
 const mayas = aMessage('Lake?', { reactions: [{ emoji: '🌊', userIds: [theo.id] }] });
 const own = aMessage('Yes', { senderId: sam.id });
@@ -63,6 +65,21 @@ it('deletes a message only after asking', async () => {
   expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
 });
 
+it('silences a voice message as it is deleted, without waiting for the server', async () => {
+  const { phone } = await renderConversation({
+    messages: [aMessageWith([aClip()], { kind: 'voice', senderId: sam.id })],
+    prepare: (server) => serveMedia(server),
+  });
+  await pressButton('Play voice message');
+  await screen.findByRole('button', { name: 'Pause', busy: false });
+  await fireOn('Pause', 'longPress');
+  await pressButton('Delete');
+  await screen.findByText('Delete this message?');
+  await pressButton('Delete');
+  await screen.findByText('Message deleted');
+  expect(phone.device.player.isPlaying).toBe(false);
+});
+
 describe('a screen reader', () => {
   const perform = async (actionName: string) =>
     fireEvent(await screen.findByLabelText(/^Maya, .*: Lake\?/), 'accessibilityAction', {
@@ -84,10 +101,15 @@ describe('a screen reader', () => {
 });
 
 describe('a reaction', () => {
-  it('is added, then taken back, by tapping its chip', async () => {
+  it('is added by tapping its chip', async () => {
     await renderConversation({ messages });
     await pressButton('🌊, 1 person');
     expect(screen.getByRole('button', { name: '🌊, 2 people' })).toBeSelected();
+  });
+
+  it('is taken back by a second tap', async () => {
+    await renderConversation({ messages });
+    await pressButton('🌊, 1 person');
     await pressButton('🌊, 2 people');
     expect(screen.getByRole('button', { name: '🌊, 1 person' })).not.toBeSelected();
   });
