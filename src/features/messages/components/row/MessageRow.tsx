@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../../shared/components';
+import { leftToRightMarkFor } from '../../../../shared/utils/textDirection';
 import { Highlight } from './Highlight';
 import { MemberMessage, type MemberMessageProps } from './MemberMessage';
 
@@ -31,7 +32,7 @@ export const MessageRow = memo(function MessageRow({
         {isHighlighted && <Highlight message={message} onDrawn={onHighlightDrawn} />}
         {message.kind === 'system' ? (
           <Text variant="caption" tone="secondary" className="px-10 text-center">
-            {message.body}
+            {leftToRightMarkFor(message.body) + message.body}
           </Text>
         ) : (
           <MemberMessage {...props} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Span, Text } from '../../../../shared/components';
+import { leftToRightMarkFor } from '../../../../shared/utils/textDirection';
 import { useMembers } from '../../../members';
 import type { ShownMessage } from '../../../outbox';
 import type { MessageGestures } from '../../hooks/useMessageGestures';
@@ -17,7 +18,9 @@ export function MessageText({ message, gestures }: MessageTextProps): ReactEleme
     const text = body.slice(part.start, part.end);
     if (part.kind === 'plain') return text;
     if (part.kind === 'mention') {
-      return <Mention key={part.start} username={part.username} text={text} />;
+      // Among right-to-left words, the "@" would otherwise be drawn apart from its name.
+      const marked = leftToRightMarkFor(body) + text;
+      return <Mention key={part.start} username={part.username} text={marked} />;
     }
     return (
       <Span

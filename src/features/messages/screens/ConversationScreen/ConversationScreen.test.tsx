@@ -20,6 +20,16 @@ it('marks a mention only if it names a member', async () => {
   expect(screen.queryByText('@nobody')).toBeNull();
 });
 
+it('holds a mention together among right-to-left words', async () => {
+  await renderConversation({ messages: [aMessage('שלום @theo')] });
+  expect(screen.getByText('\u200E@theo')).toBeOnTheScreen();
+});
+
+it('keeps a system line left to right when it starts with a right-to-left name', async () => {
+  await renderConversation({ messages: [aMessage('ليلى joined', { kind: 'system' })] });
+  expect(screen.getByText('\u200Eليلى joined')).toBeOnTheScreen();
+});
+
 it('turns Today into Yesterday while it is open', async () => {
   const { phone } = await renderConversation({ messages: [aMessage('Hi')] });
   expect(screen.getByText('Today')).toBeOnTheScreen();
