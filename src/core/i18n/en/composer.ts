@@ -9,7 +9,7 @@ export const composer = {
   cancelEdit: 'Cancel edit',
   discardEdit: {
     title: 'Discard your edit?',
-    body: 'You were changing another message, and haven’t saved it.',
+    body: 'You were changing a message, and haven’t saved it.',
     confirm: 'Discard edit',
     cancel: 'Keep editing',
   },
@@ -23,13 +23,17 @@ export const composer = {
   menu: {
     library: 'Photo library',
     photo: 'Take a photo',
-    video: 'Take a video',
+    video: 'Take a short video',
     files: 'Files',
     poll: 'Poll',
   },
   refused: {
-    tooLarge: '“{{name}}” is over {{limit}} MB, so it can’t be sent.',
-    unreadable: '“{{name}}” couldn’t be copied. Check that this phone has free space.',
+    tooLarge_one: '“{{name}}” is over {{limit}} MB, so it can’t be sent.',
+    tooLarge_other: '“{{name}}” and {{others}} more are over {{limit}} MB, so they can’t be sent.',
+    unreadable_one:
+      '“{{name}}” couldn’t be copied. Check that it opens, and that this phone has free space.',
+    unreadable_other:
+      '“{{name}}” and {{others}} more couldn’t be copied. Check that they open, and that this phone has free space.',
     full: 'A message holds {{limit}} attachments. Send these first.',
     surplus_one: 'A message holds {{limit}} attachments, so the last one was left out.',
     surplus_other: 'A message holds {{limit}} attachments, so the last {{count}} were left out.',

@@ -25,24 +25,50 @@ it('sends the previews that were not removed, with their caption', async () => {
   expect(phone.device.files.paths).toHaveLength(1);
 });
 
-it('shows an upload’s progress, and cancels it', async () => {
-  const phone = await attach(['lake.jpg']);
-  const { files } = phone.device;
-  await pressButton('Send');
-  await waitFor(() => expect(files.uploads).toHaveLength(1));
+describe('an upload', () => {
+  async function startUpload() {
+    const phone = await attach(['lake.jpg']);
+    await pressButton('Send');
+    await waitFor(() => expect(phone.device.files.uploads).toHaveLength(1));
+    return phone;
+  }
 
-  act(() => files.uploads[0]!.onProgress(0.5));
-  expect(screen.getByText('Uploading 50%')).toBeOnTheScreen();
+  it('shows its progress', async () => {
+    const phone = await startUpload();
 
-  await pressButton('Cancel upload');
-  await pressButton('Delete');
-  await waitFor(() => expect([phone.entries, files.paths]).toEqual([[], []]));
+    act(() => phone.device.files.uploads[0]!.onProgress(0.5));
+
+    expect(screen.getByText('Uploading 50%')).toBeOnTheScreen();
+  });
+
+  it('leaves nothing behind when it is cancelled', async () => {
+    const phone = await startUpload();
+
+    await pressButton('Cancel upload');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(phone.device.files.paths).toEqual([]));
+    expect(phone.entries).toEqual([]);
+  });
 });
 
 it('refuses a file over 100 MB by its name, and keeps the others', async () => {
   await attach(['lake.jpg'], { fileName: 'Wedding.mov', refusal: 'tooLarge' });
 
   expect(screen.getByText('“Wedding.mov” is over 100 MB, so it can’t be sent.')).toBeOnTheScreen();
+});
+
+it('refuses many large files in one sentence, which leaves the composer on the screen', async () => {
+  const films = ['Vows.mov', 'Speech.mov', 'Dance.mov'].map((fileName): PickedFile => ({
+    fileName,
+    refusal: 'tooLarge',
+  }));
+
+  await attach(['lake.jpg'], ...films);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    '“Vows.mov” and 2 more are over 100 MB, so they can’t be sent.',
+  );
 });
 
 it('takes ten files, and says that it left out the rest', async () => {
@@ -60,5 +86,6 @@ it('explains a refused camera, with a way to Settings', async () => {
   await pressButton('Take a photo');
   await pressButton('Open Settings');
 
-  expect([permissions.hasOpenedSettings, pickers.opened]).toEqual([true, []]);
+  expect(permissions.hasOpenedSettings).toBe(true);
+  expect(pickers.opened).toEqual([]);
 });

@@ -24,9 +24,12 @@ describe('Send', () => {
     expect(input()).toHaveDisplayValue('');
   });
 
-  it('is off while there is only white space', async () => {
+  it.each([
+    ['white space', ' \n '],
+    ['an invisible character', '\u200B'],
+  ])('is off while there is only %s', async (_, text) => {
     await renderConversation();
-    await fillIn({ Message: ' \n ' });
+    await fillIn({ Message: text });
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { FieldError, InlineNotice, Text } from '../../../shared/components';
+import { PINNED_TEXT_GROWTH, Text } from '../../../shared/components';
 import { PermissionNotice } from '../../media';
 import type { Notice } from '../hooks/useNotice';
+import { BarNote } from './BarNote';
 
 const COUNT_DOWN_FROM = 200;
 
@@ -17,19 +17,13 @@ interface ComposerNoteProps {
 export function ComposerNote({ charactersLeft, notice }: ComposerNoteProps): ReactElement | null {
   const { t } = useTranslation();
   if (notice?.kind === 'denied') return <PermissionNotice permission={notice.permission} />;
-  if (notice?.kind === 'hint') return <InlineNotice message={notice.text} />;
+  if (notice?.kind === 'hint') return <BarNote message={notice.text} />;
   const refusal =
     charactersLeft < 0 ? t('composer.tooLong', { count: -charactersLeft }) : notice?.text;
-  if (refusal) {
-    return (
-      <View className="px-2">
-        <FieldError message={refusal} />
-      </View>
-    );
-  }
+  if (refusal) return <BarNote icon="alert-circle" tone="danger" message={refusal} />;
   if (charactersLeft > COUNT_DOWN_FROM) return null;
   return (
-    <Text variant="caption" tone="hint" className="px-4">
+    <Text variant="caption" tone="hint" maxFontSizeMultiplier={PINNED_TEXT_GROWTH} className="px-4">
       {t('composer.charactersLeft', { count: charactersLeft })}
     </Text>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, Text } from '../../../shared/components';
+import { Icon, IconButton, PINNED_TEXT_GROWTH, Text } from '../../../shared/components';
 import { useClient } from '../../../shared/services';
 import { useMemberName } from '../../members';
 import { useQuoteText } from '../hooks/useQuoteText';
@@ -30,10 +30,22 @@ export function DraftBar({ conversationId, draft }: DraftBarProps): ReactElement
     <View className="flex-row items-center gap-3 pl-2">
       <Icon name={edit ? 'create-outline' : 'arrow-undo-outline'} size={20} tone="action" />
       <View accessible className="flex-1">
-        <Text variant="small" weight="medium" tone="action" numberOfLines={1}>
+        <Text
+          variant="small"
+          weight="medium"
+          tone="action"
+          numberOfLines={1}
+          maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+        >
           {edit ? t('composer.editing') : replying}
         </Text>
-        <Text variant="small" tone="hint" numberOfLines={1}>
+        <Text
+          variant="small"
+          tone="hint"
+          numberOfLines={1}
+          maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+          className="text-left"
+        >
           {quoted}
         </Text>
       </View>

@@ -48,7 +48,8 @@ export function DraftFiles({ conversationId, files, onRemoved }: DraftFilesProps
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="always"
-          contentContainerClassName="gap-2"
+          className="-mx-3"
+          contentContainerClassName="gap-2 px-3"
         >
           {picked.map((file) => (
             <View key={file.id} className="size-20 overflow-hidden rounded-field">

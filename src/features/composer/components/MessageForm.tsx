@@ -1,4 +1,3 @@
-import { LIMITS, textLength } from '@porchlight/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
@@ -6,7 +5,7 @@ import { BareInput, IconButton } from '../../../shared/components';
 import type { ConversationDetails } from '../../conversations';
 import { useComposer } from '../hooks/useComposer';
 import { useRecording } from '../hooks/useRecording';
-import { shownFiles, shownText } from '../services/draft';
+import { charactersLeftIn, hasSomethingToSend, shownFiles, shownText } from '../services/draft';
 import { useDrafts } from '../services/Drafts';
 import { completeMention, mentionAt } from '../services/mentionSuggestions';
 import { AttachButton } from './AttachButton';
@@ -35,7 +34,7 @@ export function MessageForm({ conversation, onSent }: MessageFormProps): ReactEl
   const files = shownFiles(draft);
   const { take } = recording;
   const isBlank = text === '' && files.length === 0 && !draft.edit;
-  const length = textLength(text.trim());
+  const charactersLeft = charactersLeftIn(draft);
   const mention = mentionAt(text, Math.min(caret, text.length));
 
   useEffect(
@@ -62,7 +61,7 @@ export function MessageForm({ conversation, onSent }: MessageFormProps): ReactEl
         />
       )}
       <DraftBar conversationId={conversation.id} draft={draft} />
-      <ComposerNote charactersLeft={LIMITS.messageBody - length} notice={notice} />
+      <ComposerNote charactersLeft={charactersLeft} notice={notice} />
       <DraftFiles
         conversationId={conversation.id}
         files={files}
@@ -93,7 +92,7 @@ export function MessageForm({ conversation, onSent }: MessageFormProps): ReactEl
             variant="action"
             icon={draft.edit ? 'checkmark' : 'arrow-up'}
             label={t(draft.edit ? 'composer.saveEdit' : 'composer.send')}
-            disabled={length + files.length === 0 || length > LIMITS.messageBody}
+            disabled={!hasSomethingToSend(draft) || charactersLeft < 0}
             onPress={submit}
           />
         )}

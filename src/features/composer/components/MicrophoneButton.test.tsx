@@ -21,9 +21,14 @@ async function recordTwoSeconds() {
   return phone;
 }
 
+it('counts the seconds as it records', async () => {
+  await recordTwoSeconds();
+
+  expect(screen.getByText('0:02')).toBeOnTheScreen();
+});
+
 it('sends what was said, with its waveform, when the finger lifts', async () => {
   const phone = await recordTwoSeconds();
-  expect(screen.getByText('0:02')).toBeOnTheScreen();
 
   await letGo();
 
@@ -38,20 +43,30 @@ it('keeps nothing when the finger slides away', async () => {
   await fireOn(MICROPHONE, 'responderMove', { pageX: 200 });
   await letGo();
 
-  const { files, recorder } = phone.device;
-  expect([phone.entries, files.paths, recorder.hear]).toEqual([[], [], null]);
+  expect(phone.entries).toEqual([]);
+  expect(phone.device.files.paths).toEqual([]);
+  expect(phone.device.recorder.hear).toBeNull();
 });
 
-it('answers a mere tap with a brief hint', async () => {
-  const { phone } = await renderConversation();
+describe('a mere tap', () => {
+  async function tap() {
+    const { phone } = await renderConversation();
+    await press();
+    await letGo();
+    await screen.findByText(/^Hold the microphone/);
+    return phone;
+  }
 
-  await press();
-  await letGo();
+  it('keeps no recording', async () => {
+    const phone = await tap();
+    expect(phone.device.files.paths).toEqual([]);
+  });
 
-  expect(screen.getByText(/^Hold the microphone/)).toBeOnTheScreen();
-  expect(phone.device.files.paths).toEqual([]);
-  await phone.advance(5 * SECOND);
-  expect(screen.queryByText(/^Hold the microphone/)).toBeNull();
+  it('gets a hint that goes by itself', async () => {
+    const phone = await tap();
+    await phone.advance(5 * SECOND);
+    expect(screen.queryByText(/^Hold the microphone/)).toBeNull();
+  });
 });
 
 it.each<[string, (phone: TestPhone) => Promise<unknown>, RegExp]>([
@@ -72,17 +87,28 @@ it.each<[string, (phone: TestPhone) => Promise<unknown>, RegExp]>([
   expect(phone.entries).toMatchObject([{ files: [{ type: 'voice' }] }]);
 });
 
-it('starts and stops for a screen reader, and lets the result be discarded', async () => {
-  const { phone } = await renderConversation();
+describe('a recording that a screen reader starts and stops', () => {
+  async function recordHandsFree() {
+    const { phone } = await renderConversation();
+    await fireOn('Record a voice message', 'accessibilityAction', { actionName: 'activate' });
+    await speak(phone, 2);
+    await fireOn('Stop recording', 'accessibilityAction', { actionName: 'activate' });
+    await screen.findByText(/^Your recording is ready/);
+    return phone;
+  }
 
-  await fireOn('Record a voice message', 'accessibilityAction', { actionName: 'activate' });
-  await speak(phone, 2);
-  await fireOn('Stop recording', 'accessibilityAction', { actionName: 'activate' });
-  expect(phone.device.files.paths).toHaveLength(1);
+  it('waits unsent', async () => {
+    const phone = await recordHandsFree();
+    expect(phone.device.files.paths).toHaveLength(1);
+    expect(phone.entries).toEqual([]);
+  });
 
-  await pressButton('Discard recording');
-  expect([phone.entries, phone.device.files.paths]).toEqual([[], []]);
-  expect(screen.queryByText(/Send it or discard it/)).toBeNull();
+  it('leaves nothing behind when it is discarded', async () => {
+    const phone = await recordHandsFree();
+    await pressButton('Discard recording');
+    expect(phone.device.files.paths).toEqual([]);
+    expect(screen.queryByText(/^Your recording is ready/)).toBeNull();
+  });
 });
 
 it('explains a refused microphone, with a way to Settings', async () => {
@@ -101,7 +127,8 @@ it('does not start recording behind the permission prompt', async () => {
 
   await press();
 
-  expect([permissions.requested, recorder.hear]).toEqual([['microphone'], null]);
+  expect(permissions.requested).toEqual(['microphone']);
+  expect(recorder.hear).toBeNull();
 });
 
 it('says why it does not record during a call', async () => {

@@ -1,16 +1,16 @@
-import { LIMITS, MEDIA_LIMITS, MEGABYTE } from '@porchlight/contract';
+import { LIMITS } from '@porchlight/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../shared/device/Device';
 import { removeLocalFiles } from '../../../shared/device/files';
 import { isKept, type PickedFile } from '../../../shared/device/pickers';
+import { describeLeftOut } from '../services/describeLeftOut';
 import { useDrafts } from '../services/Drafts';
 import type { Notify } from './useNotice';
 
 export type AttachSource = 'library' | 'photo' | 'video' | 'files';
 
 const MOST_FILES = LIMITS.attachmentsPerMessage;
-const MEGABYTES = MEDIA_LIMITS.fileBytes / MEGABYTE;
 
 interface Attaching {
   attachFrom: (source: AttachSource) => void;
@@ -35,19 +35,13 @@ export function useAttach(conversationId: string, notify: Notify): Attaching {
 
   function add(picked: PickedFile[]): void {
     const kept = picked.filter(isKept);
-    const surplus = kept.splice(roomLeft());
-    drafts.addFiles(conversationId, kept);
+    const room = roomLeft();
+    const surplus = kept.slice(room);
+    drafts.addFiles(conversationId, kept.slice(0, room));
     removeLocalFiles(files, surplus);
 
-    const refusals: string[] = picked.flatMap((file) =>
-      isKept(file)
-        ? []
-        : t(`composer.refused.${file.refusal}`, { name: file.fileName, limit: MEGABYTES }),
-    );
-    if (surplus.length > 0) {
-      refusals.push(t('composer.refused.surplus', { count: surplus.length, limit: MOST_FILES }));
-    }
-    if (refusals.length > 0) notify({ kind: 'problem', text: refusals.join('\n') });
+    const text = describeLeftOut(picked, surplus.length, t);
+    if (text !== '') notify({ kind: 'problem', text });
   }
 
   const picking = useMutation({

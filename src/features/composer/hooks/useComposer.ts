@@ -6,7 +6,13 @@ import { useStore } from 'zustand';
 import { useDevice } from '../../../shared/device/Device';
 import { describeError } from '../../../shared/services';
 import { useOutbox } from '../../outbox';
-import { EMPTY_DRAFT, shownFiles, shownText, withShownText, type Draft } from '../services/draft';
+import {
+  EMPTY_DRAFT,
+  hasSomethingToSend,
+  shownText,
+  withShownText,
+  type Draft,
+} from '../services/draft';
 import { useDrafts } from '../services/Drafts';
 import { useNotice, type Notice, type Notify } from './useNotice';
 
@@ -49,11 +55,12 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
   function submit(): void {
     // Read from the store, as taps can come faster than renders.
     const current = drafts.of(conversationId);
+    if (!hasSomethingToSend(current) || clock.now() < ignoreTapsUntil.current) return;
+
     const { data: body, error } = messageBodySchema.safeParse(shownText(current));
     const problem = error?.issues[0]?.message;
     notify(problem ? { kind: 'problem', text: problem } : undefined);
-    if (body === undefined || (body === '' && shownFiles(current).length === 0)) return;
-    if (clock.now() < ignoreTapsUntil.current) return;
+    if (body === undefined) return;
 
     if (current.edit) ignoreTapsUntil.current = clock.now() + DOUBLE_TAP_MILLISECONDS;
     haptics.light();

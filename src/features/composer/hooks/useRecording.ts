@@ -43,8 +43,9 @@ export function useRecording(conversationId: string, notify: Notify, send: () =>
   }
 
   function start({ isHandsFree }: { isHandsFree: boolean }): void {
-    if (isInCall)
+    if (isInCall) {
       return notify({ kind: 'hint', text: t('recorder.notices.inCall'), isBrief: true });
+    }
     notify(undefined);
     device.haptics.light();
     void clips.silence();

@@ -1,4 +1,4 @@
-import type { Quote } from '@porchlight/contract';
+import { LIMITS, textLength, visibleText, type Quote } from '@porchlight/contract';
 import type { LocalFile } from '../../../shared/device/files';
 import { withQuoteOf } from '../../../shared/utils/withQuoteOf';
 
@@ -27,6 +27,16 @@ export function shownText({ text, edit }: Draft): string {
 
 export function shownFiles({ files, edit }: Draft): LocalFile[] {
   return edit ? [] : files;
+}
+
+/** White space and invisible characters alone would be an empty bubble. */
+export function hasSomethingToSend(draft: Draft): boolean {
+  return visibleText(shownText(draft)) !== '' || shownFiles(draft).length > 0;
+}
+
+/** Below zero when the text is too long. */
+export function charactersLeftIn(draft: Draft): number {
+  return LIMITS.messageBody - textLength(shownText(draft).trim());
 }
 
 export function withShownText(draft: Draft, text: string): Draft {

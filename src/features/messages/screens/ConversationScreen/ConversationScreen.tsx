@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { useIsOffline } from '../../../../shared/services';
 import { Composer } from '../../../composer';
 import { useConversation, useConversationTitle } from '../../../conversations';
+import { useSilenceOnLeaving } from '../../../media';
 import { VoiceBar } from '../../../voice';
 import { useJumps } from '../../hooks/useJumps';
 import { Messages } from './Messages';
@@ -21,6 +22,7 @@ export function ConversationScreen({
   const title = useConversationTitle(conversationId);
   const isOffline = useIsOffline();
   const jumps = useJumps(route.params);
+  useSilenceOnLeaving();
 
   return (
     <Screen edges={['top']}>
