@@ -2,13 +2,11 @@ import { hasNewMessages, type Conversation } from '@porchlight/contract';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text, Touchable } from '../../../shared/components';
-import { useAppNavigation } from '../../../shared/navigation/routes';
 import { formatListTime } from '../../../shared/utils/dates';
-import { ConversationAvatar, useTitleOf } from '../../conversations';
+import { useTitleOf } from '../../conversations';
 import { useShownConversation, type ShownMessage } from '../../outbox';
 import { usePreview } from '../hooks/usePreview';
+import { RowFace } from './RowFace';
 
 interface ConversationRowProps {
   conversation: Conversation;
@@ -39,49 +37,5 @@ export const ConversationRow = memo(function ConversationRow({
       when={shown.lastMessage && describeWhen(shown.lastMessage, now, t)}
       isBold={hasNewMessages(shown)}
     />
-  );
-});
-
-interface RowFaceProps {
-  conversationId: string;
-  title: string;
-  preview: string;
-  when: string | null;
-  isBold: boolean;
-}
-
-// Most steps of a delivery change none of these.
-const RowFace = memo(function RowFace({
-  conversationId,
-  title,
-  preview,
-  when,
-  isBold,
-}: RowFaceProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <Touchable
-      aria-label={[title, isBold && t('home.newMessages'), when, preview]
-        .filter(Boolean)
-        .join(', ')}
-      className="flex-row items-center gap-3 px-5 py-2.5"
-      onPress={() => navigation.navigate('Conversation', { conversationId })}
-    >
-      <ConversationAvatar conversationId={conversationId} />
-      <View className="flex-1">
-        <Text weight={isBold ? 'bold' : 'regular'} numberOfLines={1} className="text-left">
-          {title}
-        </Text>
-        <Text variant="small" tone="hint" numberOfLines={1} className="text-left">
-          {preview}
-        </Text>
-      </View>
-      {when ? (
-        <Text variant="caption" tone="hint" maxFontSizeMultiplier={1.5}>
-          {when}
-        </Text>
-      ) : null}
-    </Touchable>
   );
 });

@@ -5,7 +5,8 @@ import { summarizeMessage } from '../../conversations';
 import { useMemberName } from '../../members';
 
 /** The line under a conversation's name. It names the sender, unless the row already does. */
-export function usePreview({ kind, memberIds, lastMessage }: Conversation): string {
+export function usePreview(conversation: Conversation): string {
+  const { kind, memberIds, formerMemberIds, lastMessage } = conversation;
   const { t } = useTranslation();
   const { userId } = useClient();
   const senderName = useMemberName(lastMessage?.senderId ?? null);
@@ -16,6 +17,6 @@ export function usePreview({ kind, memberIds, lastMessage }: Conversation): stri
   if (lastMessage.senderId === userId) {
     return t('home.preview', { sender: t('members.you'), summary });
   }
-  const isWithOneBuddy = kind === 'dm' && memberIds.length === 2;
+  const isWithOneBuddy = kind === 'dm' && memberIds.length + formerMemberIds.length === 2;
   return isWithOneBuddy ? summary : t('home.preview', { sender: senderName, summary });
 }

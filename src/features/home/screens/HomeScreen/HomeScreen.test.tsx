@@ -68,16 +68,24 @@ describe('an unsent message', () => {
   });
 });
 
-it('names the sender of a preview, except in a DM with one buddy', async () => {
-  const conversations = [
-    general,
-    endingWith(aDm([sam, maya]), 'Found it'),
-    endingWith(aDm([theo, sam, maya]), 'Lunch?'),
-  ];
-  await renderApp({ conversations });
-  expect(screen.getByLabelText(/^Maya, New messages, [^,]+, Found it$/)).toBeVisible();
-  expect(screen.getByLabelText(/^Maya, Theo, .+, Maya: Lunch\?$/)).toBeVisible();
-  expect(screen.getByLabelText('General, No messages yet')).toBeVisible();
+describe('a preview', () => {
+  it('names its sender in a DM with several buddies', async () => {
+    await renderApp({ conversations: [endingWith(aDm([theo, sam, maya]), 'Lunch?')] });
+    expect(screen.getByLabelText(/^Maya, Theo, .+, Maya: Lunch\?$/)).toBeVisible();
+  });
+
+  it.each([
+    ['one buddy', aDm([sam, maya])],
+    ['one buddy who was removed', { ...aDm([sam]), formerMemberIds: [maya.id] }],
+  ])('names no sender in a DM with %s', async (_, dm) => {
+    await renderApp({ conversations: [endingWith(dm, 'Found it')] });
+    expect(screen.getByText('Found it')).toBeVisible();
+  });
+
+  it('says that a new room has no messages', async () => {
+    await renderApp();
+    expect(screen.getByLabelText('General, No messages yet')).toBeVisible();
+  });
 });
 
 it('turns a time into Yesterday while it is open', async () => {
@@ -87,14 +95,17 @@ it('turns a time into Yesterday while it is open', async () => {
   expect(await screen.findByText('Yesterday')).toBeVisible();
 });
 
-it('keeps its rooms under an Offline pill until the server is back', async () => {
+it('keeps its rooms under an Offline pill', async () => {
   const phone = await renderApp();
   await phone.goOffline();
   expect(screen.getByText('Offline')).toBeVisible();
   expect(screen.getByText('General')).toBeVisible();
+});
 
+it('drops that pill when the server is back', async () => {
+  const phone = await renderApp();
+  await phone.goOffline();
   await phone.goOnline();
-
   expect(screen.queryByText('Offline')).toBeNull();
 });
 

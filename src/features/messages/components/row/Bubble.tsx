@@ -23,9 +23,26 @@ interface BubbleProps {
   onJump: (messageId: string) => void;
 }
 
+/** The fill and the padding. Large emoji stand bare. */
+function frameOf(message: ShownMessage, isOwn: boolean): string | undefined {
+  const { attachments, localState, replyTo } = message;
+  if (isLargeEmoji(message) && !replyTo) return undefined;
+  const ownFill = localState === 'pending' ? 'bg-bubble-own/70' : 'bg-bubble-own';
+  return clsx(
+    isOwn ? ownFill : 'bg-bubble-friend',
+    attachments.length > 0 ? 'p-1' : 'gap-1.5 px-3.5 py-2.5',
+  );
+}
+
+/** Text and files take the width that they need. The rest have none of their own. */
+function widthOf({ attachments, poll }: ShownMessage): string | undefined {
+  if (poll) return 'w-72';
+  return attachments.some(({ type }) => type !== 'file') ? 'w-64' : undefined;
+}
+
 export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): ReactElement {
   const { t } = useTranslation();
-  const { attachments, body, conversationId, deleted, localState, poll, replyTo } = message;
+  const { attachments, body, conversationId, deleted, poll, replyTo } = message;
   const shape = clsx('max-w-full rounded-bubble', isOwn ? 'rounded-br-md' : 'rounded-bl-md');
 
   if (deleted) {
@@ -38,14 +55,7 @@ export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): React
     );
   }
 
-  const ownFill = localState === 'pending' ? 'bg-bubble-own/70' : 'bg-bubble-own';
   const hasFiles = attachments.length > 0;
-  const frame = clsx(
-    hasFiles ? 'p-1' : 'gap-1.5 px-3.5 py-2.5',
-    isOwn ? ownFill : 'bg-bubble-friend',
-  );
-  const width = poll ? 'w-72' : attachments.some(({ type }) => type !== 'file') && 'w-64';
-  const isBare = isLargeEmoji(message) && !replyTo && !hasFiles;
   const longPress = {
     unstable_pressDelay: PRESS_DELAY,
     delayLongPress: LONG_PRESS_DELAY,
@@ -57,7 +67,7 @@ export function Bubble({ message, isOwn, gestures, onJump }: BubbleProps): React
       accessible={false}
       role="none"
       {...longPress}
-      className={clsx(shape, 'justify-center', !isBare && frame, width)}
+      className={clsx(shape, 'justify-center', frameOf(message, isOwn), widthOf(message))}
     >
       {replyTo && (
         <View className={clsx(hasFiles && 'p-1.5')}>

@@ -20,13 +20,13 @@ export function FailureNote({ message, entry }: FailureNoteProps): ReactElement 
   const undo = t(kind === 'edit' ? 'messages.actions.discardEdit' : 'messages.actions.keepMessage');
   return (
     <View className="max-w-full items-end pt-1">
-      <View className="max-w-full flex-row gap-1 px-1.5">
+      <View className="max-w-full flex-row items-center gap-1 px-1.5">
         <Icon name="alert-circle" size={14} tone="danger" />
         <Text role="alert" variant="caption" tone="danger" className="shrink">
           {describeFailure(kind, failure, t)}
         </Text>
       </View>
-      <View className="max-w-full flex-row flex-wrap justify-end gap-x-2 pt-1">
+      <View className="max-w-full flex-row flex-wrap justify-end gap-2 pt-1">
         <Button
           variant="quiet"
           size="small"

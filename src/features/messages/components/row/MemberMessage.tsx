@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import { useClient } from '../../../../shared/services';
 import { ProfileAvatar } from '../../../buddies';
 import { useMessageGestures } from '../../hooks/useMessageGestures';
@@ -18,7 +19,10 @@ export interface MemberMessageProps extends Omit<Row, 'startsDay'> {
   onJump: (messageId: string) => void;
 }
 
-/** A bubble with all that stands around it. The member's own are on the right, with no name. */
+/**
+ * A bubble with all that stands around it. The member's own are on the right, with no name. Large
+ * text gets the avatar's column too, and the avatar moves up beside the name.
+ */
 export function MemberMessage({
   message,
   startsRun,
@@ -27,9 +31,11 @@ export function MemberMessage({
   onJump,
 }: MemberMessageProps): ReactElement {
   const gestures = useMessageGestures(message, isReadOnly);
+  const isCramped = useIsCramped();
   const { senderId, failedEntry } = message;
   const isOwn = senderId === useClient().userId;
   const showsSender = startsRun && !isOwn && senderId !== null;
+  const avatar = showsSender && <ProfileAvatar userId={senderId} />;
   const isUploading = message.localState === 'pending' && message.attachments.length > 0;
   const footnote = isUploading ? (
     <UploadNote message={message} />
@@ -39,10 +45,15 @@ export function MemberMessage({
 
   return (
     <SwipeToReply onReply={gestures.reply}>
-      {showsSender && <SenderLine senderId={senderId} sentAt={message.createdAt} />}
-      <View className={clsx('flex-row gap-2 pl-4', isOwn ? 'pr-4' : 'pr-10')}>
-        <View className="w-8">{showsSender && <ProfileAvatar userId={senderId} />}</View>
-        <View className={clsx('flex-1', isOwn ? 'items-end pl-6' : 'items-start')}>
+      {showsSender && (
+        <View className="flex-row items-center gap-3.5 px-4 pb-1">
+          <View className="w-8">{isCramped && avatar}</View>
+          <SenderLine senderId={senderId} sentAt={message.createdAt} />
+        </View>
+      )}
+      <View className={clsx('flex-row gap-2 px-4', !isCramped && (isOwn ? 'ml-6' : 'mr-6'))}>
+        {!isCramped && <View className="w-8">{avatar}</View>}
+        <View className={clsx('flex-1', isOwn ? 'items-end' : 'items-start')}>
           <Bubble message={message} isOwn={isOwn} gestures={gestures} onJump={onJump} />
           {message.reactions.length > 0 && (
             <ReactionChips message={message} isOwn={isOwn} isReadOnly={isReadOnly} />

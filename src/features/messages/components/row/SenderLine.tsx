@@ -13,7 +13,7 @@ interface SenderLineProps {
 export function SenderLine({ senderId, sentAt }: SenderLineProps): ReactElement {
   const name = useMemberName(senderId);
   return (
-    <View aria-hidden className="ml-14 flex-row gap-1.5 pb-1 pl-1.5 pr-4">
+    <View aria-hidden className="flex-1 flex-row gap-1.5">
       <Text
         variant="caption"
         weight="medium"

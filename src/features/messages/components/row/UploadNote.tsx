@@ -14,7 +14,7 @@ export function UploadNote({ message }: { message: ShownMessage }): ReactElement
   const percent = useStore(useOutbox().uploads.percents, (all) => all[message.id]);
 
   return (
-    <View className="max-w-full flex-row items-center gap-2">
+    <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-2">
       {percent === undefined ? (
         <View className="pb-1">
           <Footnote message={message} showsTime={false} />
