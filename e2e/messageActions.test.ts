@@ -18,15 +18,17 @@ async function twoFriendsInGeneral() {
   return { sam, maya, question };
 }
 
-it("shows two friends each other's messages and reactions live", async () => {
+it("shows two friends each other's messages live", async () => {
   const { sam, maya } = await twoFriendsInGeneral();
-
   await send(maya, 'Saturday at the lake?');
   await expectShown(sam.text('Saturday at the lake?'));
   await send(sam, 'I can drive');
   await expectShown(maya.text('I can drive'));
+});
 
-  await react(sam, 'Saturday at the lake?', '🙌');
+it("shows two friends each other's reactions live", async () => {
+  const { sam, maya } = await twoFriendsInGeneral();
+  await react(sam, QUESTION, '🙌');
   await reaction(maya, '🙌', 1).tap();
   await expectShown(reaction(maya, '🙌', 2));
   await expectShown(reaction(sam, '🙌', 2));

@@ -21,7 +21,7 @@ export interface JumpState {
 }
 
 /** Why a jump went nowhere. A request that failed rejects instead. */
-export type Obstacle = 'offline' | 'gone';
+type Obstacle = 'offline' | 'gone';
 
 /** Where one open conversation is in its history. */
 export class Jumps {

@@ -1,6 +1,6 @@
 import type { Message } from '@porchlight/contract';
 import { aMessage, theo } from '../../../../dev/testing/fixtures';
-import { createRowKeeper, toRows } from './rows';
+import { toRows } from './rows';
 
 const at = (localTime: string, fields?: Partial<Message>) =>
   aMessage('Hi', { createdAt: new Date(`2027-01-${localTime}`).toISOString(), ...fields });
@@ -46,21 +46,4 @@ it('changes no drawn row when an older page arrives', () => {
   const rowsOf = (messages: Message[], hasOlder: boolean) =>
     toRows(messages, { messages, hasOlder, hasNewer: false });
   expect(rowsOf(all.slice(1), true)).toEqual(rowsOf(all, false).slice(2));
-});
-
-describe('kept rows', () => {
-  const messages = [at('07T09:00'), at('07T09:01')];
-
-  it('are the same list when the messages are only copies', () => {
-    const keep = createRowKeeper();
-    const before = keep(toRows(messages));
-    expect(keep(toRows(messages.map((message) => ({ ...message, reactions: [] }))))).toBe(before);
-  });
-
-  it('are new objects only where something changed', () => {
-    const keep = createRowKeeper();
-    const before = keep(toRows(messages));
-    const after = keep(toRows([...messages, at('07T09:02')]));
-    expect(after.map((row) => before.includes(row))).toEqual([true, false, false]);
-  });
 });

@@ -26,11 +26,16 @@ function prepare(server: FakeServer) {
 const highlightOf = ({ id }: Message) => `highlight-${id}`;
 
 describe('tapping a quote', () => {
-  it('shows its message among its neighbours, highlighted for a while', async () => {
+  it('shows its message among its neighbours', async () => {
+    await renderConversation({ prepare });
+    await pressButton(QUOTE);
+    expect(await screen.findByText('Soon after')).toBeOnTheScreen();
+  });
+
+  it('highlights its message for a while', async () => {
     const { phone } = await renderConversation({ prepare });
     await pressButton(QUOTE);
-    await screen.findByText('Soon after');
-    expect(screen.getByTestId(highlightOf(old))).toBeOnTheScreen();
+    await screen.findByTestId(highlightOf(old));
     await phone.advance(HIGHLIGHT_MILLISECONDS);
     expect(screen.queryByTestId(highlightOf(old))).toBeNull();
   });
@@ -58,7 +63,12 @@ describe('tapping a quote', () => {
 });
 
 describe('the route’s message', () => {
-  it('is where the screen opens, until the member sends one', async () => {
+  it('is where the screen opens', async () => {
+    await renderConversation({ prepare }, old.id);
+    expect(await screen.findByTestId(highlightOf(old))).toBeOnTheScreen();
+  });
+
+  it('is left for the newest when the member sends one', async () => {
     await renderConversation({ prepare }, old.id);
     await screen.findByTestId(highlightOf(old));
     await sendMessage('Good times');
