@@ -17,7 +17,6 @@ export const gallery = {
     title: 'Not on this phone yet',
     body: 'This will load when you’re back online.',
   },
-  loadingMore: 'Loading more',
   viewer: {
     openInConversation: 'Open in conversation',
     next: 'Next',

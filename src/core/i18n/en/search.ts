@@ -22,7 +22,6 @@ export const search = {
   },
   offline: 'Search works again once your server answers.',
   failed: 'That search didn’t work',
-  loadingMore: 'Loading more results',
   result: {
     inRoom: 'in {{name}}',
     toYou: 'to you',

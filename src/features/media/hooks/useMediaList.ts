@@ -36,7 +36,8 @@ export function useMediaList({ type, conversationId }: MediaFilter): MediaList {
       ),
     [known, type, conversationId, hiddenIds],
   );
-  const isLoaded = data !== undefined;
-  const hasMore = isLoaded && data.nextCursor !== null;
+  // A phone that has everything knows what any filter will find.
+  const isLoaded = data !== undefined || everything?.nextCursor === null;
+  const hasMore = data !== undefined && data.nextCursor !== null;
   return { items, isLoaded, hasMore, error, retry: () => void refetch() };
 }

@@ -25,11 +25,15 @@ export function OptionResult({ tally, showsNames }: OptionResultProps): ReactEle
   return (
     <View accessible aria-label={`${spoken}: ${share}`} className="gap-1 pt-1">
       <View className={clsx('flex-row items-end gap-x-3', isCramped && 'flex-wrap')}>
-        <View className="max-w-full shrink flex-row items-center gap-1.5">
+        <View className="max-w-full shrink flex-row items-end gap-1.5">
           <Text variant="small" className="min-w-0 shrink">
             {option}
           </Text>
-          {isChosen && <CheckMark checked size={16} />}
+          {isChosen && (
+            <View className={isCramped ? 'pb-2.5' : 'pb-0.5'}>
+              <CheckMark checked size={16} />
+            </View>
+          )}
         </View>
         <Text variant="small" className="ml-auto">
           {share}

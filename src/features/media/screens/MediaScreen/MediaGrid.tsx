@@ -3,11 +3,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { InlineNotice, SectionLabel, useTabBarClearance } from '../../../../shared/components';
+import { View } from 'react-native';
+import { NextPageNote, SectionLabel, useTabBarClearance } from '../../../../shared/components';
 import { useDevice } from '../../../../shared/device/Device';
 import { describeError, useIsOffline } from '../../../../shared/services';
-import { colors } from '../../../../shared/theme/tokens';
 import type { MediaList } from '../../hooks/useMediaList';
 import { useMedia } from '../../services/Media';
 import type { MediaFilter } from '../../services/mediaList';
@@ -23,7 +22,9 @@ interface MediaGridProps {
 }
 
 export function MediaGrid({ list, filter }: MediaGridProps): ReactElement {
+  const { t } = useTranslation();
   const { clock } = useDevice();
+  const isOffline = useIsOffline();
   const { gallery } = useMedia();
   const rows = useMemo(() => inMonthRows(list.items, clock.now()), [list.items, clock]);
   const nextPage = useMutation({ mutationFn: () => gallery.loadMore(filter) });
@@ -35,6 +36,7 @@ export function MediaGrid({ list, filter }: MediaGridProps): ReactElement {
   }
 
   const { error, retry } = list.isLoaded ? { error: nextPage.error, retry: loadMore } : list;
+  const cause = error && describeError(error, t);
   const isWhole = list.isLoaded && !list.hasMore;
   return (
     <FlashList
@@ -46,7 +48,9 @@ export function MediaGrid({ list, filter }: MediaGridProps): ReactElement {
       maintainVisibleContentPosition={UNANCHORED}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      ListFooterComponent={isWhole ? null : <More error={error} retry={retry} />}
+      ListFooterComponent={
+        isWhole || isOffline ? null : <NextPageNote cause={cause} onRetry={retry} />
+      }
       contentContainerStyle={{ paddingBottom: useTabBarClearance() }}
     />
   );
@@ -65,24 +69,6 @@ function Row({ row, filter }: { row: GridRow; filter: MediaFilter }): ReactEleme
           </View>
         ))}
       </View>
-    </View>
-  );
-}
-
-function More({ error, retry }: Pick<MediaList, 'error' | 'retry'>): ReactElement | null {
-  const { t } = useTranslation();
-  if (useIsOffline()) return null;
-  return (
-    <View className="px-5 py-3">
-      {error ? (
-        <InlineNotice
-          kind="error"
-          message={describeError(error, t)}
-          action={{ label: t('common.tryAgain'), onPress: retry }}
-        />
-      ) : (
-        <ActivityIndicator aria-label={t('gallery.loadingMore')} color={colors.hint} />
-      )}
     </View>
   );
 }

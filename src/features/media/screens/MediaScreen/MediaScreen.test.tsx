@@ -103,6 +103,16 @@ it('filters what the phone has while offline', async () => {
   expect(screen.getByText(/^Offline\. This is what/)).toBeOnTheScreen();
 });
 
+it('knows offline that a filter finds nothing, if the phone has the whole list', async () => {
+  const phone = await openMedia();
+  await expectTiles(CLIP, DUNES);
+  await phone.goOffline();
+
+  await pressButton('Videos');
+
+  expect(screen.getByText('No videos yet')).toBeOnTheScreen();
+});
+
 it('says why it did not load, and tries again', async () => {
   const { server } = await openMedia('unanswered');
   await screen.findByText('That didn’t load');

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '../../../../shared/components';
+import { IconButton, PINNED_TEXT_GROWTH, Text } from '../../../../shared/components';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { formatDaySeparator } from '../../../../shared/utils/dates';
@@ -34,10 +34,16 @@ export function ViewerHeader({ item }: { item: MediaItem }): ReactElement {
           onPress={() => navigation.goBack()}
         />
         <View accessible className="flex-1">
-          <Text weight="medium" numberOfLines={1}>
+          <Text weight="medium" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
             {sender}
           </Text>
-          <Text variant="caption" tone="hint" numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            variant="caption"
+            tone="hint"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+          >
             {place} · {day}
           </Text>
         </View>

@@ -1,8 +1,10 @@
 import { searchWordsOf, type Message } from '@porchlight/contract';
+import { clsx } from 'clsx';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Card, Span, Text, Touchable } from '../../../../shared/components';
+import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
 import { useClient } from '../../../../shared/services';
 import { formatListTime } from '../../../../shared/utils/dates';
@@ -38,6 +40,7 @@ export const ResultCard = memo(function ResultCard({
 }: ResultCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   const { id, conversationId, senderId, createdAt } = message;
   const { sender, place } = useOrigin(message);
   const { source, stretches } = useMemo(
@@ -60,10 +63,10 @@ export const ResultCard = memo(function ResultCard({
       className="mx-5 mb-1.5 mt-1"
     >
       <Card className="flex-row gap-3">
-        {senderId !== null && <MemberAvatar userId={senderId} size={36} />}
+        {senderId !== null && !isCramped && <MemberAvatar userId={senderId} size={36} />}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-baseline gap-2">
-            <Text variant="small" tone="hint" numberOfLines={2} className="flex-1">
+          <View className={clsx(!isCramped && 'flex-row items-baseline justify-between gap-2')}>
+            <Text variant="small" tone="hint" numberOfLines={2} className="shrink">
               <Span weight="medium" tone="primary">
                 {sender}
               </Span>{' '}

@@ -2,11 +2,10 @@ import type { Message } from '@porchlight/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
-import { InlineNotice, useTabBarClearance } from '../../../../shared/components';
+import { FlatList } from 'react-native';
+import { NextPageNote, useTabBarClearance } from '../../../../shared/components';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { describeError } from '../../../../shared/services';
-import { colors } from '../../../../shared/theme/tokens';
 import type { Search } from '../../hooks/useSearch';
 import type { Results } from '../../services/results';
 import { ResultCard } from './ResultCard';
@@ -16,7 +15,9 @@ export function ResultList({
   failure,
   loadMore,
 }: Search & { results: Results }): ReactElement {
+  const { t } = useTranslation();
   const { messages, hasMore, request } = results;
+  const cause = failure && describeError(failure.error, t);
   const now = useNow();
   const paddingBottom = useTabBarClearance();
   const list = useRef<FlatList<Message>>(null);
@@ -34,25 +35,8 @@ export function ResultList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={failure ? undefined : loadMore}
-      ListFooterComponent={hasMore ? <NextPage failure={failure} loadMore={loadMore} /> : null}
+      ListFooterComponent={hasMore ? <NextPageNote cause={cause} onRetry={loadMore} /> : null}
       contentContainerStyle={{ paddingBottom }}
     />
-  );
-}
-
-function NextPage({ failure, loadMore }: Pick<Search, 'failure' | 'loadMore'>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="px-5 py-3">
-      {failure ? (
-        <InlineNotice
-          kind="error"
-          message={describeError(failure.error, t)}
-          action={{ label: t('common.tryAgain'), onPress: loadMore }}
-        />
-      ) : (
-        <ActivityIndicator aria-label={t('search.loadingMore')} color={colors.hint} />
-      )}
-    </View>
   );
 }
