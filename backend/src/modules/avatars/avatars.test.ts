@@ -47,13 +47,20 @@ test('a new avatar has a new address, and the old one goes', async () => {
   expect(filesOnDisk(server)).toEqual([basename(pathOf(after))]);
 });
 
-test('removing an avatar tells everyone and leaves no file', async () => {
+test('removing an avatar tells everyone', async () => {
   await setAvatar();
   const socket = await server.host.connect();
 
   await server.host.delete('/account/avatar').expect(200, server.host.user);
 
   expect((await socket.next('member')).member.avatarUrl).toBeNull();
+});
+
+test('removing an avatar leaves no file', async () => {
+  await setAvatar();
+
+  await server.host.delete('/account/avatar').expect(200);
+
   expect(filesOnDisk(server)).toEqual([]);
 });
 

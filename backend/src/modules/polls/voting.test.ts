@@ -117,11 +117,16 @@ test('a poll in an archived room takes no vote', async () => {
   expect(await tryVote([0])).toBe('409 read_only');
 });
 
-test('a deleted poll loses its votes, and takes no more', async () => {
+test('a deleted poll takes no vote', async () => {
+  await server.host.delete(`/messages/${dinner.id}`).expect(200);
+
+  expect(await tryVote([1])).toBe('409 deleted');
+});
+
+test('a deleted poll leaves nothing in the database', async () => {
   await vote(server.host, dinner, [0]);
 
   await server.host.delete(`/messages/${dinner.id}`).expect(200);
 
-  expect(await tryVote([1])).toBe('409 deleted');
   expect(await server.query('select from votes union all select from polls')).toEqual([]);
 });

@@ -17,6 +17,11 @@ export function withNewKey(path: string): NewFile {
   return { key: randomUUID(), path };
 }
 
+/** Where a stored file lies under DATA_DIR, and in a backup. */
+export function placeOf(key: string): string {
+  return `files/${key.slice(0, 2)}/${key}`;
+}
+
 async function flushToDisk(path: string): Promise<void> {
   const handle = await open(path);
   await handle.sync().finally(() => handle.close());
@@ -34,7 +39,7 @@ export class FileStore {
 
   /** The key must be one that the server made, never one straight from a request. */
   pathOf(key: string): string {
-    return join(this.needs.config.dataDirectory, 'files', key.slice(0, 2), key);
+    return join(this.needs.config.dataDirectory, placeOf(key));
   }
 
   /**
