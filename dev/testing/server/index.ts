@@ -1,6 +1,6 @@
 export { DatabaseProxy } from './DatabaseProxy';
 export { outcomeOf } from './outcomeOf';
-export { serverForEachTest } from './serverForEachTest';
+export { serverForEachTest, type ClockedServer } from './serverForEachTest';
 export { stallWriter } from './stallWriter';
 export { startTestServer } from './startTestServer';
 export { bodyOf, TestCaller, TestMember, type Method } from './TestMember';
