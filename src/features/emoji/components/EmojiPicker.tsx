@@ -15,7 +15,7 @@ function sectionsFor(catalog: Section[], query: string, recents: string[]): Sect
   return [{ title: 'recent', emojis: nameEach(catalog, recents) }, ...catalog];
 }
 
-/** It fills the height that it is given. `usePickEmoji` opens it in the sheet. */
+/** It fills the height that it is given, so its sheet needs `hasOwnList`. */
 export function EmojiPicker({ onPick }: { onPick: (emoji: string) => void }): ReactElement {
   const { t } = useTranslation();
   const { recents, skinTone, isLoading, noteUse, setSkinTone } = useEmojiHabits();

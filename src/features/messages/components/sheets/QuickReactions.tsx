@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton, useSheets } from '../../../../shared/components';
 import { useClient } from '../../../../shared/services';
-import { EmojiButton, usePickEmoji } from '../../../emoji';
+import { EmojiButton, EmojiPicker } from '../../../emoji';
 import type { ShownMessage } from '../../../outbox';
 import { useMessageWrites } from '../../hooks/useMessageWrites';
 import { hasReacted } from '../../services/abilities';
@@ -17,18 +17,17 @@ export function QuickReactions({ message }: { message: ShownMessage }): ReactEle
   const { t } = useTranslation();
   const { userId } = useClient();
   const sheets = useSheets();
-  const pickEmoji = usePickEmoji();
   const { setReaction, toggleReaction } = useMessageWrites(message);
   const offered = useSafeAreaFrame().width < WIDTH_FOR_ALL ? QUICK_EMOJI.slice(0, -1) : QUICK_EMOJI;
 
-  function react(emoji: string): void {
+  function toggle(emoji: string): void {
     toggleReaction(emoji);
     void sheets.close();
   }
 
-  async function pickAnother(): Promise<void> {
-    const emoji = await pickEmoji();
-    if (emoji) setReaction(emoji, true);
+  function add(emoji: string): void {
+    setReaction(emoji, true);
+    void sheets.close();
   }
 
   return (
@@ -39,14 +38,14 @@ export function QuickReactions({ message }: { message: ShownMessage }): ReactEle
           emoji={emoji}
           label={t('messages.actions.reactWith', { emoji })}
           selected={hasReacted(message, emoji, userId)}
-          onPress={() => react(emoji)}
+          onPress={() => toggle(emoji)}
         />
       ))}
       <IconButton
         icon="add"
         variant="quiet"
         label={t('messages.actions.moreEmoji')}
-        onPress={() => void pickAnother()}
+        onPress={() => sheets.open(<EmojiPicker onPick={add} />, { hasOwnList: true })}
       />
     </View>
   );

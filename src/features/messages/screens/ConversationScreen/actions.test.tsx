@@ -114,6 +114,14 @@ describe('a reaction', () => {
     expect(screen.getByRole('button', { name: '🌊, 1 person' })).not.toBeSelected();
   });
 
+  it('can be any emoji of the full picker', async () => {
+    const { phone } = await renderConversation({ messages });
+    await holdMessage('Lake?');
+    await pressButton('More emoji');
+    await pressButton('grinning face');
+    expect(phone.entries).toMatchObject([{ kind: 'react', emoji: '😀', isOn: true }]);
+  });
+
   it('gives a haptic, as does the long press before it', async () => {
     const { phone } = await renderConversation({ messages });
     await holdMessage('Lake?');
