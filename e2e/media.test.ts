@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { download, drawPhoto, readRecording, share } from '../dev/testing/files';
 import { expectGone, expectShown, stageForEachJourney } from './harness';
-import { attachPhoto, expectPictureIn, holdMicrophone, swipeToNext } from './steps/media';
+import {
+  attachPhoto,
+  expectPictureIn,
+  holdMicrophone,
+  playVoiceMessage,
+  swipeToNext,
+} from './steps/media';
 import { send } from './steps/messages';
 import { goBack, openConversation, tab } from './steps/navigation';
 
@@ -45,8 +51,7 @@ test('acceptance check 9: a photo and a voice message appear in Media, each unde
   await phone.button('Voice').tap();
   await expectGone(photo);
   await voice.tap();
-  await phone.button('Play voice message').tap();
-  await expectShown(phone.text('0:01'));
+  await playVoiceMessage(phone);
 
   const clip = (await attachmentsOnServer())[1]!;
   const recording = readRecording(await download(stage.server.host, clip.storageKey));

@@ -1,6 +1,7 @@
 import type { Locator } from 'playwright-core';
 import type { TestFile } from '../../dev/testing/files';
 import type { Phone } from '../harness/Phone';
+import { expectGlimpseAfterTap } from './glimpses';
 
 /** Adds a photo to the draft, through the browser's own file chooser. */
 export async function attachPhoto(phone: Phone, { name, data }: TestFile): Promise<void> {
@@ -25,6 +26,12 @@ export async function expectPictureIn(control: Locator): Promise<void> {
     .locator('img')
     .last()
     .waitForFunction((image: HTMLImageElement) => image.naturalWidth > 0);
+}
+
+/** Resolves once it has played for a second. */
+export function playVoiceMessage(phone: Phone): Promise<void> {
+  const pastTheStart = '[role="slider"]:not([aria-valuetext^="0:00"])';
+  return expectGlimpseAfterTap(phone.button('Play voice message'), pastTheStart);
 }
 
 /** Drags the viewer's picture off to the left, which brings the next one. */
