@@ -26,8 +26,9 @@ export async function bundleForBrowser(entryPoint: string): Promise<string> {
 /** Serves the share page's script, and lets in the browser preview from these origins. */
 export function developmentRoutes(previewOrigins?: string[]): Router {
   const router = Router();
-  if (previewOrigins)
+  if (previewOrigins) {
     router.use(cors({ origin: previewOrigins, exposedHeaders: ['Retry-After'], maxAge: 600 }));
+  }
   return router.get('/static/share.js', async (_request, response) => {
     response.type('js').send(await bundleForBrowser(join(BACKEND, 'browser/share/main.ts')));
   });

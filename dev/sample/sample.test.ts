@@ -20,10 +20,15 @@ describe('the sample group', () => {
     expect(Math.max(...times)).toBeLessThan(now);
   });
 
-  it('has weeks of talk in General, on more than one page', async () => {
-    const { messages, hasOlder } = await sample.group.people.sam.page(sample.group.general.id);
+  it('has weeks of talk in General', async () => {
+    const { messages } = await sample.group.people.sam.page(sample.group.general.id);
 
     expect(Date.parse(messages[0]!.createdAt)).toBeLessThan(now - 14 * DAY);
+  });
+
+  it('has more than one page in General', async () => {
+    const { hasOlder } = await sample.group.people.sam.page(sample.group.general.id);
+
     expect(hasOlder).toBe(true);
   });
 

@@ -1,17 +1,22 @@
 import { createMemoryDevice } from './memoryDevice';
 
 describe('restarting the memory device', () => {
-  it('keeps the storage, the keychain and the time', async () => {
+  it('keeps the storage and the keychain', async () => {
     const before = createMemoryDevice();
     await before.storage.write('draft', 'hello');
     await before.secureStore.write('token');
-    before.clock.advance(5000);
 
     const after = before.restart();
 
     expect(await after.storage.read('draft')).toBe('hello');
     expect(await after.secureStore.read()).toBe('token');
-    expect(after.clock.now()).toBe(createMemoryDevice().clock.now() + 5000);
+  });
+
+  it('keeps the time', () => {
+    const before = createMemoryDevice();
+    before.clock.advance(5000);
+
+    expect(before.restart().clock.now()).toBe(createMemoryDevice().clock.now() + 5000);
   });
 
   it('loses what the killed app still writes', async () => {
