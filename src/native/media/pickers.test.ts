@@ -1,6 +1,6 @@
 import { MEDIA_LIMITS } from '@porchlight/contract';
 import { Platform } from 'react-native';
-import { sizes } from '../../../dev/testing/nativeFileSystem';
+import { sizes, stat } from '../../../dev/testing/nativeFileSystem';
 import { isKept } from '../../shared/device/pickers';
 import { pickers } from './pickers';
 
@@ -11,6 +11,10 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({
+  CameraRoll: { saveAsset: jest.fn() },
+}));
+jest.mock('../permissions', () => ({ permissions: { request: jest.fn() } }));
 jest.mock('react-native-create-thumbnail', () => ({ createThumbnail: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
@@ -20,6 +24,8 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 const { launchCamera, launchImageLibrary } = jest.requireMock('react-native-image-picker');
+const { saveAsset } = jest.requireMock('@react-native-camera-roll/camera-roll').CameraRoll;
+const { permissions } = jest.requireMock('../permissions');
 const { createThumbnail } = jest.requireMock('react-native-create-thumbnail');
 const { pick, keepLocalCopy } = jest.requireMock('@react-native-documents/picker');
 
@@ -141,12 +147,45 @@ describe('a video’s poster', () => {
 });
 
 describe('from the camera', () => {
-  it('stops filming before the video is too large to send', async () => {
-    launchCamera.mockResolvedValue({ didCancel: true });
+  const tooLarge = MEDIA_LIMITS.fileBytes + 1;
 
-    await pickers.fromCamera('video');
+  function film(fileSize: number, { mayAddToPhotos = true } = {}) {
+    sizes.set('/tmp/shot.mov', fileSize);
+    const assets = [{ uri: 'file:///tmp/shot.mov', duration: 90, fileSize }];
+    launchCamera.mockResolvedValue({ assets });
+    permissions.request.mockResolvedValue(mayAddToPhotos);
+    return pickers.fromCamera('video');
+  }
 
-    expect(launchCamera.mock.lastCall).toMatchObject([{ mediaType: 'video', durationLimit: 30 }]);
+  it('films for as long as the member likes', async () => {
+    await film(1000);
+
+    expect(launchCamera.mock.lastCall[0]).not.toHaveProperty('durationLimit');
+  });
+
+  it('keeps a video that can be sent out of the photos', async () => {
+    await film(MEDIA_LIMITS.fileBytes);
+
+    expect(saveAsset).not.toHaveBeenCalled();
+  });
+
+  it('saves a video that is too large to the photos before removing it', async () => {
+    saveAsset.mockImplementation((uri: string) => stat(uri.replace('file://', '')));
+
+    expect(await film(tooLarge)).toMatchObject([{ refusal: 'tooLarge', isSavedToPhotos: true }]);
+    expect(sizes.size).toBe(0);
+  });
+
+  it('does not claim to have saved it without the permission', async () => {
+    expect(await film(tooLarge, { mayAddToPhotos: false })).toMatchObject([
+      { refusal: 'tooLarge', isSavedToPhotos: false },
+    ]);
+  });
+
+  it('does not claim to have saved it on a full phone', async () => {
+    saveAsset.mockRejectedValue(new Error('No space left'));
+
+    expect(await film(tooLarge)).toMatchObject([{ refusal: 'tooLarge', isSavedToPhotos: false }]);
   });
 
   it('fails on a phone with no camera', async () => {

@@ -10,13 +10,13 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import type { PickedFile, Pickers } from '../../shared/device/pickers';
+import { permissions } from '../permissions';
+import { addToPhotos } from './addToPhotos';
 import { keepFile } from './keepFile';
 import { extensionOf } from './paths';
 import { unlessCancelled } from './unlessCancelled';
 
 const UNKNOWN_MIME = 'application/octet-stream';
-/** A camera can fill 100 MB in 40 seconds, and a refused video has no copy in the library. */
-const LONGEST_FILMING_SECONDS = 30;
 /** Sixty characters of any script fit in the 255 bytes that a phone allows. */
 const LONGEST_COPY_NAME = 60;
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
@@ -58,6 +58,24 @@ function keepAssets(response: ImagePickerResponse): Promise<PickedFile[]> {
   return Promise.all(assets.map(keepAsset));
 }
 
+async function saveVideo(uri: string): Promise<boolean> {
+  if (!(await permissions.request('addToPhotos'))) return false;
+  await addToPhotos(uri, 'video');
+  return true;
+}
+
+/**
+ * A video that is too large to send is saved to the phone's photos, as it has no other copy. The
+ * picker cannot limit a video's size, and its lower qualities are blurred.
+ */
+async function keepShot(response: ImagePickerResponse): Promise<PickedFile[]> {
+  const { uri = '', fileSize = 0 } = response.assets?.[0] ?? {};
+  if (fileSize <= MEDIA_LIMITS.fileBytes) return keepAssets(response);
+  const isSavedToPhotos = await saveVideo(uri).catch(() => false);
+  const refused = await keepAssets(response);
+  return refused.map((video) => ({ ...video, isSavedToPhotos }));
+}
+
 async function keepDocument(picked: DocumentPickerResponse): Promise<PickedFile> {
   const fileName = picked.name ?? 'file';
   // Before copying, which for a huge file is slow and could fill the phone.
@@ -84,10 +102,9 @@ export const pickers: Pickers = {
   fromCamera: (type) =>
     launchCamera({
       ...optionsFor(type),
-      durationLimit: LONGEST_FILMING_SECONDS,
       // The picker's default is a sheet, where a swipe down throws the shot away.
       presentationStyle: 'fullScreen',
-    }).then(keepAssets),
+    }).then(keepShot),
   fromFiles: async () => {
     const documents = await unlessCancelled(pick({ allowMultiSelection: true }));
     return Promise.all((documents ?? []).map(keepDocument));

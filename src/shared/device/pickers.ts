@@ -4,6 +4,8 @@ import type { LocalFile } from './files';
 export interface RefusedFile {
   fileName: string;
   refusal: 'tooLarge' | 'unreadable';
+  /** Set for a video from the camera, which would otherwise be lost. */
+  isSavedToPhotos?: boolean;
 }
 
 export type PickedFile = LocalFile | RefusedFile;

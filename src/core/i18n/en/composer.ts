@@ -30,6 +30,7 @@ export const composer = {
   refused: {
     tooLarge_one: '“{{name}}” is over {{limit}} MB, so it can’t be sent.',
     tooLarge_other: '“{{name}}” and {{others}} more are over {{limit}} MB, so they can’t be sent.',
+    savedToPhotos: 'It’s in your photos, where you can trim it.',
     unreadable_one:
       '“{{name}}” couldn’t be copied. Check that it opens, and that this phone has free space.',
     unreadable_other:

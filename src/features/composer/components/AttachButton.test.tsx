@@ -58,6 +58,12 @@ it('refuses a file over 100 MB by its name, and keeps the others', async () => {
   expect(screen.getByText('“Wedding.mov” is over 100 MB, so it can’t be sent.')).toBeOnTheScreen();
 });
 
+it('says where a refused video from the camera went', async () => {
+  await attach(['lake.jpg'], { fileName: 'VID.mov', refusal: 'tooLarge', isSavedToPhotos: true });
+
+  expect(screen.getByText(/It’s in your photos, where you can trim it\./)).toBeOnTheScreen();
+});
+
 it('refuses many large files in one sentence, which leaves the composer on the screen', async () => {
   const films = ['Vows.mov', 'Speech.mov', 'Dance.mov'].map((fileName): PickedFile => ({
     fileName,

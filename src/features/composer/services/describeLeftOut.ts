@@ -14,6 +14,9 @@ export function describeLeftOut(picked: PickedFile[], surplus: number, t: TFunct
     const facts = { name: first.fileName, others: others.length, limit: MEGABYTES };
     sentences.push(t(`composer.refused.${refusal}`, { ...facts, count: others.length + 1 }));
   }
+  if (picked.some((file) => !isKept(file) && file.isSavedToPhotos)) {
+    sentences.push(t('composer.refused.savedToPhotos'));
+  }
   if (surplus > 0) {
     const limit = LIMITS.attachmentsPerMessage;
     sentences.push(t('composer.refused.surplus', { count: surplus, limit }));
