@@ -28,7 +28,11 @@ export function searchTextOf({ body, attachments, poll }: Content): string {
 
 /** A message matches when its search text contains every one of these. */
 export function searchWordsOf(query: string): string[] {
-  return [...new Set(fold(query).split(' '))].filter((word) => word !== '');
+  // People put quotes around a phrase out of habit, and its message has none.
+  const words = fold(query)
+    .split(' ')
+    .map((word) => word.replace(/^"|"$/g, '') || word);
+  return [...new Set(words)].filter((word) => word !== '');
 }
 
 const { min, max } = SEARCH_LIMITS.query;

@@ -17,6 +17,7 @@ const FOUND: [string, string][] = [
   ['Đà Nẵng', 'da nang'],
   ["don't say that", 'don’t'],
   ['she said “maybe”…', '"maybe"...'],
+  ['bring the blue tent', '“blue tent”'],
   ['run it with --force', '—force'],
   ['Ο κόσμος', 'ΚΟΣ'],
   ['Ещё раз', 'еще'],
