@@ -1,7 +1,7 @@
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-import { colors, fonts, radii, spacing, typeScale } from './src/shared/theme/tokens';
+import { colors, fonts, cornerRadius, spacing, typeScale } from './src/shared/theme/tokens';
 
 const fontSize = Object.fromEntries(
   Object.entries(typeScale).map(([name, { size, lineHeight }]): [string, [string, string]] => [
@@ -29,6 +29,6 @@ export default {
     colors,
     // `text-input` has no line height, which would push a field's text off centre on iOS.
     fontSize: { ...fontSize, input: `${typeScale.body.size}px` },
-    extend: { borderRadius: inPixels(radii), fontFamily: fonts, spacing: inPixels(spacing) },
+    extend: { borderRadius: inPixels(cornerRadius), fontFamily: fonts, spacing: inPixels(spacing) },
   },
 } satisfies Config;

@@ -48,7 +48,7 @@ export const signInSchema = z.object({
 });
 export type SignInRequest = z.infer<typeof signInSchema>;
 
-export const refreshSchema = z.object({ refreshToken: z.string('Send the refresh token.') });
+export const refreshSessionSchema = z.object({ refreshToken: z.string('Send the refresh token.') });
 
 export const changePasswordSchema = z.object({
   currentPassword: typedPasswordSchema,

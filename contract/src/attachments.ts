@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readJson } from './json';
+import { parseJson } from './json';
 import { LIMITS, LONGEST_VOICE_SECONDS, MEDIA_LIMITS } from './limits';
 import { idSchema, wholeNumberSchema } from './values';
 
@@ -47,7 +47,7 @@ export const uploadFieldsSchema = z.object({
     .optional(),
   waveform: z
     .string(WAVEFORM)
-    .transform(readJson)
+    .transform(parseJson)
     .pipe(z.array(loudnessSchema, WAVEFORM).max(MEDIA_LIMITS.waveformBars, WAVEFORM))
     .optional(),
 });

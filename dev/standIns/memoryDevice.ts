@@ -30,7 +30,7 @@ export interface MemoryDevice extends Omit<Device, keyof MemoryMediaParts>, Memo
   goToBackground: () => void;
   comeToForeground: () => void;
   /** Tells the app that the network changed. It cuts no connection. */
-  changeNetwork: (hasNetwork: boolean) => void;
+  changeNetwork: () => void;
   /** Opens a link in the running app. */
   openLink: (url: string) => void;
   /** Kills the app, and gives the device for its next run: same storage, keychain and time. */
@@ -75,7 +75,7 @@ export function createMemoryDevice(options: MemoryDeviceOptions = {}): MemoryDev
 
 function launch(hardware: Hardware, initialLink?: string): MemoryDevice {
   const process = new AppProcess();
-  const network = process.signal<boolean>();
+  const network = process.signal<void>();
   const foreground = process.signal<boolean>();
   const link = process.signal<string>();
   const notifications = createMemoryNotifications(hardware.notificationSystem);

@@ -9,7 +9,7 @@ import { WORDING } from './wording';
 const REQUEST_TIMEOUT = 15_000;
 
 /** Its message is fit to show. The code is null unless the server itself refused. */
-class ApiError extends Error {
+class RequestError extends Error {
   constructor(
     message: string,
     readonly code: string | null,
@@ -18,8 +18,10 @@ class ApiError extends Error {
   }
 }
 
-export function isSessionRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && (error.code === 'unauthorized' || error.code === 'removed');
+export function isSessionRefusal(error: unknown): error is RequestError {
+  return (
+    error instanceof RequestError && (error.code === 'unauthorized' || error.code === 'removed')
+  );
 }
 
 async function send<Body>(url: string, request: RequestInit): Promise<Body> {
@@ -28,7 +30,7 @@ async function send<Body>(url: string, request: RequestInit): Promise<Body> {
   const body: unknown = await response?.json().catch(() => null);
   if (response?.ok && body) return body as Body;
   const refusal = refusalSchema.safeParse(body).data?.error;
-  throw new ApiError(refusal?.message ?? WORDING.unreachable, refusal?.code ?? null);
+  throw new RequestError(refusal?.message ?? WORDING.unreachable, refusal?.code ?? null);
 }
 
 function post<Body>(url: string, body: object): Promise<Body> {

@@ -1,16 +1,8 @@
-import { phoneFrameSchema, TaskQueue, type PhoneFrame } from '@porchlight/contract';
+import { parseJson, phoneFrameSchema, TaskQueue, type PhoneFrame } from '@porchlight/contract';
 import type { WebSocket } from 'ws';
 
 /** A socket that sends faster than its frames are handled is paused. */
 const MOST_WAITING = 16;
-
-function parseFrame(data: unknown): PhoneFrame | undefined {
-  try {
-    return phoneFrameSchema.safeParse(JSON.parse(String(data))).data;
-  } catch {
-    return undefined;
-  }
-}
 
 /**
  * Hands over one frame at a time, and `undefined` for one that cannot be read. Node's `events.on`
@@ -22,11 +14,11 @@ export function readFrames(
 ): void {
   const turns = new TaskQueue();
   let waiting = 0;
-  socket.on('message', (data) => {
+  socket.on('message', (data: Buffer) => {
     waiting += 1;
     if (waiting > MOST_WAITING) socket.pause();
     void turns.run(async () => {
-      await handle(parseFrame(data));
+      await handle(phoneFrameSchema.safeParse(parseJson(String(data))).data);
       waiting -= 1;
       if (waiting === 0 && socket.isPaused) socket.resume();
     });

@@ -1,14 +1,14 @@
 import { format } from 'date-fns';
 import type { CSSProperties, ReactElement } from 'react';
 import type { DateTimePickerProps } from '../../../src/shared/device/dateTimePicker';
-import { colors, fonts, radii, typeScale } from '../../../src/shared/theme/tokens';
+import { colors, fonts, cornerRadius, typeScale } from '../../../src/shared/theme/tokens';
 
 const LOCAL_TIME = "yyyy-MM-dd'T'HH:mm";
 
 const FIELD: CSSProperties = {
   padding: 14,
   border: `1px solid ${colors['field-outline']}`,
-  borderRadius: radii.field,
+  borderRadius: cornerRadius.field,
   background: colors.card,
   color: colors.primary,
   colorScheme: 'dark',

@@ -7,7 +7,7 @@ import {
   type Remote,
   type Upload,
 } from '../../../src/shared/device/files';
-import type { Answer } from '../../../src/shared/services/ApiError';
+import type { Answer } from '../../../src/shared/services/RequestError';
 import type { AppProcess } from '../appProcess';
 
 const BOUNDARY = 'porchlight-memory-device';

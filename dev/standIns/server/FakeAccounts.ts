@@ -5,7 +5,7 @@ import {
   HOUR,
   INVITE_GONE_MESSAGE,
   isInviteOpen,
-  refreshSchema,
+  refreshSessionSchema,
   signInSchema,
   toTime,
   USERNAME_TAKEN_MESSAGE,
@@ -89,7 +89,7 @@ export class FakeAccounts {
         response.status(201).json(this.signIn(account.user));
       })
       .post('/sessions/refresh', (request, response) => {
-        const user = this.refreshTokens.get(parse(refreshSchema, request.body).refreshToken);
+        const user = this.refreshTokens.get(parse(refreshSessionSchema, request.body).refreshToken);
         if (!user) throw new Refusal('unauthorized', 'Your session has ended. Sign in again.');
         response.json({ session: this.signIn(user).session });
       });

@@ -88,7 +88,7 @@ export class TestPhone {
 
   async goOnline(): Promise<void> {
     await this.server.resume();
-    await act(() => Promise.resolve(this.device.changeNetwork(true)));
+    await act(() => Promise.resolve(this.device.changeNetwork()));
     await this.untilCaughtUp();
   }
 

@@ -1,7 +1,7 @@
 export { MemberAvatar } from './components/MemberAvatar';
 export {
   useBuddies,
-  useMe,
+  useSelf,
   useMember,
   useMemberName,
   useMembers,

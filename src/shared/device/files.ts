@@ -1,5 +1,5 @@
 import type { Attachment } from '@porchlight/contract';
-import type { Answer } from '../services/ApiError';
+import type { Answer } from '../services/RequestError';
 
 /**
  * Every path starts with one of these, because the folders' real places change when iOS updates

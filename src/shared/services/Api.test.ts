@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import type { FakeServer } from '../../../dev/standIns/server/FakeServer';
 import { refuse } from '../../../dev/standIns/server/refuse';
 import { startPhone } from '../../../dev/testing/app/TestPhone';
-import { ApiError } from './ApiError';
+import { RequestError } from './RequestError';
 
 const REFRESH = '/sessions/refresh';
 
@@ -57,8 +57,8 @@ test.each<[string, (server: FakeServer) => void]>([
   const { phone, status, ask } = await startWithExpiredToken();
   spoil(phone.server);
 
-  await expect(ask()).rejects.toThrow(ApiError);
-  await expect(ask()).rejects.toThrow(ApiError);
+  await expect(ask()).rejects.toThrow(RequestError);
+  await expect(ask()).rejects.toThrow(RequestError);
 
   expect(phone.server.bodiesSent('post', REFRESH)).toHaveLength(2);
   expect(status()).toBe('signedIn');
@@ -80,7 +80,7 @@ test.each([
   const { phone, status, ask } = await startWithExpiredToken();
   phone.server.answer(method, path, () => refuse('removed'));
 
-  await expect(ask()).rejects.toThrow(ApiError);
+  await expect(ask()).rejects.toThrow(RequestError);
 
   await waitFor(() => expect(status()).toBe('removed'));
 });

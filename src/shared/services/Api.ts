@@ -1,4 +1,4 @@
-import { isRefusal } from './ApiError';
+import { isRefusal } from './RequestError';
 import { sendRequest, type HttpRequest } from './http';
 import type { Tokens } from './Tokens';
 
@@ -29,7 +29,7 @@ export class Api {
     return this.send({ method: 'DELETE', path, body });
   }
 
-  /** For transfers that the device makes. `call` rejects with an `ApiError`: see `readAnswer`. */
+  /** For transfers that the device makes. `call` rejects with an `RequestError`: see `readAnswer`. */
   async withToken<Result>(call: (accessToken: string) => Promise<Result>): Promise<Result> {
     const { accessToken } = this.tokens;
     try {

@@ -37,23 +37,23 @@ test('a blip never shows as being offline', async () => {
   expect(new Set(shown)).toEqual(new Set([false]));
 });
 
-test('it is offline while our server is silent, though the phone has a network', async () => {
+test('it is offline while our server is silent, though the network has changed', async () => {
   const { phone, waits, isOffline } = await startConnected();
   await phone.server.halt();
   await waits.expectBegun(2);
 
   await phone.advance(3 * SECOND);
-  phone.device.changeNetwork(true);
+  phone.device.changeNetwork();
 
   expect(isOffline()).toBe(true);
 });
 
-test('it is online when our server answers, though the phone says it has no network', async () => {
+test('it tries our server again as soon as the network changes', async () => {
   const { phone, isOffline } = await startConnected();
   await phone.goOffline();
   await phone.server.resume();
 
-  phone.device.changeNetwork(false);
+  phone.device.changeNetwork();
 
   await waitFor(() => expect(isOffline()).toBe(false));
 });
@@ -131,10 +131,10 @@ test.each([
 
 test('a socket that Android opens after it was given up says no hello, and is closed', async () => {
   const { phone, hellos } = await startConnected();
-  phone.device.changeNetwork(true);
+  phone.device.changeNetwork();
   const close = jest.spyOn(WebSocket.prototype, 'close').mockImplementationOnce(() => undefined);
 
-  phone.device.changeNetwork(true);
+  phone.device.changeNetwork();
   const [givenUp] = close.mock.contexts as WebSocket[];
   close.mockRestore();
 
@@ -148,7 +148,7 @@ test('a refused token is refreshed, and the socket connects again with no wait',
   const expired = tokens.accessToken;
   phone.server.socket.acceptsToken = (token) => token !== expired;
 
-  phone.device.changeNetwork(true);
+  phone.device.changeNetwork();
 
   await phone.untilCaughtUp();
   expect(hellos()).toHaveLength(3);
@@ -158,7 +158,7 @@ test('a server that refuses every token is not flooded', async () => {
   const { phone, socket, tokens, waits } = await startConnected();
   phone.server.socket.acceptsToken = () => false;
   const renew = jest.spyOn(tokens, 'renew');
-  phone.device.changeNetwork(true);
+  phone.device.changeNetwork();
   await waits.expectBegun(4);
   const onChange = jest.fn();
   socket.store.subscribe(onChange);

@@ -1,6 +1,6 @@
 import type { Session } from '@porchlight/contract';
 import { createStore, type StoreApi } from 'zustand';
-import { isRefusal } from './ApiError';
+import { isRefusal } from './RequestError';
 import { sendRequest } from './http';
 
 export type SessionEnd = 'expired' | 'removed' | 'deleted';

@@ -1,6 +1,6 @@
 import { SECOND } from '@porchlight/contract';
 import axios, { type AxiosError } from 'axios';
-import { ApiError, readAnswer } from './ApiError';
+import { RequestError, readAnswer } from './RequestError';
 
 /** Android would otherwise wait for ever. */
 const TIMEOUT = 20 * SECOND;
@@ -14,7 +14,7 @@ export interface HttpRequest {
   signal?: AbortSignal;
 }
 
-/** One request to a server. It rejects with an `ApiError`, whatever goes wrong. */
+/** One request to a server. It rejects with an `RequestError`, whatever goes wrong. */
 export async function sendRequest<Body>(baseUrl: string, request: HttpRequest): Promise<Body> {
   const response = await axios<string>(baseUrl + request.path, {
     method: request.method,
@@ -28,7 +28,7 @@ export async function sendRequest<Body>(baseUrl: string, request: HttpRequest): 
   }).catch((error: AxiosError) => {
     // React Native leaves the system's description of a failure where the answer would be.
     const sent = error.request as { responseText?: string } | undefined;
-    throw new ApiError(null, null, 0, sent?.responseText || error.message);
+    throw new RequestError(null, null, 0, sent?.responseText || error.message);
   });
   const retryAfterSeconds = Number(response.headers['retry-after']);
   return readAnswer({ status: response.status, text: response.data, retryAfterSeconds });

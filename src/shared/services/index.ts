@@ -1,4 +1,4 @@
-export { ApiError, isRefusal, refusalOf, type Answer } from './ApiError';
+export { RequestError, isRefusal, refusalOf, type Answer } from './RequestError';
 export { savedKey, type Query } from './Cache';
 export {
   ClientProvider,

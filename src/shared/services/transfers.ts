@@ -1,6 +1,6 @@
 import { MINUTE } from '@porchlight/contract';
 import type { Remote, Upload } from '../device/files';
-import { ApiError, readAnswer } from './ApiError';
+import { RequestError, readAnswer } from './RequestError';
 import type { Client } from './client';
 
 /** It covers the time that the server takes over a large video, after the last byte. */
@@ -11,7 +11,7 @@ export function remoteOf({ api }: Client, route: string, accessToken: string): R
 }
 
 function throwNoAnswer(): never {
-  throw new ApiError(null);
+  throw new RequestError(null);
 }
 
 /** Posts a file as the member. It may take any time, as long as it keeps moving. */

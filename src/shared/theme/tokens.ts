@@ -67,7 +67,7 @@ export const typeScale = {
 } as const;
 
 /** A button is a pill on one line, and keeps these corners when its label wraps. */
-export const radii = { field: 12, card: 16, bubble: 20, sheet: 24, button: 30 } as const;
+export const cornerRadius = { field: 12, card: 16, bubble: 20, sheet: 24, button: 30 } as const;
 
 /** Steps that Tailwind's grid of 4 skips: a large pill or a field, and the tab bar. */
 export const spacing = { 13: 52, 18: 72 } as const;

@@ -11,7 +11,7 @@ import { inTransaction } from '../../db/database';
 import { users } from '../../db/schema/users';
 import { Refusal } from '../../errors';
 import type { Needs } from '../../services';
-import type { UserRow } from '../members/MemberDirectory';
+import type { StoredUser } from '../members/MemberDirectory';
 import { hashPassword, isPasswordRight } from '../sessions/secrets';
 
 function wrongCredentials(): Refusal {
@@ -70,7 +70,7 @@ export class AccountsService {
     });
   }
 
-  private async identify({ username, password }: SignInRequest): Promise<UserRow> {
+  private async identify({ username, password }: SignInRequest): Promise<StoredUser> {
     const { database } = this.needs;
     const [row] = await database.select().from(users).where(eq(users.username, username));
     if (row && (await isPasswordRight(password, row.passwordHash))) return row;

@@ -4,7 +4,7 @@ import { users } from '../../db/schema/users';
 import type { Needs } from '../../services';
 import type { Write } from '../../writer/Write';
 
-export type UserRow = typeof users.$inferSelect;
+export type StoredUser = typeof users.$inferSelect;
 
 /**
  * Every member, in memory, because each request needs one and a friend group is small. Whoever
@@ -38,7 +38,7 @@ export class MemberDirectory {
   }
 
   /** Once the write commits, keeps the new or changed member and tells everyone. */
-  publish(write: Write, row: UserRow): User {
+  publish(write: Write, row: StoredUser): User {
     const member = this.toUser(row);
     write.afterCommit(() => {
       this.members.set(member.id, member);
@@ -52,7 +52,7 @@ export class MemberDirectory {
     write.afterCommit(() => this.members.delete(userId));
   }
 
-  private toUser(row: UserRow): User {
+  private toUser(row: StoredUser): User {
     const { id, username, displayName, avatarKey, role, createdAt, removed } = row;
     const avatarUrl = avatarKey && `${this.needs.server.baseUrl}/avatars/${avatarKey}`;
     return { id, username, displayName, avatarUrl, role, createdAt, removed };

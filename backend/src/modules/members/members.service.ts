@@ -9,7 +9,7 @@ import type { Needs } from '../../services';
 import type { Write } from '../../writer/Write';
 import { eraseAccount } from '../accounts/eraseAccount';
 import type { Viewer } from '../sessions/sessions.service';
-import type { UserRow } from './MemberDirectory';
+import type { StoredUser } from './MemberDirectory';
 
 function lastHost(): Refusal {
   return new Refusal('last_host', 'You are the only host. Make someone else a host first.');
@@ -91,7 +91,7 @@ export class MembersService {
     throw lastHost();
   }
 
-  private async update(write: Write, userId: string, change: Partial<UserRow>): Promise<User> {
+  private async update(write: Write, userId: string, change: Partial<StoredUser>): Promise<User> {
     const isMember = eq(users.id, userId);
     const rows = await write.transaction.update(users).set(change).where(isMember).returning();
     return this.needs.memberDirectory.publish(write, onlyRow(rows));

@@ -1,4 +1,4 @@
-import { refreshSchema, signInSchema } from '@porchlight/contract';
+import { refreshSessionSchema, signInSchema } from '@porchlight/contract';
 import { Router, type RequestHandler } from 'express';
 import { parse } from '../../middlewares/parse';
 import { limitWrongSignIns } from '../../middlewares/rateLimits';
@@ -13,7 +13,7 @@ export function openSessionsRouter(
       response.status(201).json(await accounts.signIn(parse(signInSchema, request.body)));
     })
     .post('/sessions/refresh', failureLimit, async (request, response) => {
-      const { refreshToken } = parse(refreshSchema, request.body);
+      const { refreshToken } = parse(refreshSessionSchema, request.body);
       response.json({ session: await sessions.refresh(refreshToken) });
     });
 }

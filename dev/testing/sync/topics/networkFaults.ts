@@ -8,7 +8,7 @@ function spoilRequest({ phone, pick }: Turn): void {
 
 function reconnect({ phone }: Turn): void {
   phone.proxy.heal();
-  phone.device.changeNetwork(true);
+  phone.device.changeNetwork();
 }
 
 export const networkFaults: Topic = {

@@ -5,11 +5,11 @@ import {
   type SignedIn,
   type SignInRequest,
 } from '@porchlight/contract';
-import { ApiError, isRefusal, refusalOf, sendRequest } from '../../../shared/services';
+import { RequestError, isRefusal, refusalOf, sendRequest } from '../../../shared/services';
 
 /** To the member, a code that the server cannot read is an invite that no longer works. */
-function inviteGone(): ApiError {
-  return new ApiError(410, { code: 'invite_gone', message: INVITE_GONE_MESSAGE });
+function inviteGone(): RequestError {
+  return new RequestError(410, { code: 'invite_gone', message: INVITE_GONE_MESSAGE });
 }
 
 export async function checkInvite(server: Server, code: string): Promise<void> {

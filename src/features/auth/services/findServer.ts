@@ -1,6 +1,6 @@
 import { serverSchema, type Server } from '@porchlight/contract';
 import { URL } from 'react-native-url-polyfill';
-import { sendRequest, type ApiError } from '../../../shared/services';
+import { sendRequest, type RequestError } from '../../../shared/services';
 import { toBaseUrl } from '../parsing/addresses';
 
 type ConnectionProblem = 'noServer' | 'notPorchlight' | 'notSecure';
@@ -23,7 +23,7 @@ export function isSecurityFailure(networkFailure: string, baseUrl: string): bool
   return SECURITY_FAILURE.test(networkFailure.replaceAll(new URL(baseUrl).hostname, ''));
 }
 
-function explain(error: ApiError, address: string, baseUrl: string): Error {
+function explain(error: RequestError, address: string, baseUrl: string): Error {
   if (error.status === null) {
     const wasUpgraded = address.startsWith('http://') && baseUrl !== address;
     const isNotSecure = wasUpgraded || isSecurityFailure(error.networkFailure, baseUrl);
@@ -42,7 +42,7 @@ function explain(error: ApiError, address: string, baseUrl: string): Error {
 export async function findServer(address: string, allowsPlainHttp: boolean): Promise<Server> {
   const baseUrl = toBaseUrl(address, allowsPlainHttp);
   const answer = await sendRequest(baseUrl, { method: 'GET', path: '/server' }).catch(
-    (error: ApiError) => {
+    (error: RequestError) => {
       throw explain(error, address, baseUrl);
     },
   );

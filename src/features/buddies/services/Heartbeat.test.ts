@@ -26,7 +26,7 @@ it('beats once on leaving the foreground, and no more even on a new connection',
 
   phone.device.goToBackground();
   await phone.advance(2 * HEARTBEAT_INTERVAL);
-  phone.device.changeNetwork(true);
+  phone.device.changeNetwork();
   await phone.untilCaughtUp();
 
   expect(sent()).toEqual([HEARTBEAT]);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, IconButton, Text } from '../../../shared/components';
 import { formatDuration } from '../../../shared/utils/dates';
 import { Waveform } from '../../media';
-import type { Take } from '../services/VoiceRecorder';
+import type { Take } from '../services/ClipRecorder';
 
 const SILENCE = Array.from({ length: 14 }, () => 0);
 /** The bar is one line high, and all of its hint must fit. */

@@ -7,7 +7,7 @@ import { useIsForeground } from '../../../shared/hooks/useIsForeground';
 import { useMedia } from '../../media';
 import { useIsInCall } from '../../voice';
 import { useDrafts } from '../services/Drafts';
-import { VoiceRecorder, type Ending, type Outcome, type Take } from '../services/VoiceRecorder';
+import { ClipRecorder, type Ending, type Outcome, type Take } from '../services/ClipRecorder';
 import type { Notify } from './useNotice';
 
 export interface Recording {
@@ -23,7 +23,7 @@ export function useRecording(conversationId: string, notify: Notify, send: () =>
   const device = useDevice();
   const drafts = useDrafts();
   const { clips } = useMedia();
-  const [recorder] = useState(() => new VoiceRecorder(device));
+  const [recorder] = useState(() => new ClipRecorder(device));
   const { take } = useStore(recorder.store);
 
   const isInCall = useIsInCall();

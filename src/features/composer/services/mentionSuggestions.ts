@@ -1,4 +1,5 @@
 import { findMentions, type Mention, type User } from '@porchlight/contract';
+import { compareNames } from '../../../shared/utils/compareNames';
 import { plainWords } from '../../../shared/utils/plainWords';
 import type { ConversationDetails } from '../../conversations';
 
@@ -25,7 +26,7 @@ export function suggestMembers(
   return members
     .filter(({ id, removed }) => !removed && (kind === 'room' || memberIds.includes(id)))
     .filter((member) => isCalled(member, start))
-    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+    .sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
 export function completeMention(

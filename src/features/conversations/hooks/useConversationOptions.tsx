@@ -1,4 +1,5 @@
 import { CHOICE_PICTURE_SIZE, Icon, type PickerOption } from '../../../shared/components';
+import { compareNames } from '../../../shared/utils/compareNames';
 import { useAllConversationDetails } from './useConversations';
 import { useTitleOf } from './useTitles';
 
@@ -20,6 +21,6 @@ export function useConversationOptions(): PickerOption<string>[] {
           />
         ),
       }))
-      .sort((first, second) => first.label.localeCompare(second.label)),
+      .sort((first, second) => compareNames(first.label, second.label)),
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../shared/services';
+import { compareNames } from '../../../shared/utils/compareNames';
 import { useMembers, useNameOf } from '../../members';
 import type { ConversationDetails } from '../services/details';
 import { useConversation } from './useConversations';
@@ -11,7 +12,7 @@ export function useBuddiesOf(): (conversation: ConversationDetails) => string[] 
   return ({ memberIds }) =>
     memberIds
       .filter((id) => id !== userId)
-      .sort((first, second) => nameOf(first).localeCompare(nameOf(second)));
+      .sort((first, second) => compareNames(nameOf(first), nameOf(second)));
 }
 
 /** A room goes by its name, and a DM by the other people in it, then those who have left it. */

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
-import { useMe } from '../../members';
+import { useSelf } from '../../members';
 
 export function NoBuddies(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isHost = useMe()?.role === 'host';
+  const isHost = useSelf()?.role === 'host';
   return (
     <EmptyState icon="people-outline" title={t('dms.alone.title')} body={t('dms.alone.body')}>
       {isHost && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useToast } from '../../../shared/components';
-import { ApiError, describeError } from '../../../shared/services';
+import { RequestError, describeError } from '../../../shared/services';
 import type { ShownAttachment } from '../../outbox';
 import { useIsInCall } from '../../voice';
 import type { Playback } from '../services/ClipPlayer';
@@ -26,7 +26,7 @@ export function useClip(clip: ShownAttachment): Transport {
   const { status, seconds } = playback ?? { status: 'paused', seconds: 0 };
 
   function report(error: unknown): void {
-    toast.error(error instanceof ApiError ? describeError(error, t) : t('media.unplayable'));
+    toast.error(error instanceof RequestError ? describeError(error, t) : t('media.unplayable'));
   }
 
   function play(from?: number): void {

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../shared/services';
+import { compareNames } from '../../../shared/utils/compareNames';
 import { membersQuery } from '../services/membersCache';
 
 /** Everyone, removed members too. */
@@ -18,7 +19,7 @@ export function useBuddies(): User[] {
     () =>
       (members ?? [])
         .filter(({ id, removed }) => id !== userId && !removed)
-        .sort((first, second) => first.displayName.localeCompare(second.displayName)),
+        .sort((first, second) => compareNames(first.displayName, second.displayName)),
     [members, userId],
   );
 }
@@ -29,7 +30,7 @@ export function useMember(userId: string | null): User | undefined {
   return useQuery({ ...membersQuery(useClient()), select, structuralSharing: true }).data;
 }
 
-export function useMe(): User | undefined {
+export function useSelf(): User | undefined {
   return useMember(useClient().userId);
 }
 

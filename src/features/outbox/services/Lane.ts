@@ -1,5 +1,5 @@
 import { DAY, type Cancel } from '@porchlight/contract';
-import { ApiError, type Client } from '../../../shared/services';
+import { RequestError, type Client } from '../../../shared/services';
 import { retryDelay } from '../../../shared/utils/retryDelay';
 import type { Entry, Failure } from './entries';
 import { lastingFailureOf } from './failures';
@@ -88,7 +88,7 @@ export class Lane {
   private waitAfter(entry: Entry, error: unknown): void {
     if (this.wasHurried || this.isStopped) return;
     this.failures += 1;
-    const askedWait = error instanceof ApiError ? error.retryAfter : 0;
+    const askedWait = error instanceof RequestError ? error.retryAfter : 0;
     const delay = Math.max(retryDelay(this.failures), askedWait);
     const cancel = this.needs.client.device.clock.after(delay, () => {
       this.stopWaiting();

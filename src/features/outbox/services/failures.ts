@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { ApiError, isRefusal } from '../../../shared/services';
+import { RequestError, isRefusal } from '../../../shared/services';
 import type { Failure, Write } from './entries';
 
 /** A change that is made, or whose message is gone, leaves nothing to do or to tell the member. */
@@ -9,12 +9,12 @@ export function isMoot(write: Write, error: unknown): boolean {
 
 /** After no answer, or a gateway's 502 or 504, the server may still be working on a request. */
 export function wasTurnedAway(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== null && error.status <= 500;
+  return error instanceof RequestError && error.status !== null && error.status <= 500;
 }
 
 /** The failure, if this error is one that waiting cannot heal. */
 export function lastingFailureOf(error: unknown): Failure | null {
-  if (!(error instanceof ApiError)) return null;
+  if (!(error instanceof RequestError)) return null;
   if (!error.refusal) return error.status === 413 ? { cause: 'tooLarge' } : null;
   if (isRefusal(error, 'unauthorized', 'too_often', 'unavailable', 'internal')) return null;
   return { cause: 'refused', reason: error.refusal.message };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
-import { useMe } from '../../members';
+import { useSelf } from '../../members';
 import type { ShownMessage } from '../../outbox';
 import { useAskToClose } from '../hooks/useAskToClose';
 
@@ -27,7 +27,7 @@ export function PollActions({
 }: PollActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const me = useMe();
+  const me = useSelf();
   const askToClose = useAskToClose(message);
   const { id, conversationId, senderId, localState } = message;
   const who = { isAuthor: senderId === me?.id, isHost: me?.role === 'host', isInRoom };

@@ -154,7 +154,7 @@ describe('when the connection breaks', () => {
     await joinCall(phone);
     call().setMuted(true);
 
-    phone.device.changeNetwork(true);
+    phone.device.changeNetwork();
 
     expect(call().store.getState().status).toBe('reconnecting');
     await expectSentFrame(phone, { type: 'call.connect', resuming: true, muted: true });

@@ -10,7 +10,7 @@ import {
 } from '../../../../shared/components';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { useIsOffline } from '../../../../shared/services';
-import { useMe } from '../../../members';
+import { useSelf } from '../../../members';
 import { Invites } from './invites/Invites';
 import { Members } from './members/Members';
 import { Rooms } from './rooms/Rooms';
@@ -24,7 +24,7 @@ export function HostAdminScreen({ navigation, route }: ScreenProps<'HostAdmin'>)
   const header = <ScreenHeader title={t('admin.title')} />;
 
   // Another host can take the role away while this screen is open.
-  if (useMe()?.role !== 'host') {
+  if (useSelf()?.role !== 'host') {
     return (
       <Screen>
         {header}

@@ -7,6 +7,7 @@ import {
   ChoiceChip,
   type PickerOption,
 } from '../../../../shared/components';
+import { compareNames } from '../../../../shared/utils/compareNames';
 import { useConversationOptions } from '../../../conversations';
 import { MemberAvatar, useMembers } from '../../../members';
 import type { Filters } from '../../services/results';
@@ -20,7 +21,7 @@ interface FilterChipsProps {
 type Option = PickerOption<string>;
 
 function byLabel(first: Option, second: Option): number {
-  return first.label.localeCompare(second.label);
+  return compareNames(first.label, second.label);
 }
 
 function useSenderOptions(): Option[] {

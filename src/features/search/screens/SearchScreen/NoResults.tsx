@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ErrorState, SkeletonRows } from '../../../../shared/components';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { describeError, useIsOffline } from '../../../../shared/services';
-import type { Search } from '../../hooks/useSearch';
+import type { Search } from '../../hooks/useSearchResults';
 
 interface NoResultsProps {
   search: Search;

@@ -6,7 +6,7 @@ import { FlatList } from 'react-native';
 import { NextPageNote, useTabBarClearance } from '../../../../shared/components';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { describeError } from '../../../../shared/services';
-import type { Search } from '../../hooks/useSearch';
+import type { Search } from '../../hooks/useSearchResults';
 import type { Results } from '../../services/results';
 import { ResultCard } from './ResultCard';
 

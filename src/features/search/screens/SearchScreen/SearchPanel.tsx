@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SearchField, useTabBarClearance } from '../../../../shared/components';
 import { useIsOffline } from '../../../../shared/services';
-import { useSearch } from '../../hooks/useSearch';
+import { useSearchResults } from '../../hooks/useSearchResults';
 import type { Filters } from '../../services/results';
 import { FilterChips } from './FilterChips';
 import { NoResults } from './NoResults';
@@ -20,7 +20,7 @@ export function SearchPanel({ conversationId }: Pick<Filters, 'conversationId'>)
   const query = text.trim();
   const isTooLong = textLength(query) > SEARCH_LIMITS.query.max;
   const canSearch = !isOffline && !isTooLong && isLongEnoughToSearch(query);
-  const search = useSearch(canSearch ? query : null, filters);
+  const search = useSearchResults(canSearch ? query : null, filters);
 
   return (
     <>

@@ -7,14 +7,14 @@ import { Button, InlineNotice } from '../../../../shared/components';
 import { removeLocalFiles } from '../../../../shared/device/files';
 import { isKept } from '../../../../shared/device/pickers';
 import { describeError, uploadFile, useClient, useIsOffline } from '../../../../shared/services';
-import { MemberAvatar, receiveMember, useMe } from '../../../members';
+import { MemberAvatar, receiveMember, useSelf } from '../../../members';
 
 /** A photo is saved as soon as it is chosen, so the circle shows what the others see. */
 export function AvatarEditor(): ReactElement {
   const { t } = useTranslation();
   const client = useClient();
   const isOffline = useIsOffline();
-  const hasPhoto = Boolean(useMe()?.avatarUrl);
+  const hasPhoto = Boolean(useSelf()?.avatarUrl);
   const [problem, setProblem] = useState<string | null>(null);
 
   async function choosePhoto(): Promise<void> {

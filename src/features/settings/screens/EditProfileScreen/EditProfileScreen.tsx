@@ -8,13 +8,13 @@ import { useAskBeforeLeaving } from '../../../../shared/hooks/useAskBeforeLeavin
 import type { ScreenProps } from '../../../../shared/navigation/routes';
 import { useClient, useIsOffline } from '../../../../shared/services';
 import { SubmitFooter, useSubmission } from '../../../auth';
-import { receiveMember, useMe } from '../../../members';
+import { receiveMember, useSelf } from '../../../members';
 import { AvatarEditor } from './AvatarEditor';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
   const client = useClient();
-  const me = useMe();
+  const me = useSelf();
   const isOffline = useIsOffline();
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Button, Card, Skeleton, SkeletonGroup, Text } from '../../../../shared/components';
 import { useIsCramped } from '../../../../shared/hooks/useIsCramped';
 import { useAppNavigation } from '../../../../shared/navigation/routes';
-import { MemberAvatar, useMe } from '../../../members';
+import { MemberAvatar, useSelf } from '../../../members';
 
 /** The name takes the spare width. When there is none, Edit drops to fill a line of its own. */
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const me = useMe();
+  const me = useSelf();
   const isCramped = useIsCramped();
   if (!me) return <LoadingCard />;
   return (

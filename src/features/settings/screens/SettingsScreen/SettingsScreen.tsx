@@ -9,7 +9,7 @@ import {
   useTabBarClearance,
 } from '../../../../shared/components';
 import type { TabProps } from '../../../../shared/navigation/routes';
-import { useMe } from '../../../members';
+import { useSelf } from '../../../members';
 import { NotificationsRow } from '../../../notifications';
 import { ProfileCard } from './ProfileCard';
 import { ServerSection } from './ServerSection';
@@ -18,7 +18,7 @@ import { SignOutRow } from './SignOutRow';
 export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useTabBarClearance();
-  const isHost = useMe()?.role === 'host';
+  const isHost = useSelf()?.role === 'host';
   return (
     <Screen edges={['top']}>
       <TabHeader title={t('settings.title')} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SectionLabel } from '../../../../../shared/components';
-import { useBuddies, useMe, useMembers } from '../../../../members';
+import { useBuddies, useSelf, useMembers } from '../../../../members';
 import { Segment } from '../../../components/Segment';
 import { MemberRow } from './MemberRow';
 
@@ -14,7 +14,7 @@ export function Members(): ReactElement {
 
 function MemberList({ members }: { members: User[] }): ReactElement {
   const { t } = useTranslation();
-  const me = useMe();
+  const me = useSelf();
   const buddies = useBuddies();
   const removed = members.filter((member) => member.removed);
   return (

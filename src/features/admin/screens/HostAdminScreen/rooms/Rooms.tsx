@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SectionLabel, useSheets } from '../../../../../shared/components';
+import { compareNames } from '../../../../../shared/utils/compareNames';
 import { useConversations, useTitleOf } from '../../../../conversations';
 import { Segment } from '../../../components/Segment';
 import { RoomNameSheet } from './RoomNameSheet';
-import { RoomRow } from './RoomRow';
+import { ManagedRoom } from './ManagedRoom';
 
 export function Rooms(): ReactElement {
   const { t } = useTranslation();
@@ -29,19 +30,19 @@ function RoomList({ conversations }: { conversations: Conversation[] }): ReactEl
   const titleOf = useTitleOf();
   const rooms = conversations
     .filter(({ kind }) => kind === 'room')
-    .sort((first, second) => titleOf(first).localeCompare(titleOf(second)));
+    .sort((first, second) => compareNames(titleOf(first), titleOf(second)));
   const open = rooms.filter((room) => !room.archived);
   const archived = rooms.filter((room) => room.archived);
   return (
     <ScrollView contentContainerClassName="px-5">
       {open.map((room) => (
-        <RoomRow key={room.id} room={room} />
+        <ManagedRoom key={room.id} room={room} />
       ))}
       {archived.length > 0 && (
         <SectionLabel className="pt-4">{t('admin.rooms.archived')}</SectionLabel>
       )}
       {archived.map((room) => (
-        <RoomRow key={room.id} room={room} />
+        <ManagedRoom key={room.id} room={room} />
       ))}
     </ScrollView>
   );

@@ -10,7 +10,7 @@ export interface Search extends SearchState {
 }
 
 /** `query` is null while there is nothing to search for. */
-export function useSearch(query: string | null, filters: Filters): Search {
+export function useSearchResults(query: string | null, filters: Filters): Search {
   const client = useClient();
   const history = useHistory();
   const [searcher] = useState(() => new Searcher(client, history));

@@ -8,7 +8,7 @@ import { useHostAction } from '../../../hooks/useHostAction';
 import { updateRoom } from '../../../services/rooms';
 import { RoomNameSheet } from './RoomNameSheet';
 
-export function RoomRow({ room }: { room: Conversation }): ReactElement {
+export function ManagedRoom({ room }: { room: Conversation }): ReactElement {
   const { t } = useTranslation();
   const client = useClient();
   const sheets = useSheets();

@@ -1,5 +1,5 @@
 import {
-  readJson,
+  parseJson,
   refusalSchema,
   SECOND,
   type ErrorCode,
@@ -7,7 +7,7 @@ import {
 } from '@porchlight/contract';
 
 /** A request that did not succeed. Only one with a `refusal` is our server's own word. */
-export class ApiError extends Error {
+export class RequestError extends Error {
   constructor(
     /** Null if nothing answered. */
     readonly status: number | null,
@@ -21,7 +21,7 @@ export class ApiError extends Error {
     super(refusal?.message ?? (status ? `Unexpected answer with status ${status}` : 'No answer'));
   }
 
-  /** For `contract/`, which knows no `ApiError` and tells a refusal by its code. */
+  /** For `contract/`, which knows no `RequestError` and tells a refusal by its code. */
   get code(): string | undefined {
     return this.refusal?.code;
   }
@@ -29,7 +29,7 @@ export class ApiError extends Error {
 
 /** The server's refusal, if that is what this error is. */
 export function refusalOf(error: unknown): RefusalBody['error'] | null {
-  return error instanceof ApiError ? error.refusal : null;
+  return error instanceof RequestError ? error.refusal : null;
 }
 
 export function isRefusal(error: unknown, ...codes: ErrorCode[]): boolean {
@@ -44,8 +44,8 @@ export interface Answer {
 
 /** The body of a successful answer from our server. A web page with status 200 is not one. */
 export function readAnswer<Body>({ status, text, retryAfterSeconds }: Answer): Body {
-  const body = readJson(text);
+  const body = parseJson(text);
   if (status === 204 || (status < 300 && typeof body === 'object')) return body as Body;
   const refusal = refusalSchema.safeParse(body).data?.error;
-  throw new ApiError(status, refusal, (retryAfterSeconds || 0) * SECOND);
+  throw new RequestError(status, refusal, (retryAfterSeconds || 0) * SECOND);
 }

@@ -27,7 +27,7 @@ export interface Take {
 }
 
 /** Records a voice message. However it ends, short of cancelling, what was said is handed over. */
-export class VoiceRecorder {
+export class ClipRecorder {
   readonly store = createStore<{ take: Take | null }>(() => ({ take: null }));
   /** A finger can lift before the microphone has opened. */
   private readonly steps = new TaskQueue();
