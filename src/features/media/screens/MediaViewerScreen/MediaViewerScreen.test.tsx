@@ -11,7 +11,7 @@ import {
   deletedWithFiles,
 } from '../../../../../dev/testing/mediaFixtures';
 
-const message = aMessageWith([aPhoto('lake.jpg'), aVideo('ridge.mp4'), aFile('Tickets.pdf')]);
+const message = aMessageWith([aFile('Tickets.pdf'), aPhoto('lake.jpg'), aVideo('ridge.mp4')]);
 const video = () => screen.getByTestId('video');
 
 beforeAll(hushZoomWarnings);
@@ -55,6 +55,15 @@ it('keeps its controls at a tap on a file', async () => {
   await view('File, Tickets.pdf, 240 KB');
 
   fireEvent(screen.getByText('Tickets.pdf'), 'tap');
+
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
+it('still has its controls on the photo after a tapped file', async () => {
+  await view('File, Tickets.pdf, 240 KB');
+  fireEvent(screen.getByText('Tickets.pdf'), 'tap');
+
+  await fireOn('File, Tickets.pdf, 240 KB', 'accessibilityAction', { actionName: 'Next' });
 
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ export function Viewer({ items, firstId, onNearEnd }: ViewerProps): ReactElement
     setShownId(item.id);
     video.reset();
     void clips.silence();
-    if (item.type !== 'photo') setWantsControls(true);
+    if (hasControls || item.type !== 'photo') setWantsControls(true);
     if (items.slice(-NEAR_END).includes(item)) onNearEnd?.();
   }
 
