@@ -19,7 +19,7 @@ export function MemberRow({ member }: { member: User }): ReactElement {
   function askToChangeRole(): void {
     action.run(() => changeRole(client, member, otherRole), {
       title: t(`admin.members.${otherRole}.title`, { name }),
-      body: t(`admin.members.${otherRole}.body`, { name }),
+      body: t(`admin.members.${otherRole}.body`),
       confirmLabel: roleLabel,
     });
   }
