@@ -24,7 +24,7 @@ export function BarNote({
         variant="small"
         tone={tone}
         maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {message}
       </Text>

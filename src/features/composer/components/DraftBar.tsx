@@ -53,6 +53,7 @@ export function DraftBar({ conversationId, draft }: DraftBarProps): ReactElement
         icon="close"
         iconSize={20}
         tone="secondary"
+        className="-ml-3"
         label={t(edit ? 'composer.cancelEdit' : 'composer.cancelReply')}
         onPress={() => drafts.update(conversationId, edit ? { edit: null } : { replyTo: null })}
       />

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, SearchField } from '../../../shared/components';
+import { EmptyState, PINNED_TEXT_GROWTH, SearchField } from '../../../shared/components';
 import { useEmojiHabits } from '../hooks/useEmojiHabits';
 import { loadCatalog, nameEach, type Section } from '../services/catalog';
 import { searchEmoji } from '../services/search';
@@ -42,6 +42,7 @@ export function EmojiPicker({ onPick }: { onPick: (emoji: string) => void }): Re
           label={t('emoji.search')}
           value={query}
           onChangeText={setQuery}
+          maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
           className="flex-1"
         />
         <EmojiButton

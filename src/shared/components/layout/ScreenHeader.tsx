@@ -38,6 +38,7 @@ export function ScreenHeader({
             variant="heading"
             numberOfLines={1}
             maxFontSizeMultiplier={TITLE_GROWTH}
+            className="text-left"
           >
             {title}
           </Text>

@@ -21,7 +21,7 @@ export function TabHeader({ title, leading, trailing }: TabHeaderProps): ReactEl
         variant="title"
         numberOfLines={1}
         maxFontSizeMultiplier={TITLE_GROWTH}
-        className="flex-1"
+        className="flex-1 text-left"
       >
         {title}
       </Text>

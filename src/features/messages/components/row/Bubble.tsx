@@ -29,6 +29,8 @@ function frameOf(message: ShownMessage, isOwn: boolean): string | undefined {
   if (isLargeEmoji(message) && !replyTo) return undefined;
   const ownFill = localState === 'pending' ? 'bg-bubble-own/70' : 'bg-bubble-own';
   return clsx(
+    // A tower of combining marks would otherwise cover the messages around it.
+    'overflow-hidden',
     isOwn ? ownFill : 'bg-bubble-friend',
     attachments.length > 0 ? 'p-1' : 'gap-1.5 px-3.5 py-2.5',
   );
