@@ -29,7 +29,7 @@ export class Api {
     return this.send({ method: 'DELETE', path, body });
   }
 
-  /** For transfers that the device makes. `call` rejects with an `RequestError`: see `readAnswer`. */
+  /** For transfers that the device makes. `call` rejects with a `RequestError`: see `readAnswer`. */
   async withToken<Result>(call: (accessToken: string) => Promise<Result>): Promise<Result> {
     const { accessToken } = this.tokens;
     try {

@@ -14,7 +14,7 @@ export interface HttpRequest {
   signal?: AbortSignal;
 }
 
-/** One request to a server. It rejects with an `RequestError`, whatever goes wrong. */
+/** One request to a server. It rejects with a `RequestError`, whatever goes wrong. */
 export async function sendRequest<Body>(baseUrl: string, request: HttpRequest): Promise<Body> {
   const response = await axios<string>(baseUrl + request.path, {
     method: request.method,

@@ -44,7 +44,6 @@ export class Sheets {
   /** Opens a sheet for one answer, and resolves after it closes: `undefined` if it was dismissed. */
   readonly ask = <Answer>(
     render: (answer: (value: Answer) => void) => ReactNode,
-    options: Pick<SheetOptions, 'hasOwnList'> = {},
   ): Promise<Answer | undefined> =>
     new Promise((resolve) => {
       let given: Answer | undefined;
@@ -52,7 +51,7 @@ export class Sheets {
         given = value;
         void this.close();
       });
-      this.open(content, { ...options, onClosed: () => resolve(given) });
+      this.open(content, { onClosed: () => resolve(given) });
     });
 
   /** For the host. A sheet goes with its host, so none outlives the session that it shows. */
