@@ -1,8 +1,8 @@
 import { REMOVED_MESSAGE } from '@porchlight/contract';
-import { expectGone, expectShown, stageForEachJourney } from './harness';
+import { expectGone, expectShown, stageForEachJourney, type Phone } from './harness';
 import { chooseAction, expectNotStored, expectStored, openHostAdmin } from './steps/admin';
 import { createAccount, enterInvite } from './steps/joining';
-import { goBack, tab } from './steps/navigation';
+import { goBack } from './steps/navigation';
 import { expectTones, joinVoiceIn } from './steps/voice';
 
 const SAMS_TONE = 400;
@@ -10,20 +10,25 @@ const MAYAS_TONE = 900;
 
 const stage = stageForEachJourney();
 
-test('a host invites a friend, and later removes them in the middle of a call', async () => {
+test('a friend joins by the invite that a host copied', async () => {
   const sam = await stage.phoneOf(stage.server.host);
   await openHostAdmin(sam, 'Invites');
   await sam.button('New invite').tap();
   await sam.button('Create invite').tap();
   await sam.button('Copy').tap();
   const link = await sam.page.evaluate(() => navigator.clipboard.readText());
-  await goBack(sam);
-  await tab(sam, 'Rooms').tap();
 
   const maya = await stage.newPhone();
   await maya.launch();
   await enterInvite(maya, link);
   await createAccount(maya, 'maya', 'Maya');
+
+  await expectShown(maya.text('General'));
+});
+
+test('a member who is removed in the middle of a call is cut off at once', async () => {
+  const sam = await stage.phoneOf(stage.server.host);
+  const maya = await stage.phoneOf(await stage.server.join('maya'));
   await joinVoiceIn(maya, 'General', MAYAS_TONE);
   await joinVoiceIn(sam, 'General', SAMS_TONE);
   await expectTones(sam, [MAYAS_TONE]);
@@ -55,25 +60,51 @@ test('a member who was removed while offline is told on their return', async () 
   await expectNotStored(maya, 'General');
 });
 
-test('a room is created, renamed, archived and brought back, live on a friend’s phone', async () => {
-  const maya = await stage.phoneOf(await stage.server.join('maya'));
-  const sam = await stage.phoneOf(stage.server.host);
-  await openHostAdmin(sam, 'Rooms');
+describe('a friend’s Home follows at once when a host', () => {
+  let sam: Phone;
+  let maya: Phone;
 
-  await sam.button('New room').tap();
-  await sam.labelled('Room name').fill('Trips');
-  await sam.button('Create room').tap();
-  await expectShown(maya.text('Trips'));
+  async function archiveTrips() {
+    await chooseAction(sam, 'Trips', 'Archive');
+    await sam.button('Archive room').tap();
+  }
 
-  await chooseAction(sam, 'Trips', 'Rename');
-  await sam.labelled('Room name').fill('Hikes');
-  await sam.button('Save').tap();
-  await expectShown(maya.text('Hikes'));
+  beforeEach(async () => {
+    await stage.server.host.createRoom('Trips');
+    maya = await stage.phoneOf(await stage.server.join('maya'));
+    await maya.text('Trips').waitFor();
+    sam = await stage.phoneOf(stage.server.host);
+    await openHostAdmin(sam, 'Rooms');
+  });
 
-  await chooseAction(sam, 'Hikes', 'Archive');
-  await sam.button('Archive room').tap();
-  await expectGone(maya.text('Hikes'));
+  test('creates a room', async () => {
+    await sam.button('New room').tap();
+    await sam.labelled('Room name').fill('Games');
+    await sam.button('Create room').tap();
 
-  await chooseAction(sam, 'Hikes', 'Bring back');
-  await expectShown(maya.text('Hikes'));
+    await expectShown(maya.text('Games'));
+  });
+
+  test('renames a room', async () => {
+    await chooseAction(sam, 'Trips', 'Rename');
+    await sam.labelled('Room name').fill('Hikes');
+    await sam.button('Save').tap();
+
+    await expectShown(maya.text('Hikes'));
+  });
+
+  test('archives a room', async () => {
+    await archiveTrips();
+
+    await expectGone(maya.text('Trips'));
+  });
+
+  test('brings a room back', async () => {
+    await archiveTrips();
+    await maya.text('Trips').waitFor({ state: 'hidden' });
+
+    await chooseAction(sam, 'Trips', 'Bring back');
+
+    await expectShown(maya.text('Trips'));
+  });
 });
