@@ -24,6 +24,7 @@ import { PollsService } from './modules/polls/polls.service';
 import { PollTimer } from './modules/polls/PollTimer';
 import { PresenceService } from './modules/presence/presence.service';
 import { ReactionsService } from './modules/reactions/reactions.service';
+import { keepSearchIndexTidy } from './modules/search/keepSearchIndexTidy';
 import { SearchService } from './modules/search/search.service';
 import { describeServer, loadServerState } from './modules/server/server.service';
 import { SessionsService } from './modules/sessions/sessions.service';
@@ -104,6 +105,7 @@ export async function createServices(foundation: Foundation): Promise<Services> 
   const notifications = new NotificationsService(core);
   new Pusher({ ...core, notifications }).listen();
   new PollTimer(core).listen();
+  keepSearchIndexTidy(core);
   return {
     ...core,
     ...(await createFileServices(core)),
