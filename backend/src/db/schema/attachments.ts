@@ -34,6 +34,7 @@ export const attachments = pgTable(
   },
   (table) => [
     index('attachments_by_message').on(table.messageId),
+    index('attachments_by_uploader').on(table.uploaderId),
     index('attachments_unclaimed').on(table.uploadedAt).where(isNull(table.messageId)),
     index('attachments_in_media').on(table.conversationId, table.mediaOrder, table.id),
     index('attachments_in_media_by_type').on(

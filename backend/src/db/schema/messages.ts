@@ -59,5 +59,8 @@ export const reactions = pgTable(
     /** Keeps a message's reactions in the order in which they came. */
     place: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
   },
-  (table) => [primaryKey({ columns: [table.messageId, table.userId, table.emoji] })],
+  (table) => [
+    primaryKey({ columns: [table.messageId, table.userId, table.emoji] }),
+    index('reactions_by_user').on(table.userId),
+  ],
 );

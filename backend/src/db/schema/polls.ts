@@ -1,4 +1,4 @@
-import { boolean, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { time } from './columns';
 import { messages } from './messages';
 import { users } from './users';
@@ -25,5 +25,8 @@ export const votes = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     optionIndexes: smallint().array().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.messageId, table.userId] })],
+  (table) => [
+    primaryKey({ columns: [table.messageId, table.userId] }),
+    index('votes_by_user').on(table.userId),
+  ],
 );
