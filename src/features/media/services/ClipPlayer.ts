@@ -70,6 +70,11 @@ export class ClipPlayer implements Service {
     await this.commands.run(() => this.player.stop()).catch(() => undefined);
   }
 
+  /** For a message that is going, and its pause button with it. */
+  async silenceIfAmong(attachments: ShownAttachment[]): Promise<void> {
+    if (attachments.some(({ id }) => id === this.current?.clip.id)) await this.silence();
+  }
+
   private get current(): Playback | null {
     return this.store.getState().current;
   }

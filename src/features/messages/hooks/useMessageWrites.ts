@@ -46,8 +46,7 @@ export function useMessageWrites(message: ShownMessage): MessageWrites {
       danger: true,
     });
     if (!isSure) return;
-    // Its pause button goes with it.
-    if (message.kind === 'voice') void clips.silence();
+    void clips.silenceIfAmong(message.attachments);
     await outbox.add({ kind: 'delete', ...target });
     drafts.updateQuotes([{ id: message.id, senderId: userId, body: '', deleted: true }]);
   }

@@ -80,6 +80,24 @@ it('silences a voice message as it is deleted, without waiting for the server', 
   expect(phone.device.player.isPlaying).toBe(false);
 });
 
+it('lets a voice message play on while another is deleted', async () => {
+  const { phone } = await renderConversation({
+    messages: [
+      aMessageWith([aClip()], { kind: 'voice', senderId: sam.id }),
+      aMessageWith([aClip()], { kind: 'voice' }),
+    ],
+    prepare: (server) => serveMedia(server),
+  });
+  await pressButton('Play voice message');
+  await screen.findByRole('button', { name: 'Pause', busy: false });
+  await fireOn('Play voice message', 'longPress');
+  await pressButton('Delete');
+  await screen.findByText('Delete this message?');
+  await pressButton('Delete');
+  await screen.findByText('Message deleted');
+  expect(phone.device.player.isPlaying).toBe(true);
+});
+
 describe('a screen reader', () => {
   const perform = async (actionName: string) =>
     fireEvent(await screen.findByLabelText(/^Maya, .*: Lake\?/), 'accessibilityAction', {
