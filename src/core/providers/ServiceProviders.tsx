@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { cloneElement, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { PresencesProvider } from '../../features/buddies';
 import { DraftsProvider } from '../../features/composer';
 import { HistoryProvider } from '../../features/history';
@@ -13,22 +13,29 @@ import type { Services } from '../services';
 
 interface ServiceProvidersProps {
   services: Services;
-  children: ReactElement;
+  children: ReactNode;
 }
 
-/** Hands each service to the screens, by wrapping them in every one of these providers. */
 export function ServiceProviders({ services, children }: ServiceProvidersProps): ReactElement {
-  const providers = [
-    <ClientProvider value={services.client} />,
-    <QueryClientProvider client={services.client.cache.queries} />,
-    <HistoryProvider value={services.history} />,
-    <OutboxProvider value={services.outbox} />,
-    <DraftsProvider value={services.drafts} />,
-    <PresencesProvider value={services.presences} />,
-    <KnocksProvider value={services.knocks} />,
-    <VoiceProvider value={services.voice} />,
-    <NotificationsProvider value={services.notifications} />,
-    <MediaProvider value={services.media} />,
-  ];
-  return providers.reduceRight((inside, provider) => cloneElement(provider, {}, inside), children);
+  return (
+    <ClientProvider value={services.client}>
+      <QueryClientProvider client={services.client.cache.queries}>
+        <HistoryProvider value={services.history}>
+          <OutboxProvider value={services.outbox}>
+            <DraftsProvider value={services.drafts}>
+              <PresencesProvider value={services.presences}>
+                <KnocksProvider value={services.knocks}>
+                  <VoiceProvider value={services.voice}>
+                    <NotificationsProvider value={services.notifications}>
+                      <MediaProvider value={services.media}>{children}</MediaProvider>
+                    </NotificationsProvider>
+                  </VoiceProvider>
+                </KnocksProvider>
+              </PresencesProvider>
+            </DraftsProvider>
+          </OutboxProvider>
+        </HistoryProvider>
+      </QueryClientProvider>
+    </ClientProvider>
+  );
 }

@@ -24,7 +24,7 @@ export function CachedImage({ source, onError }: CachedImageProps): ReactElement
 }
 
 export const imageCache: ImageCache = {
-  // The library cannot drop one picture, but its cache outlives losing a file, as any cache must.
+  // The library has no call that drops one picture, so this deletes the picture's cached file.
   remove: async (url) => {
     const cached = await FastImage.getCachePath({ uri: url, cacheKey: url, cache: 'cacheOnly' });
     if (cached.ok) await unlink(fullPathFromUri(cached.path));

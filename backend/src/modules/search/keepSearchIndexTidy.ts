@@ -12,6 +12,7 @@ export function keepSearchIndexTidy({ database, events }: Needs<'database' | 'ev
   let changes = 0;
   events.on('messageChanged', async () => {
     changes += 1;
+    // Changes during a merge count past the mark, so they start no second one.
     if (changes !== CHANGES_BETWEEN_MERGES) return;
     try {
       await database.execute(sql`select gin_clean_pending_list('messages_by_pieces')`);

@@ -65,6 +65,14 @@ it('deletes a message only after asking', async () => {
   expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
 });
 
+async function deleteMessageWithButton(label: string) {
+  await fireOn(label, 'longPress');
+  await pressButton('Delete');
+  await screen.findByText('Delete this message?');
+  await pressButton('Delete');
+  await screen.findByText('Message deleted');
+}
+
 it('silences a voice message as it is deleted, without waiting for the server', async () => {
   const { phone } = await renderConversation({
     messages: [aMessageWith([aClip()], { kind: 'voice', senderId: sam.id })],
@@ -72,11 +80,7 @@ it('silences a voice message as it is deleted, without waiting for the server', 
   });
   await pressButton('Play voice message');
   await screen.findByRole('button', { name: 'Pause', busy: false });
-  await fireOn('Pause', 'longPress');
-  await pressButton('Delete');
-  await screen.findByText('Delete this message?');
-  await pressButton('Delete');
-  await screen.findByText('Message deleted');
+  await deleteMessageWithButton('Pause');
   expect(phone.device.player.isPlaying).toBe(false);
 });
 
@@ -90,11 +94,7 @@ it('lets a voice message play on while another is deleted', async () => {
   });
   await pressButton('Play voice message');
   await screen.findByRole('button', { name: 'Pause', busy: false });
-  await fireOn('Play voice message', 'longPress');
-  await pressButton('Delete');
-  await screen.findByText('Delete this message?');
-  await pressButton('Delete');
-  await screen.findByText('Message deleted');
+  await deleteMessageWithButton('Play voice message');
   expect(phone.device.player.isPlaying).toBe(true);
 });
 
